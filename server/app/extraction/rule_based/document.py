@@ -1,0 +1,54 @@
+"""The document model that readers produce and layout parsers consume."""
+
+from dataclasses import dataclass
+
+
+@dataclass(frozen=True)
+class Box:
+    """A rectangle in page units, with the origin at the top left."""
+
+    left: float
+    top: float
+    right: float
+    bottom: float
+
+
+@dataclass(frozen=True)
+class Line:
+    """A line of text outside any table.
+
+    `prominence` is the text size relative to body text (1.0); headings are above 1.
+    `confidence` is the recognition score in [0, 1], and 1 for digital text.
+    """
+
+    text: str
+    prominence: float = 1.0
+    confidence: float = 1.0
+    starts_paragraph: bool = False
+    box: Box | None = None
+
+
+@dataclass(frozen=True)
+class Cell:
+    """A table cell, listed once at its top left position. `text` keeps its line breaks."""
+
+    text: str
+    row_index: int
+    column_index: int
+    row_span: int = 1
+    column_span: int = 1
+    confidence: float = 1.0
+    box: Box | None = None
+
+
+@dataclass(frozen=True)
+class Table:
+    cells: tuple[Cell, ...]
+
+
+@dataclass(frozen=True)
+class Document:
+    """The lines and tables of all pages, in reading order."""
+
+    blocks: tuple[Line | Table, ...]
+    is_truncated: bool = False
