@@ -1,0 +1,13 @@
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+export const MAX_TEXT_LENGTH = 20_000;
+export const MAX_IMAGE_BYTE_COUNT = 10 * BYTES_PER_MEGABYTE;
+export const MAX_PDF_BYTE_COUNT = 20 * BYTES_PER_MEGABYTE;
+export const MAX_PDF_PAGE_COUNT = 20;
+
+export const MAX_EVENT_COUNT = 100;
+export const MAX_TITLE_LENGTH = 200;
+export const MAX_NOTES_LENGTH = 4_000;
+
+export const MIN_DEFAULT_DURATION_MINUTES = 15;
+export const MAX_DEFAULT_DURATION_MINUTES = 720;

@@ -1,0 +1,117 @@
+/** Schemas of the stored records. A change to a released schema needs a storage migration. */
+
+import { z } from 'zod';
+
+import { MAX_DEFAULT_DURATION_MINUTES, MIN_DEFAULT_DURATION_MINUTES } from './limits';
+
+const dateSchema = z.iso.date();
+const timeSchema = z.iso.time({ precision: -1 });
+const wallClockSchema = z.iso.datetime({ local: true, precision: -1 });
+const optionalTextSchema = z.string().nullable().default(null);
+const sourceKindSchema = z.enum(['image', 'pdf', 'text', 'link']);
+const dateRangeSchema = z.object({ startDate: dateSchema, endDate: dateSchema });
+
+const termSchema = z.object({
+  startDate: dateSchema,
+  endDate: dateSchema.nullable(),
+  breaks: z.array(dateRangeSchema),
+});
+
+// Maps a period number or shift code to its times; null means "not working".
+const slotTimesSchema = z.record(
+  z.string(),
+  z.object({ startTime: timeSchema, endTime: timeSchema }).nullable(),
+);
+
+const deviceEventSchema = z.object({
+  calendarId: z.string(),
+  deviceEventId: z.string(),
+  // Set where a series was written as one device event an occurrence.
+  occurrenceDate: dateSchema.nullable(),
+});
+
+export const draftSchema = z.object({
+  id: z.string(),
+  captureId: z.string(),
+  uid: z.string(),
+  sequence: z.int().default(0),
+  title: z.string(),
+  allDay: z.boolean(),
+  // Wall-clock times in `timeZone`; for an all-day event, dates with an inclusive `end`.
+  start: z.union([wallClockSchema, dateSchema]),
+  end: z.union([wallClockSchema, dateSchema]),
+  timeZone: z.string(),
+  location: optionalTextSchema,
+  notes: optionalTextSchema,
+  repeatRule: optionalTextSchema,
+  excludedDates: z.array(dateSchema).default([]),
+  weekNumbers: z.array(z.int()).default([]),
+  slotCodes: z.array(z.string()).default([]),
+  warnings: z.array(z.string()).default([]),
+  confidence: z.enum(['high', 'low']).default('high'),
+  selected: z.boolean().default(true),
+  state: z.enum(['draft', 'saved', 'exported']).default('draft'),
+  deviceEvents: z.array(deviceEventSchema).default([]),
+  isChangedSinceSave: z.boolean().default(false),
+  isManual: z.boolean().default(false),
+});
+
+export const captureSchema = z.object({
+  id: z.string(),
+  createdAt: z.iso.datetime(),
+  captureDate: dateSchema,
+  title: optionalTextSchema,
+  sourceKind: sourceKindSchema,
+  // File name relative to the sources directory for an image or a PDF; the URL for a link.
+  sourceUri: optionalTextSchema,
+  sourceText: optionalTextSchema,
+  pageCount: z.int().nullable().default(null),
+  sharedItemId: optionalTextSchema,
+  status: z.enum(['pending', 'extracting', 'ready', 'failed', 'done']).default('pending'),
+  errorCode: optionalTextSchema,
+  modelUsed: optionalTextSchema,
+  timeZone: z.string(),
+  term: termSchema.nullable().default(null),
+  slotTimes: slotTimesSchema.default({}),
+  reminderMinutes: z.int().nullable().default(null),
+  participantName: optionalTextSchema,
+  participantNames: z.array(z.string()).default([]),
+  coveredDateRange: dateRangeSchema.nullable().default(null),
+  droppedEventCount: z.int().default(0),
+  isTruncated: z.boolean().default(false),
+  // Events of the last applied response; null before the first successful extraction.
+  extractedEvents: z.array(z.looseObject({})).nullable().default(null),
+  drafts: z.array(draftSchema).default([]),
+});
+
+export const sharedItemSchema = z.object({
+  id: z.string(),
+  receivedAt: z.iso.datetime(),
+  kind: sourceKindSchema,
+  // File name relative to the sources directory. `fileName` is the name shown to the user.
+  fileUri: optionalTextSchema,
+  fileName: optionalTextSchema,
+  pageCount: z.int().nullable().default(null),
+  text: optionalTextSchema,
+  url: optionalTextSchema,
+  sourceApp: optionalTextSchema,
+  contentHash: z.string(),
+  state: z.enum(['pending', 'imported', 'deleted']).default('pending'),
+});
+
+export const settingsSchema = z.object({
+  appearance: z.enum(['system', 'light', 'dark']).default('system'),
+  defaultCalendarId: optionalTextSchema,
+  defaultDurationMin: z
+    .int()
+    .min(MIN_DEFAULT_DURATION_MINUTES)
+    .max(MAX_DEFAULT_DURATION_MINUTES)
+    .default(60),
+  // Null follows the device language.
+  guideLanguage: z.enum(['en', 'zh']).nullable().default(null),
+  analyticsOn: z.boolean().default(true),
+  // The last values that the user confirmed. They only prefill a new capture.
+  term: termSchema.nullable().default(null),
+  slotTimes: slotTimesSchema.default({}),
+  participantName: optionalTextSchema,
+});
