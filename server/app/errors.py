@@ -1,6 +1,9 @@
 """Error codes of the API and the exception that carries one."""
 
+from collections.abc import Sequence
 from enum import StrEnum, auto
+
+from pydantic_core import ErrorDetails
 
 
 class ErrorCode(StrEnum):
@@ -48,3 +51,20 @@ class ApiError(Exception):
         super().__init__(code, message)
         self.code = code
         self.message = message
+
+
+def describe_validation_errors(errors: Sequence[ErrorDetails]) -> str:
+    """Name each invalid field and the violated rule, without the input value."""
+    descriptions = dict.fromkeys(_describe_validation_error(error) for error in errors)
+    return "; ".join(descriptions)
+
+
+def _describe_validation_error(error: ErrorDetails) -> str:
+    if error["type"] == "extra_forbidden":
+        # The location of this error is the unknown key, which is input.
+        return "unknown field"
+
+    # Pydantic's own messages can quote the input; those of our validators do not.
+    rule = str(error["ctx"]["error"]) if error["type"] == "value_error" else error["type"]
+    location = ".".join(str(part) for part in error["loc"])
+    return f"{location}: {rule}" if location else rule

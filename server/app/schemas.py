@@ -12,6 +12,9 @@ from pydantic.alias_generators import to_camel
 from app.errors import ErrorCode
 from app.limits import MAX_EVENT_COUNT, MAX_TEXT_LENGTH
 
+MIN_TIMESTAMP = datetime.datetime(1970, 1, 1, tzinfo=datetime.UTC)
+MAX_TIMESTAMP = datetime.datetime(3000, 1, 1, tzinfo=datetime.UTC)
+
 ClockTime = Annotated[str, Field(pattern=r"^([01]\d|2[0-3]):[0-5]\d$")]
 
 
@@ -32,6 +35,11 @@ class SourceKind(StrEnum):
     PDF = auto()
     TEXT = auto()
     LINK = auto()
+
+
+class ExtractorName(StrEnum):
+    LLM = auto()
+    RULE_BASED = auto()
 
 
 class WarningCode(StrEnum):
@@ -123,7 +131,13 @@ class LinkFileResponse(ResponseModel):
 class UsageEventRequest(RequestModel):
     install_id: UUID
     name: UsageEventName
-    ts: AwareDatetime
+    ts: AwareDatetime = Field(ge=MIN_TIMESTAMP, le=MAX_TIMESTAMP)
+
+
+class HealthResponse(ResponseModel):
+    extractor: ExtractorName
+    model: str
+    database: Literal["available", "unavailable"]
 
 
 class ErrorResponse(ResponseModel):
