@@ -1,0 +1,113 @@
+"""When an event happens, collected from tokens, and the RawEvent that follows from it."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass, replace
+from typing import Any, Literal
+
+from app.extraction.raw_schedule import RawDate, RawEvent, RawRecurrence, RawTime, WeekdayDate
+from app.extraction.rule_based.description import Description
+from app.extraction.rule_based.tokens.term_units import select_weeks
+from app.extraction.rule_based.tokens.token_types import MonthToken, Token
+from app.schemas import WarningCode
+
+# The weeks that "odd weeks" selects from where the source prints no range.
+ASSUMED_TERM_WEEKS = tuple(range(1, 17))
+
+
+@dataclass(frozen=True)
+class Timing:
+    """The union of the tokens' fields, under the same names. All are optional."""
+
+    date: RawDate | None = None
+    end_date: RawDate | None = None
+    until_date: RawDate | None = None
+    weekdays: tuple[int, ...] = ()
+    is_recurring: bool = False
+    start_time: RawTime | None = None
+    end_time: RawTime | None = None
+    time_zone: str | None = None
+    frequency: Literal["DAILY", "WEEKLY"] | None = None
+    interval: int | None = None
+    unsupported_recurrence_text: str | None = None
+    week_numbers: tuple[int, ...] = ()
+    week_parity: Literal["odd", "even"] | None = None
+    slot_codes: tuple[str, ...] = ()
+
+    @property
+    def has_day(self) -> bool:
+        return bool(self.date or self.weekdays or self.frequency == "DAILY")
+
+    @property
+    def has_time(self) -> bool:
+        return bool(self.start_time or self.slot_codes)
+
+
+def collect_timing(tokens: Iterable[Token]) -> Timing:
+    """Combine tokens that describe one event. The first token of each type wins."""
+    values: dict[str, Any] = {}
+    for token in tokens:
+        if not isinstance(token, MonthToken):
+            values = vars(token) | values
+    return Timing(**{name: value for name, value in values.items() if name not in ("start", "end")})
+
+
+def merge_timings(timing: Timing, fallback: Timing) -> Timing:
+    """Fill what `timing` leaves unstated from `fallback`, such as a heading or a table axis."""
+    values = vars(fallback) | {name: value for name, value in vars(timing).items() if value}
+    if timing.date:
+        values["end_date"] = timing.end_date
+    if timing.start_time:
+        values["end_time"] = timing.end_time
+    return Timing(**values)
+
+
+def build_event(timing: Timing, description: Description) -> RawEvent:
+    """Build the event. One weekday without a date repeats only if `timing.is_recurring`."""
+    event = RawEvent(
+        title=description.title,
+        location=description.location,
+        notes=description.notes,
+        start_time=timing.start_time,
+        end_time=timing.end_time,
+        time_zone=timing.time_zone,
+        slot_codes=() if timing.start_time else timing.slot_codes,
+        unsupported_recurrence_text=timing.unsupported_recurrence_text,
+    )
+    if _is_series(timing):
+        return _add_series(event, timing)
+    if timing.date is None and timing.weekdays:
+        return replace(event, date=WeekdayDate(timing.weekdays[0]))
+    date = timing.date or timing.until_date
+    end_date = timing.end_date or timing.until_date
+    return replace(event, date=date, end_date=None if end_date == date else end_date)
+
+
+def _is_series(timing: Timing) -> bool:
+    if timing.unsupported_recurrence_text or (timing.date and timing.date == timing.end_date):
+        return False
+    if timing.frequency:
+        return True
+    if not timing.weekdays:
+        return False
+    if timing.is_recurring or timing.end_date or timing.until_date:
+        return True
+    has_term_units = timing.week_numbers or timing.week_parity or timing.slot_codes
+    return timing.date is None and bool(has_term_units or len(timing.weekdays) > 1)
+
+
+def _add_series(event: RawEvent, timing: Timing) -> RawEvent:
+    recurrence = RawRecurrence(
+        frequency="WEEKLY" if timing.weekdays else timing.frequency or "WEEKLY",
+        interval=timing.interval or 1,
+        weekdays=timing.weekdays,
+        until_date=timing.until_date or timing.end_date,
+    )
+    is_range_assumed = timing.week_parity is not None and not timing.week_numbers
+    week_numbers = ASSUMED_TERM_WEEKS if is_range_assumed else timing.week_numbers
+    return replace(
+        event,
+        date=timing.date,
+        recurrence=recurrence,
+        week_numbers=select_weeks(week_numbers, timing.week_parity),
+        warnings=(WarningCode.LOW_CONFIDENCE,) if is_range_assumed else (),
+    )

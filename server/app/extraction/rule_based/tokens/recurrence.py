@@ -1,0 +1,62 @@
+"""Repeat rules in words."""
+
+import re
+
+from app.extraction.rule_based.tokens.numbers import parse_number
+from app.extraction.rule_based.tokens.rule import Rule, compile_pattern
+from app.extraction.rule_based.tokens.token_types import FrequencyToken, UnsupportedRecurrenceToken
+from app.extraction.rule_based.tokens.weekdays import CHINESE_WEEKDAY, ENGLISH_WEEKDAY
+
+INTERVAL_WORDS = {"other": 2, "second": 2, "two": 2, "three": 3, "four": 4}
+FORTNIGHT_INTERVAL = 2
+
+ORDINAL = r"(?:first|second|third|fourth|last|\d\d?(?:st|nd|rd|th))"
+ORDINAL_WEEKDAY = rf"{ORDINAL}(?:[ ](?:and|&)[ ]{ORDINAL})?[ ]{ENGLISH_WEEKDAY}s?"
+# "Weekly review" and "Daily Mail" are names. The adverb precedes a day, a time or a preposition.
+ADVERB_END = (
+    rf"\b(?![ ](?!(?:on|at|from|in|until|till|through|starting|every)\b|{ENGLISH_WEEKDAY})[a-z])"
+)
+
+UNSUPPORTED_PATTERN = compile_pattern(rf"""
+    \b(?:
+        (?:every[ ]|the[ ])? (?:{ORDINAL_WEEKDAY}|{ORDINAL}(?:[ ]day)?) [ ](?:of|in)[ ](?:each|every|the)[ ]month\b
+        | every[ ](?!second[ ]{ENGLISH_WEEKDAY}){ORDINAL_WEEKDAY}\b
+        | (?:every|each|once[ ]a|twice[ ]a)[ ](?:\w{{1,5}}[ ])?(?:month|year|quarter)s?\b
+        | (?:monthly|yearly|annually|quarterly){ADVERB_END}
+    )
+    | 每个?(?:月|年|季度) (?:的?(?:第.|最后一)个?{CHINESE_WEEKDAY})?
+""")
+FORTNIGHTLY_PATTERN = compile_pattern(rf"""
+    \b(?:
+        fortnightly\b | bi-?weekly\b | every[ ]fortnight\b | alternate[ ]weeks\b
+        | (?:every[ ](?:other|second)|alternate|alternating)(?=[ ]{ENGLISH_WEEKDAY})
+    )
+    | 每?隔一?(?:(?={CHINESE_WEEKDAY})|周)
+""")
+FREQUENCY_PATTERN = compile_pattern(rf"""
+    \b(?:every|each)[ ](?:(?P<interval>[1-9]|{"|".join(INTERVAL_WORDS)})[ ])?(?:day|week)s?\b
+    | \b(?:daily|nightly|weekly){ADVERB_END}
+    | 每(?P<chinese_interval>[2-4两二三四])?(?:[天日]|(?=[晚早])|(?!{CHINESE_WEEKDAY}|周末)周(?:一次)?)
+""")
+
+
+def _build_unsupported(match: re.Match[str]) -> list[UnsupportedRecurrenceToken]:
+    return [UnsupportedRecurrenceToken(*match.span(), match[0])]
+
+
+def _build_fortnightly(match: re.Match[str]) -> list[FrequencyToken]:
+    return [FrequencyToken(*match.span(), "WEEKLY", FORTNIGHT_INTERVAL)]
+
+
+def _build_frequency(match: re.Match[str]) -> list[FrequencyToken]:
+    interval_text = (match["interval"] or match["chinese_interval"] or "1").lower()
+    interval = INTERVAL_WORDS.get(interval_text) or parse_number(interval_text)
+    is_weekly = "week" in match[0].lower() or "周" in match[0]
+    return [FrequencyToken(*match.span(), "WEEKLY" if is_weekly else "DAILY", interval)]
+
+
+RECURRENCE_RULES = (
+    Rule(UNSUPPORTED_PATTERN, _build_unsupported),
+    Rule(FORTNIGHTLY_PATTERN, _build_fortnightly),
+    Rule(FREQUENCY_PATTERN, _build_frequency),
+)

@@ -1,0 +1,154 @@
+"""Times and time ranges."""
+
+import re
+from dataclasses import replace
+
+from app.extraction.rule_based.tokens.clock import (
+    NOON_HOUR,
+    parse_clock_reading,
+    resolve_time,
+    resolve_time_range,
+)
+from app.extraction.rule_based.tokens.numbers import CHINESE_NUMBER, SMALL_NUMBER
+from app.extraction.rule_based.tokens.rule import (
+    DATE_MASK,
+    NUMBER_END,
+    NUMBER_START,
+    RANGE_SEPARATOR,
+    SPACE,
+    WEEKDAY_MASK,
+    WORD_END,
+    Rule,
+    compile_pattern,
+    is_followed_by,
+    is_preceded_by,
+)
+from app.extraction.rule_based.tokens.token_types import TimeToken
+
+DAY_MASK = rf"[{DATE_MASK}{WEEKDAY_MASK}]"
+DAY_PART = r"(?:[上中下]午|早[上晨]?|[凌清]晨|傍晚|晚[上间]?|夜[里间])"
+MERIDIEM = rf"""(?:(?:
+    [ ]{{0,2}}(?:[ap]\.[ ]?m\.?|[ap]m|noon|midnight|in\sthe\s(?:morning|afternoon|evening))
+    | (?-i:[ap])
+){WORD_END})"""
+HOUR_UNIT = rf"[ ]?(?:hrs|hours|h){WORD_END}"
+CHINESE_CLOCK = rf"""
+    {SMALL_NUMBER} [ ]? (?:[点點]钟?|时(?![间期代]))
+    (?: 半 | 整 | [一三]刻 | [ ]?{SMALL_NUMBER}[ ]?分 | [0-5]\d(?!\d) | (?=.?十){CHINESE_NUMBER} )?
+"""
+CLOCK = rf"""(?:
+    (?:次日)? (?:{DAY_PART}{SPACE})?
+    (?:
+        {CHINESE_CLOCK}
+        | \d\d? (?: [ ]?:[ ]?[0-5]\d(?::00)? | [.h][0-5]\d ) (?![\d%]|[./]\d) (?:{MERIDIEM}|{HOUR_UNIT})?
+        | \d\d? (?:[0-5]\d(?=[ ]?[ap]m))? (?:[ ]o'?clock)? {MERIDIEM}
+        | \d\d? (?:[ ]o'?clock)? {NUMBER_END} {WORD_END}
+    )
+    | (?:noon|midday|midnight){WORD_END}
+)"""
+CLOCK_START = rf"(?:{NUMBER_START}|(?=[^\x00-\x7f]))"
+
+# "1: 08:00" is a label and a time, and "Lab 1 - 14:00-15:00" a number and a range.
+NOT_A_LABEL = rf"(?!\d\d?:[ ]\d\d?[:.]\d|\d\d?[ ]-[ ]\d\d?(?::\d\d)?{MERIDIEM}?{RANGE_SEPARATOR}\d)"
+TIME_RANGE_PATTERN = compile_pattern(rf"""
+    (?P<between>\bbetween\s)? {CLOCK_START} {NOT_A_LABEL} (?P<start>{CLOCK})
+    (?(between) (?:\sand\s|{RANGE_SEPARATOR}) | {RANGE_SEPARATOR} ) (?P<end>{CLOCK})
+""")
+SINGLE_TIME_PATTERN = compile_pattern(rf"{CLOCK_START}{NOT_A_LABEL}{CLOCK}")
+
+MILITARY_CLOCK = r"(?:[01]\d|2[0-4])[0-5][05](?!\d)"
+# "2020-2025" is a range of years.
+MILITARY_RANGE_PATTERN = compile_pattern(rf"""
+    {NUMBER_START} (?<!\d-) (?!20[12]\d\D{{1,4}}20[1-3]\d)
+    (?P<start>{MILITARY_CLOCK}) (?:{HOUR_UNIT})? {RANGE_SEPARATOR}
+    (?P<end>{MILITARY_CLOCK}) (?:{HOUR_UNIT})? (?!-\d)
+""")
+MILITARY_TIME_PATTERN = compile_pattern(rf"""
+    {NUMBER_START}
+    (?: {MILITARY_CLOCK}[ ]?h(?:rs)?\b | (?:(?<=\bat[ ])|(?<={DAY_MASK}[ ]))(?=0|\d{{4}}\W*$){MILITARY_CLOCK} )
+""")
+
+EXPLICIT_TIME_PATTERN = compile_pattern(rf"\d:\d|[a-z]|{DAY_PART}|\d[ ]?[点點时]|[点點].")
+DOTTED_TIME_PATTERN = compile_pattern(r"\d\d?(?:\.|[ ]?:[ ]?)[0-5][05]")
+TIME_CUE_BEFORE_PATTERN = compile_pattern(
+    rf"(?:{DAY_MASK}[\s.,:)|-]*|\b(?:at|from|around|time:?|between)\s+|@\s*|时间:\s*)$"
+)
+TIME_CUE_AFTER_PATTERN = compile_pattern(rf",?[ ](?:on[ ])?{DAY_MASK}")
+HOUR_CUE_BEFORE_PATTERN = compile_pattern(r"(?:\b(?:at|around)[ ]|@[ ]?)$")
+LINE_START_PATTERN = compile_pattern(r"^\W*$")
+# A bare number before these words is a quantity or a street number: "9-12 years", "at 12 Elm St".
+UNIT_AFTER_PATTERN = compile_pattern(r"""
+    [ ]?(?: (?:years?|yrs?|people|players|students|hours?|hrs?|min(?:ute)?s?|days?|weeks?|months?
+                |pages|points|dollars|euros|pounds|km|miles|each|per)\b | [%元人岁个名天号楼] | -\d )
+""")
+NOUN_AFTER_PATTERN = compile_pattern(r"""
+    [ ](?!(?:at|in|on|for|with|to|and|or|if|so|then|but|sharp|ish|by|near|outside|please|instead)\b)
+    [a-z]
+""")
+
+
+def _has_time_cue(match: re.Match[str]) -> bool:
+    return is_preceded_by(match, TIME_CUE_BEFORE_PATTERN) or is_followed_by(
+        match, TIME_CUE_AFTER_PATTERN
+    )
+
+
+def _is_time_range(match: re.Match[str]) -> bool:
+    start_text, end_text = match.group("start", "end")
+    if EXPLICIT_TIME_PATTERN.search(start_text):
+        return bool(EXPLICIT_TIME_PATTERN.search(end_text)) or not _is_quantity(match)
+    if EXPLICIT_TIME_PATTERN.search(end_text):
+        return True
+    if _is_quantity(match):
+        return False
+    is_dotted = any(DOTTED_TIME_PATTERN.fullmatch(text) for text in (start_text, end_text))
+    return is_dotted or _has_time_cue(match)
+
+
+def _is_single_time(match: re.Match[str]) -> bool:
+    if EXPLICIT_TIME_PATTERN.search(match[0]):
+        return True
+    if _is_quantity(match):
+        return False
+    if match[0].isdigit():
+        has_cue = is_preceded_by(match, HOUR_CUE_BEFORE_PATTERN)
+        return has_cue and not is_followed_by(match, NOUN_AFTER_PATTERN)
+    if DOTTED_TIME_PATTERN.fullmatch(match[0]) and is_preceded_by(match, LINE_START_PATTERN):
+        return True
+    return _has_time_cue(match)
+
+
+def _is_quantity(match: re.Match[str]) -> bool:
+    return is_followed_by(match, UNIT_AFTER_PATTERN)
+
+
+def _build_time_range(match: re.Match[str]) -> list[TimeToken]:
+    return _build_unchecked_time_range(match) if _is_time_range(match) else []
+
+
+def _build_unchecked_time_range(match: re.Match[str]) -> list[TimeToken]:
+    start, end = parse_clock_reading(match["start"]), parse_clock_reading(match["end"])
+    if start is None or end is None:
+        return []
+    return [TimeToken(*match.span(), *resolve_time_range(start, end))]
+
+
+def _build_single_time(match: re.Match[str]) -> list[TimeToken]:
+    return _build_unchecked_time(match) if _is_single_time(match) else []
+
+
+def _build_unchecked_time(match: re.Match[str]) -> list[TimeToken]:
+    reading = parse_clock_reading(match[0])
+    if reading is None:
+        return []
+    time = resolve_time(reading)
+    is_bare_hour = match[0] == str(reading.hour) and reading.hour < NOON_HOUR
+    return [TimeToken(*match.span(), replace(time, is_ambiguous=time.is_ambiguous or is_bare_hour))]
+
+
+TIME_RULES = (
+    Rule(MILITARY_RANGE_PATTERN, _build_unchecked_time_range),
+    Rule(TIME_RANGE_PATTERN, _build_time_range),
+    Rule(MILITARY_TIME_PATTERN, _build_unchecked_time),
+    Rule(SINGLE_TIME_PATTERN, _build_single_time),
+)

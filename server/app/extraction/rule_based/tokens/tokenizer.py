@@ -1,0 +1,101 @@
+"""The entry point of the date and time grammar, for English and Chinese."""
+
+from collections.abc import Iterable, Sequence
+
+from app.extraction.rule_based.tokens.merging import merge_tokens
+from app.extraction.rule_based.tokens.named_dates import NAMED_DATE_RULES
+from app.extraction.rule_based.tokens.numeric_dates import (
+    DAY_OF_MONTH_RULE,
+    NUMERIC_DATE_RULES,
+    YEAR_FIRST_RULE,
+)
+from app.extraction.rule_based.tokens.recurrence import RECURRENCE_RULES
+from app.extraction.rule_based.tokens.relative_dates import RELATIVE_DATE_RULES
+from app.extraction.rule_based.tokens.rule import (
+    DATE_MASK,
+    OTHER_MASK,
+    TIME_MASK,
+    WEEKDAY_MASK,
+    Rule,
+    compile_pattern,
+)
+from app.extraction.rule_based.tokens.term_units import PERIOD_RULE, WEEK_RULES
+from app.extraction.rule_based.tokens.time_zones import EXPLICIT_ZONE_RULES, ZONE_ALIAS_RULE
+from app.extraction.rule_based.tokens.times import TIME_RULES
+from app.extraction.rule_based.tokens.token_types import DateToken, TimeToken, Token, WeekdayToken
+from app.extraction.rule_based.tokens.weekdays import DAY_CODE_RULE, WEEKDAY_RULES
+
+FIELD_SEPARATOR = "\t"
+MASKS = {DateToken: DATE_MASK, WeekdayToken: WEEKDAY_MASK, TimeToken: TIME_MASK}
+# One character for one, so that positions in the folded text are positions in the input.
+PUNCTUATION_FOLDING = str.maketrans("‐‑‒–—―−－→～〜：，；（）【】／．’", "---------~~:,;()[]/.'")
+
+ADDRESS_PATTERN = compile_pattern(
+    r"\b(?:https?://|www\.)[!-~]++|(?<![\w.+-])[\w.+-]++@[a-z][\w-]*+\.[\w.]++"
+)
+LABELLED_NUMBER_PATTERN = compile_pattern(r"""
+    (?: [$£€¥§\#] | \b(?:
+        room|rm|section|sec|chapter|chap|ch|page|pp|version|v|age|grade|exercise|problem|figure
+        |suite|unit|level|gate|platform|score|rated|won|lost
+    )s?\.? )
+    [ ]? \d++ (?:[./-]\d++){0,3}+ (?!:\d|[ ]?[ap]m\b)
+    | \b(?:room|hall|lab|group|section|block|building|team|studio|court|day|session|lecture|round)
+    [ ] (?: [a-z]\b(?![/,]?[ ]?(?:w|th?|r|f)\b) | \d\d?(?=[ ]-[ ]|:[ ]) )
+""")
+
+# A month name or a four-digit year outranks a label: "Lab 3 March" holds a date, "Room 3/4" none.
+UNMISTAKABLE_RULES = (*EXPLICIT_ZONE_RULES, YEAR_FIRST_RULE, *NAMED_DATE_RULES)
+CONTEXTUAL_RULES = (
+    *NUMERIC_DATE_RULES,
+    *RECURRENCE_RULES,
+    *WEEK_RULES,
+    *RELATIVE_DATE_RULES,
+    *WEEKDAY_RULES,
+    PERIOD_RULE,
+    DAY_CODE_RULE,
+    *TIME_RULES,
+    DAY_OF_MONTH_RULE,
+    ZONE_ALIAS_RULE,
+)
+
+
+def tokenize(text: str) -> list[Token]:
+    """Return the date, time and recurrence tokens of `text`, in order and without overlap."""
+    folded_text = text.translate(PUNCTUATION_FOLDING)
+    masked_text = folded_text
+    tokens: list[Token] = []
+    for excluded_pattern, rules in (
+        (ADDRESS_PATTERN, UNMISTAKABLE_RULES),
+        (LABELLED_NUMBER_PATTERN, CONTEXTUAL_RULES),
+    ):
+        masked_text = excluded_pattern.sub(lambda match: OTHER_MASK * len(match[0]), masked_text)
+        for rule in rules:
+            if rule_tokens := _apply_rule(rule, masked_text):
+                masked_text = _mask_tokens(masked_text, rule_tokens)
+                tokens.extend(rule_tokens)
+    return merge_tokens(folded_text, sorted(tokens, key=lambda token: token.start))
+
+
+def split_around_tokens(text: str, tokens: Iterable[Token]) -> list[str]:
+    """Return the text before each token, and the text after the last."""
+    gaps = []
+    position = 0
+    for token in tokens:
+        gaps.append(text[position : token.start])
+        position = token.end
+    return [*gaps, text[position:]]
+
+
+def remove_tokens(text: str, tokens: Iterable[Token]) -> str:
+    """Replace each token with FIELD_SEPARATOR, which `split_description` reads as a boundary."""
+    return FIELD_SEPARATOR.join(split_around_tokens(text, tokens))
+
+
+def _apply_rule(rule: Rule, text: str) -> list[Token]:
+    return [token for match in rule.pattern.finditer(text) for token in rule.build_tokens(match)]
+
+
+def _mask_tokens(text: str, tokens: Sequence[Token]) -> str:
+    masks = [MASKS.get(type(token), OTHER_MASK) * (token.end - token.start) for token in tokens]
+    gaps = split_around_tokens(text, tokens)
+    return "".join(gap + mask for gap, mask in zip(gaps, [*masks, ""], strict=True))
