@@ -23,11 +23,48 @@ const slotTimesSchema = z.record(
   z.object({ startTime: timeSchema, endTime: timeSchema }).nullable(),
 );
 
+// An event of the server's ExtractionResponse.
+export const extractedEventSchema = z.object({
+  title: z.string(),
+  date: dateSchema,
+  startTime: timeSchema.nullable().default(null),
+  endTime: timeSchema.nullable().default(null),
+  location: optionalTextSchema,
+  notes: optionalTextSchema,
+  recurrence: optionalTextSchema,
+  endDate: dateSchema.nullable().default(null),
+  timeZone: optionalTextSchema,
+  weekNumbers: z.array(z.int()).default([]),
+  slotCodes: z.array(z.string()).default([]),
+  warnings: z.array(z.string()).default([]),
+});
+
+// An argument of the calendar service's createEvent.
+const writtenEventSchema = z.object({
+  title: z.string(),
+  allDay: z.boolean(),
+  start: z.union([wallClockSchema, dateSchema]),
+  end: z.union([wallClockSchema, dateSchema]),
+  timeZone: z.string(),
+  location: optionalTextSchema,
+  notes: optionalTextSchema,
+  reminderMinutes: z.int().nullable(),
+  recurrence: z
+    .object({
+      frequency: z.enum(['DAILY', 'WEEKLY']),
+      interval: z.int(),
+      untilDate: dateSchema.nullable(),
+    })
+    .nullable(),
+});
+
 const deviceEventSchema = z.object({
   calendarId: z.string(),
   deviceEventId: z.string(),
   // Set where a series was written as one device event an occurrence.
   occurrenceDate: dateSchema.nullable(),
+  // Index into the draft's `writtenEvents`; the occurrences of a series share one entry.
+  writtenEventIndex: z.int().default(0),
 });
 
 export const draftSchema = z.object({
@@ -44,16 +81,36 @@ export const draftSchema = z.object({
   location: optionalTextSchema,
   notes: optionalTextSchema,
   repeatRule: optionalTextSchema,
+  // Sorted rule dates without an occurrence: `skippedDates`, term breaks and omitted weeks.
   excludedDates: z.array(dateSchema).default([]),
+  skippedDates: z.array(dateSchema).default([]),
+  followsTermStart: z.boolean().default(false),
+  followsTermEnd: z.boolean().default(false),
+  followsTermBreaks: z.boolean().default(false),
+  hasOwnTimeZone: z.boolean().default(false),
   weekNumbers: z.array(z.int()).default([]),
   slotCodes: z.array(z.string()).default([]),
+  // Null without `slotCodes`. While it is `unknown`, `allDay` is only a placeholder.
+  slotStatus: z.enum(['unknown', 'timed', 'not_working']).nullable().default(null),
   warnings: z.array(z.string()).default([]),
   confidence: z.enum(['high', 'low']).default('high'),
   selected: z.boolean().default(true),
   state: z.enum(['draft', 'saved', 'exported']).default('draft'),
   deviceEvents: z.array(deviceEventSchema).default([]),
+  writtenEvents: z.array(writtenEventSchema).default([]),
+  // Set while device events are being created, so that one written but not recorded is recovered.
+  // `foreignDeviceEventIds` are the matching events that the calendar held beforehand.
+  unfinishedWrite: z
+    .object({ calendarId: z.string(), foreignDeviceEventIds: z.array(z.string()) })
+    .nullable()
+    .default(null),
   isChangedSinceSave: z.boolean().default(false),
   isManual: z.boolean().default(false),
+  editedFields: z
+    .array(z.enum(['title', 'date', 'time', 'timeZone', 'repeat', 'location', 'notes']))
+    .default([]),
+  // The event that the draft was built from; null for a manual draft.
+  extractedEvent: extractedEventSchema.nullable().default(null),
 });
 
 export const captureSchema = z.object({
@@ -80,7 +137,7 @@ export const captureSchema = z.object({
   droppedEventCount: z.int().default(0),
   isTruncated: z.boolean().default(false),
   // Events of the last applied response; null before the first successful extraction.
-  extractedEvents: z.array(z.looseObject({})).nullable().default(null),
+  extractedEvents: z.array(extractedEventSchema).nullable().default(null),
   drafts: z.array(draftSchema).default([]),
 });
 
