@@ -1,5 +1,6 @@
 """The document model that readers produce and layout parsers consume."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 
@@ -11,6 +12,35 @@ class Box:
     top: float
     right: float
     bottom: float
+
+    @property
+    def width(self) -> float:
+        return self.right - self.left
+
+    @property
+    def height(self) -> float:
+        return self.bottom - self.top
+
+    @property
+    def center_x(self) -> float:
+        return (self.left + self.right) / 2
+
+    @property
+    def center_y(self) -> float:
+        return (self.top + self.bottom) / 2
+
+    def contains_center(self, other: "Box") -> bool:
+        return self.left <= other.center_x < self.right and self.top <= other.center_y < self.bottom
+
+
+def merge_boxes(boxes: Sequence[Box]) -> Box:
+    """Return the bounding box of `boxes`, which must not be empty."""
+    return Box(
+        left=min(box.left for box in boxes),
+        top=min(box.top for box in boxes),
+        right=max(box.right for box in boxes),
+        bottom=max(box.bottom for box in boxes),
+    )
 
 
 @dataclass(frozen=True)

@@ -1,0 +1,157 @@
+"""Builds a table from aligned text, joining wrapped lines into the row that they belong to."""
+
+from bisect import bisect
+from collections import Counter, defaultdict
+from collections.abc import Sequence
+from itertools import pairwise
+
+from app.extraction.rule_based.document import Cell, Table, merge_boxes
+from app.extraction.rule_based.readers.geometry.text_rows import (
+    TextRow,
+    compute_confidence,
+    join_words,
+    split_between,
+)
+from app.extraction.rule_based.readers.page import Rule, Word
+from app.extraction.rule_based.tokens.token_types import TimeToken
+
+# In line heights: a gap that exceeds the smallest gap by this much separates table rows.
+MIN_ROW_PADDING = 0.3
+MAX_LINE_GAP = 1.0
+
+MIN_SEPARATED_GROUP_COUNT = 3
+MAX_CELL_LINE_COUNT = 5
+MIN_WIDE_TABLE_COLUMN_COUNT = 4
+RANGE_CONNECTORS = ("-", "–", "—", "~", " to", "至")
+
+# The text of one line in each column that it occupies, by column index.
+LineCells = dict[int, TextRow]
+
+
+def split_into_cells(row: TextRow, borders: Sequence[float]) -> LineCells:
+    """Split `row` at `borders`. A row of one phrase is a heading or a wrapped line."""
+    if len(row.phrases) == 1:
+        return {bisect(borders, row.words[0].box.center_x): row}
+    words_by_column = defaultdict(list)
+    for word in row.words:
+        words_by_column[bisect(borders, word.box.center_x)].append(word)
+    # Reusing a phrase reuses its tokens.
+    phrases = {phrase.words: phrase for phrase in row.phrases}
+    return {
+        index: phrases.get(tuple(words)) or TextRow(tuple(words))
+        for index, words in words_by_column.items()
+    }
+
+
+def build_aligned_table(
+    rows: Sequence[TextRow], borders: Sequence[float], horizontal_rules: Sequence[Rule]
+) -> Table | None:
+    """Return None where `rows` are unrelated text side by side, as on a flyer."""
+    groups = [
+        [split_into_cells(row, borders) for row in group]
+        for group in _split_at_separators(rows, horizontal_rules)
+    ]
+    if not _is_tabular([line for group in groups for line in group]):
+        return None
+
+    cells = []
+    for row_index, lines in enumerate(_split_into_table_rows(groups)):
+        for column_index, words in sorted(group_words_by_column(lines).items()):
+            cell = Cell(
+                text=join_words(words),
+                row_index=row_index,
+                column_index=column_index,
+                confidence=compute_confidence(words),
+                box=merge_boxes([word.box for word in words]),
+            )
+            cells.append(cell)
+    return Table(tuple(cells))
+
+
+def group_words_by_column(lines: Sequence[LineCells]) -> dict[int, list[Word]]:
+    words_by_column: dict[int, list[Word]] = defaultdict(list)
+    for line in lines:
+        for column_index, cell in line.items():
+            words_by_column[column_index].extend(cell.words)
+    return words_by_column
+
+
+def _is_tabular(lines: Sequence[LineCells]) -> bool:
+    """Return whether `lines` have many columns, or a column or header of dates or times."""
+    if sum(len(line) > 1 for line in lines) < 2:
+        return False
+    if sum(len(line) >= MIN_WIDE_TABLE_COLUMN_COUNT for line in lines) > 1:
+        return True
+    header_types = Counter(cell.leading_token_type for cell in lines[0].values())
+    if any(token_type and count > 1 for token_type, count in header_types.items()):
+        return True
+    column_types = Counter(
+        (index, cell.leading_token_type) for line in lines for index, cell in line.items()
+    )
+    return any(token_type and count > 1 for (_, token_type), count in column_types.items())
+
+
+def _split_at_separators(rows: Sequence[TextRow], rules: Sequence[Rule]) -> list[list[TextRow]]:
+    """Split `rows` at horizontal rules and at gaps that are wider than the line spacing."""
+    line_gap = min((_measure_gap(*pair) for pair in pairwise(rows)), default=0)
+    max_gap = min(max(line_gap, 0) + MIN_ROW_PADDING, MAX_LINE_GAP)
+
+    def is_separated(upper: TextRow, lower: TextRow) -> bool:
+        return _measure_gap(upper, lower) > max_gap or _has_rule_between(upper, lower, rules)
+
+    return split_between(rows, is_separated)
+
+
+def _measure_gap(upper: TextRow, lower: TextRow) -> float:
+    return (lower.box.top - upper.box.bottom) / min(upper.size, lower.size)
+
+
+def _has_rule_between(upper: TextRow, lower: TextRow, rules: Sequence[Rule]) -> bool:
+    """An underline does not count: a separator is wider than the text."""
+    box = merge_boxes([upper.box, lower.box])
+    return any(
+        upper.box.center_y < rule.position < lower.box.center_y
+        and rule.start < box.center_x < rule.end
+        and rule.end - rule.start > box.width + upper.size
+        for rule in rules
+    )
+
+
+def _split_into_table_rows(groups: list[list[LineCells]]) -> list[list[LineCells]]:
+    if _has_stacked_times(groups):
+        return groups
+    has_row_separators = (
+        len(groups) >= MIN_SEPARATED_GROUP_COUNT and max(map(len, groups)) <= MAX_CELL_LINE_COUNT
+    )
+    table_rows = []
+    for first_line, *other_lines in groups:
+        table_rows.append([first_line])
+        for line in other_lines:
+            if _starts_table_row(line, table_rows[-1], has_row_separators):
+                table_rows.append([])
+            table_rows[-1].append(line)
+    return table_rows
+
+
+def _has_stacked_times(groups: list[list[LineCells]]) -> bool:
+    """Return whether the first column prints each start time above its end time."""
+    time_counts = []
+    for lines in groups:
+        tokens = [token for line in lines if 0 in line for token in line[0].tokens]
+        if times := [token for token in tokens if isinstance(token, TimeToken)]:
+            time_counts.append(sum(time.end_time is None for time in times))
+    return len(time_counts) >= MIN_SEPARATED_GROUP_COUNT and set(time_counts) == {2}
+
+
+def _starts_table_row(
+    line: LineCells, previous_lines: list[LineCells], has_row_separators: bool
+) -> bool:
+    for column_index, cell in line.items():
+        upper_cells = [upper[column_index] for upper in previous_lines if column_index in upper]
+        if not upper_cells or not cell.leading_token_type:
+            continue
+        if upper_cells[-1].text.endswith(RANGE_CONNECTORS):
+            return False
+        if any(upper.leading_token_type == cell.leading_token_type for upper in upper_cells):
+            return True
+    return not has_row_separators and 0 in line and any(0 in upper for upper in previous_lines)

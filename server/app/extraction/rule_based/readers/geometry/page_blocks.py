@@ -1,0 +1,115 @@
+"""Arranges the words of one page as lines and tables in reading order."""
+
+import statistics
+from bisect import bisect
+from collections.abc import Iterator, Sequence
+from itertools import pairwise
+
+from app.extraction.rule_based.document import Line, Table
+from app.extraction.rule_based.readers.geometry.aligned_columns import (
+    find_column_borders,
+    split_aligned_ranges,
+)
+from app.extraction.rule_based.readers.geometry.aligned_tables import (
+    build_aligned_table,
+    group_words_by_column,
+    split_into_cells,
+)
+from app.extraction.rule_based.readers.geometry.page_columns import split_page_columns
+from app.extraction.rule_based.readers.geometry.ruled_tables import find_ruled_tables
+from app.extraction.rule_based.readers.geometry.text_rows import (
+    TextRow,
+    compute_confidence,
+    group_text_rows,
+)
+from app.extraction.rule_based.readers.page import Page, Rule, Word, compute_body_size
+
+# Sizes within this fraction of the body size are body text.
+BODY_SIZE_TOLERANCE = 0.12
+
+# In line heights.
+MIN_PARAGRAPH_SPACING = 0.35
+MAX_LINE_GAP = 1.0
+MAX_LABEL_WIDTH = 9
+
+PHRASE_SEPARATOR = "\t"
+
+
+def build_page_blocks(page: Page) -> list[Line | Table]:
+    if not page.words:
+        return []
+    body_size = compute_body_size(page.words)
+    items = list(_arrange_page(page, body_size))
+    gaps = [_measure_gap(previous, item) for previous, item in pairwise([None, *items])]
+    max_line_gap = _estimate_line_gap(gaps) + MIN_PARAGRAPH_SPACING
+    return [
+        _build_line(item, body_size, starts_paragraph=gap is None or gap > max_line_gap)
+        if isinstance(item, TextRow)
+        else item
+        for item, gap in zip(items, gaps, strict=True)
+    ]
+
+
+def _arrange_page(page: Page, body_size: float) -> Iterator[TextRow | Table]:
+    """Yield the ruled tables from top to bottom, each after the text above it."""
+    tables, words = find_ruled_tables(page.words, page.rules, body_size)
+    tables.sort(key=lambda table: table.box.top)
+    table_tops = [table.box.top for table in tables]
+    sections: list[list[Word]] = [[] for _ in range(len(tables) + 1)]
+    for word in words:
+        sections[bisect(table_tops, word.box.center_y)].append(word)
+
+    for index, section in enumerate(sections):
+        for rows in split_page_columns(group_text_rows(section)):
+            yield from _arrange_rows(rows, page.rules.horizontal)
+        if index < len(tables):
+            yield tables[index].table
+
+
+def _arrange_rows(rows: list[TextRow], rules: Sequence[Rule]) -> Iterator[TextRow | Table]:
+    for aligned_rows in split_aligned_ranges(rows):
+        borders = find_column_borders(aligned_rows)
+        if table := build_aligned_table(aligned_rows, borders, rules):
+            yield table
+        else:
+            yield from _order_side_by_side_text(aligned_rows, borders)
+
+
+def _order_side_by_side_text(rows: list[TextRow], borders: list[float]) -> list[TextRow]:
+    """Keep labels on the lines of their values, and read separate text boxes one by one."""
+    words_by_column = group_words_by_column([split_into_cells(row, borders) for row in rows])
+    columns = [group_text_rows(words) for _, words in sorted(words_by_column.items())]
+    first_column = columns[0]
+    if len(first_column) == 1 or all(_is_label(row) for row in first_column):
+        return rows
+    return [row for column in columns for row in column]
+
+
+def _is_label(row: TextRow) -> bool:
+    return row.box.width <= MAX_LABEL_WIDTH * row.size and not row.tokens
+
+
+def _measure_gap(previous: TextRow | Table | None, item: TextRow | Table) -> float | None:
+    """Return the gap in line heights, or None unless both are rows and `item` is the lower."""
+    if not isinstance(previous, TextRow) or not isinstance(item, TextRow):
+        return None
+    if item.box.center_y < previous.box.bottom:
+        return None
+    return (item.box.top - previous.box.bottom) / min(previous.size, item.size)
+
+
+def _estimate_line_gap(gaps: Sequence[float | None]) -> float:
+    """Return the usual gap between the lines of one paragraph."""
+    line_gaps = [max(gap, 0) for gap in gaps if gap is not None and gap < MAX_LINE_GAP]
+    return statistics.median_low(line_gaps) if line_gaps else 0
+
+
+def _build_line(row: TextRow, body_size: float, starts_paragraph: bool) -> Line:
+    prominence = row.size / body_size
+    return Line(
+        text=PHRASE_SEPARATOR.join(phrase.text for phrase in row.phrases),
+        prominence=1.0 if abs(prominence - 1) < BODY_SIZE_TOLERANCE else round(prominence, 2),
+        confidence=compute_confidence(row.words),
+        starts_paragraph=starts_paragraph,
+        box=row.box,
+    )

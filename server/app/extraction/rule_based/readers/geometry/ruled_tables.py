@@ -1,0 +1,103 @@
+"""Builds tables from the words inside grids of rules."""
+
+from bisect import bisect_left
+from collections import Counter, defaultdict
+from collections.abc import Sequence
+from typing import NamedTuple
+
+from app.extraction.rule_based.document import Box, Cell, Table, merge_boxes
+from app.extraction.rule_based.readers.geometry.rule_grids import find_grids
+from app.extraction.rule_based.readers.geometry.text_rows import (
+    compute_confidence,
+    group_text_rows,
+    join_words,
+)
+from app.extraction.rule_based.readers.page import Rules, Word
+
+MIN_ROW_COUNT = 2
+MIN_COLUMN_COUNT = 2
+MIN_UNRULED_ROW_COUNT = 4
+
+WordsByCell = dict[Box, list[Word]]
+
+
+class RuledTable(NamedTuple):
+    table: Table
+    box: Box
+
+
+def find_ruled_tables(
+    words: Sequence[Word], rules: Rules, text_size: float
+) -> tuple[list[RuledTable], list[Word]]:
+    """Return the tables that `rules` draw, and the words outside them."""
+    tables = []
+    remaining_words = list(words)
+    for cell_boxes in sorted(find_grids(rules, text_size), key=len, reverse=True):
+        cells = _drop_unruled_rows(_assign_words(remaining_words, cell_boxes))
+        if _is_table(cells):
+            tables.append(RuledTable(_build_table(cells), merge_boxes(list(cells))))
+            table_words = {word for cell_words in cells.values() for word in cell_words}
+            remaining_words = [word for word in remaining_words if word not in table_words]
+    return tables, remaining_words
+
+
+def _assign_words(words: list[Word], cell_boxes: list[Box]) -> WordsByCell:
+    sorted_words = sorted(words, key=lambda word: word.box.center_y)
+    y_values = [word.box.center_y for word in sorted_words]
+    cells: WordsByCell = defaultdict(list)
+    for box in cell_boxes:
+        for word in sorted_words[
+            bisect_left(y_values, box.top) : bisect_left(y_values, box.bottom)
+        ]:
+            if box.contains_center(word.box):
+                cells[box].append(word)
+    return cells
+
+
+def _drop_unruled_rows(cells: WordsByCell) -> WordsByCell:
+    """Leave to alignment each grid row that holds a list of dates or times without rules."""
+    has_list_by_top: dict[float, bool] = {}
+    list_tops = {box.top for box, words in cells.items() if _is_unruled_list(words)}
+    for box in sorted(cells, key=lambda box: box.left):
+        # A date or time in a cell further left applies to the whole list, so that row stays.
+        if box.top in list_tops and any(row.tokens for row in group_text_rows(cells[box])):
+            has_list_by_top.setdefault(box.top, _is_unruled_list(cells[box]))
+    return {box: words for box, words in cells.items() if not has_list_by_top.get(box.top)}
+
+
+def _is_unruled_list(words: list[Word]) -> bool:
+    labels = [row.phrases[0] for row in group_text_rows(words)]
+    if len(labels) < MIN_UNRULED_ROW_COUNT:
+        return False
+    type_counts = Counter(
+        label.leading_token_type
+        for label in labels
+        if label.leading_token_type and not label.has_description
+    )
+    return max(type_counts.values(), default=0) >= MIN_UNRULED_ROW_COUNT
+
+
+def _is_table(cells: WordsByCell) -> bool:
+    cell_counts = Counter(box.top for box in cells).values()
+    return sum(cell_count >= MIN_COLUMN_COUNT for cell_count in cell_counts) >= MIN_ROW_COUNT
+
+
+def _build_table(cells: WordsByCell) -> Table:
+    """Index the rows and columns in which some text starts, which omits empty spacers."""
+    tops = sorted({box.top for box in cells})
+    lefts = sorted({box.left for box in cells})
+    table_cells = []
+    for box in sorted(cells, key=lambda box: (box.top, box.left)):
+        row_index, column_index = tops.index(box.top), lefts.index(box.left)
+        table_cells.append(
+            Cell(
+                text=join_words(cells[box]),
+                row_index=row_index,
+                column_index=column_index,
+                row_span=bisect_left(tops, box.bottom) - row_index,
+                column_span=bisect_left(lefts, box.right) - column_index,
+                confidence=compute_confidence(cells[box]),
+                box=box,
+            )
+        )
+    return Table(tuple(table_cells))

@@ -1,0 +1,65 @@
+"""Finds the horizontal and vertical rules of a rendered or photographed page.
+
+A rule is a long straight edge in any color channel. Edges are local, so the same test covers drawn
+lines, boundaries between fills, dark mode and uneven lighting.
+"""
+
+from collections.abc import Sequence
+
+import cv2
+import numpy as np
+
+from app.extraction.rule_based.document import Box
+from app.extraction.rule_based.readers.page import Rule, Rules
+from app.extraction.rule_based.readers.raster.arrays import Pixels, slice_box
+
+MIN_EDGE_CONTRAST = 8
+MAX_TEXT_COVERAGE = 0.7
+
+# In line heights.
+MIN_HORIZONTAL_LENGTH = 1.5
+MIN_VERTICAL_LENGTH = 0.9
+
+# The difference between the pixels below and above, each averaged over 3 columns.
+EDGE_KERNEL = np.array([[-1, -1, -1], [0, 0, 0], [1, 1, 1]]) / 3
+
+
+def detect_rules(pixels: Pixels, text_boxes: Sequence[Box], text_size: float) -> Rules:
+    """Return the rules in `pixels`. An edge mostly inside `text_boxes` is a glyph stroke."""
+    text_mask = np.zeros(pixels.shape[:2], dtype=np.uint8)
+    for box in text_boxes:
+        slice_box(text_mask, box).fill(1)
+
+    horizontal_rules = _detect_horizontal_rules(
+        pixels, text_mask, MIN_HORIZONTAL_LENGTH * text_size
+    )
+    vertical_rules = _detect_horizontal_rules(
+        cv2.transpose(pixels), text_mask.T, MIN_VERTICAL_LENGTH * text_size
+    )
+    return Rules(horizontal_rules, vertical_rules)
+
+
+def _detect_horizontal_rules(
+    pixels: Pixels, text_mask: Pixels, min_length: float
+) -> tuple[Rule, ...]:
+    edge_mask = cv2.bitwise_or(
+        _mask_long_edges(pixels, EDGE_KERNEL, min_length),
+        _mask_long_edges(pixels, -EDGE_KERNEL, min_length),
+    )
+    contours, _ = cv2.findContours(edge_mask, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_NONE)
+
+    rules = []
+    for contour in contours:
+        x_values, y_values = contour.reshape(-1, 2).T
+        if text_mask[y_values, x_values].mean() <= MAX_TEXT_COVERAGE:
+            rules.append(Rule(float(y_values.mean()), int(x_values.min()), int(x_values.max())))
+    return tuple(rules)
+
+
+def _mask_long_edges(pixels: Pixels, kernel: Pixels, min_length: float) -> Pixels:
+    """Mask the horizontal runs of `min_length` pixels that respond positively to `kernel`."""
+    contrast = cv2.filter2D(pixels, -1, kernel)
+    flat_mask = cv2.inRange(contrast, np.zeros(3), np.full(3, MIN_EDGE_CONTRAST - 1.0))
+    # An even kernel length would shift the result by one pixel.
+    run_kernel = np.ones((1, round(min_length) | 1), dtype=np.uint8)
+    return cv2.morphologyEx(cv2.bitwise_not(flat_mask), cv2.MORPH_OPEN, run_kernel)
