@@ -1,0 +1,39 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { useServices } from './context/ServicesContext';
+import { useTheme } from './context/ThemeContext';
+import { useTrackEvent } from './hooks/useTrackEvent';
+import { Navigation } from './Navigation';
+import { CrashScreen } from './screens/CrashScreen';
+import { fontAssets } from './theme/typography';
+
+/** Holds the splash screen until the fonts have loaded, then shows the screens. */
+export function AppContent() {
+  const { appearance } = useServices();
+  const { colorScheme } = useTheme();
+  const trackEvent = useTrackEvent();
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const isReady = areFontsLoaded || Boolean(fontError);
+
+  useEffect(() => {
+    if (isReady) {
+      appearance.hideSplashScreen();
+      trackEvent('app_opened');
+    }
+  }, [isReady, appearance, trackEvent]);
+
+  if (!isReady) {
+    return null;
+  }
+  return (
+    <>
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <ErrorBoundary FallbackComponent={CrashScreen}>
+        <Navigation />
+      </ErrorBoundary>
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { useCallback, useRef, useState } from 'react';
+
+import { DialogContext } from '../../context/DialogContext';
+import { Dialog } from './Dialog';
+
+/** Shows requested dialogs one at a time, in order. */
+export function DialogProvider({ children }) {
+  const [requests, setRequests] = useState([]);
+  const lastRequestIdRef = useRef(0);
+  const [request] = requests;
+
+  const showDialog = useCallback((options) => {
+    lastRequestIdRef.current += 1;
+    const id = lastRequestIdRef.current;
+    return new Promise((resolve) => {
+      setRequests((queuedRequests) => [...queuedRequests, { id, options, resolve }]);
+    });
+  }, []);
+
+  function handleClose(value) {
+    setRequests((queuedRequests) => queuedRequests.slice(1));
+    request.resolve(value);
+  }
+
+  return (
+    <DialogContext value={showDialog}>
+      {children}
+      {request && <Dialog key={request.id} {...request.options} onClose={handleClose} />}
+    </DialogContext>
+  );
+}

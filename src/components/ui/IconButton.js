@@ -1,0 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+export function IconButton({ icon, color, size = 'lg', children, ...props }) {
+  return (
+    <Touchable style={styles.button} {...props}>
+      <Icon icon={icon} size={size} color={color} />
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,6 @@
+export const queryKeys = {
+  capture: ['capture'],
+  captureList: ['captureList'],
+  sharedItems: ['sharedItems'],
+  settings: ['settings'],
+};
