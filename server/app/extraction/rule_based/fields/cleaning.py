@@ -1,0 +1,49 @@
+"""Removes what is left dangling when tokens are cut out of a text."""
+
+import re
+
+from app.extraction.rule_based.tokens.rule import compile_pattern
+
+EDGE_CHARACTERS = " \t,;:.-–—―~|｜/\\·•*+=_>…，；：。、"
+BRACKET_PAIRS = ("()", "[]", "（）", "【】")
+MAX_CONNECTOR_LENGTH = 30
+
+EMOJI_PATTERN = re.compile(
+    "[\U0001f000-\U0001faff\u2300-\u23ff\u25a0-\u27bf\u2b00-\u2bff\ufe0f\u200d]"
+)
+ALPHANUMERIC_PATTERN = re.compile(r"[^\W_]")
+CONNECTOR = (
+    r"(?:on|at|from|by|between|and|every|is|are|starting|beginning|until|around|of|for|in|the|to)"
+)
+TRAILING_CONNECTOR_PATTERN = compile_pattern(
+    rf"(?:(?:^|[ ,]+)(?<!check[ ])(?<!sign[ ])(?:{CONNECTOR}|[@&]))+$|[将定]?于$|^[从在自至到起]$"
+)
+
+
+def has_content(text: str) -> bool:
+    return ALPHANUMERIC_PATTERN.search(text) is not None
+
+
+def clean_field(text: str) -> str:
+    """Strip emoji, edge punctuation and unpaired brackets; "" if no letter or digit remains."""
+    if not has_content(text):
+        return ""
+    text = " ".join(EMOJI_PATTERN.sub(" ", text).split()).strip(EDGE_CHARACTERS)
+    for opening, closing in BRACKET_PAIRS:
+        is_enclosed = text.rfind(opening) == 0 and text.endswith(closing)
+        is_unpaired = text.count(opening) != text.count(closing)
+        if is_enclosed or is_unpaired or text.startswith(closing):
+            text = _strip_brackets(text, opening, closing)
+    return text
+
+
+def remove_trailing_connector(text: str) -> str:
+    """Remove the word that led to a token: "Dentist on" becomes "Dentist"."""
+    text = text.strip()
+    match = TRAILING_CONNECTOR_PATTERN.search(text, max(0, len(text) - MAX_CONNECTOR_LENGTH))
+    return text[: match.start()] if match else text
+
+
+def _strip_brackets(text: str, opening: str, closing: str) -> str:
+    text = text.strip(EDGE_CHARACTERS + opening + closing)
+    return text + closing if text.count(opening) > text.count(closing) else text

@@ -1,0 +1,83 @@
+"""Labels that name the role of the text after them: "Where:", 时间：, "Speaker:"."""
+
+from enum import StrEnum, auto
+
+from app.extraction.rule_based.tokens.rule import HAN, compile_pattern
+
+
+class Role(StrEnum):
+    TITLE = auto()
+    START = auto()
+    END = auto()
+    WHEN = auto()
+    LOCATION = auto()
+    PERSON = auto()
+    NOTE = auto()
+    # A date under this label belongs to the document, not to an event.
+    METADATA = auto()
+
+
+QUALIFIER = r"(?:(?:event|class|course|meeting|exam|appointment|talk|session|seminar)[ ]){0,2}"
+CHINESE_QUALIFIER = r"(?:活动|会议|讲座|报告|上课|授课|考试|比赛|培训|演出|课程|举办|直播|面试|答辩|宣讲|就诊|预约)?"
+LABELS_BY_ROLE = {
+    Role.TITLE: rf"""
+        {QUALIFIER}(?:title|topic|subject) | what | (?:event|course|module|class|activity)(?:[ ]name)?
+        | {CHINESE_QUALIFIER}(?:主\s*题|题\s*目|标题|名称|科目) | 课程 | 活动 | 事项
+    """,
+    Role.START: r"(?:starts?|begins?)(?:[ ](?:date|time))? | 开始(?:时间|日期)?",
+    Role.END: r"(?:ends?|finish)(?:[ ](?:date|time))? | 结束(?:时间|日期)?",
+    Role.WHEN: rf"""
+        {QUALIFIER}(?:(?:date|day)s?(?:[ ]?(?:and|&|/)[ ]?times?)?|times?) | when
+        | {CHINESE_QUALIFIER}(?:时\s*间|日\s*期)(?:地点|安排)?
+    """,
+    Role.LOCATION: rf"""
+        {QUALIFIER}(?:location|venue|place|room|classroom|address|building) | where
+        | (?:{HAN}{{2}})?(?:地\s*点|地\s*址) | 教室 | 场地 | 会场 | 考场
+    """,
+    Role.PERSON: rf"""
+        (?:speaker|presenter|instructor|teacher|lecturer|tutor|professor|host|chair|moderator
+            |panell?ist|coach|organi[sz]er|facilitator)s?
+        | (?:主讲|报告|主持|演讲|分享)(?:人|嘉宾)? | (?:{HAN}{{2}})?(?:教师|老师) | 讲师 | 嘉宾
+    """,
+    Role.NOTE: r"notes? | details | description | cost | price | fee | bring | contact | 备注 | 说明 | 注",
+    Role.METADATA: r"""
+        from | to | cc | sent | (?:last[ ])?(?:updated|modified|revised)(?:[ ]on)?
+        | (?:date[ ])?(?:posted|published|printed|issued|created|generated)(?:[ ]on)?
+        | (?:发布|发送|更新|打印|制表|发文)(?:时间|日期)
+    """,
+}
+ICONS_BY_ROLE = {Role.WHEN: "📅📆🗓⏰🕐🕒🕖", Role.LOCATION: "📍"}
+
+LABEL = "|".join(f"(?P<{role}>{labels})" for role, labels in LABELS_BY_ROLE.items())
+LEADING_LABEL_PATTERN = compile_pattern(rf"[^\w一-鿿]{{0,4}}(?:{LABEL})[ ]*[:：】][:：\s]*")
+INLINE_LABEL_PATTERN = compile_pattern(rf"(?<=[\s,，;；/])(?=(?:{LABEL})[ ]?[:：])")
+
+
+def split_label(text: str) -> tuple[Role | None, str]:
+    """Return the role that the start of `text` names, and the text after the label."""
+    if match := LEADING_LABEL_PATTERN.match(text):
+        return Role(str(match.lastgroup)), text[match.end() :]
+    for role, icons in ICONS_BY_ROLE.items():
+        if text.startswith(tuple(icons)):
+            return role, text[1:].strip()
+    return None, text
+
+
+def is_bare_label(text: str) -> bool:
+    """Return whether `text` is a label, with or without its colon, and nothing else."""
+    return LEADING_LABEL_PATTERN.fullmatch(f"{text}:") is not None
+
+
+def split_at_labels(text: str) -> list[str]:
+    """Split "时间：14:00 地点：A101" before each label."""
+    if ":" not in text and "：" not in text:
+        return [text]
+    parts = []
+    start = 0
+    for match in INLINE_LABEL_PATTERN.finditer(text):
+        # "Time:" also matches inside "Start Time:".
+        leading_label = LEADING_LABEL_PATTERN.match(text, start)
+        if leading_label is None or leading_label.end() <= match.start():
+            parts.append(text[start : match.start()])
+            start = match.start()
+    return [*parts, text[start:]]
