@@ -16,8 +16,8 @@ async def cancel_on_timeout_or_disconnect(
 ) -> AsyncIterator[None]:
     """Cancel the block and raise `timeout_code`. The body of `request` must have been read."""
     try:
-        async with asyncio.timeout(REQUEST_TIMEOUT_SECONDS) as timeout:
-            listener_task = asyncio.create_task(_expire_on_disconnect(request, timeout))
+        async with asyncio.timeout(REQUEST_TIMEOUT_SECONDS) as timeout_scope:
+            listener_task = asyncio.create_task(_expire_on_disconnect(request, timeout_scope))
             try:
                 yield
             finally:
@@ -26,8 +26,8 @@ async def cancel_on_timeout_or_disconnect(
         raise ApiError(timeout_code, "request processing timed out") from error
 
 
-async def _expire_on_disconnect(request: Request, timeout: asyncio.Timeout) -> None:
+async def _expire_on_disconnect(request: Request, timeout_scope: asyncio.Timeout) -> None:
     # After the body, the only remaining ASGI message is `http.disconnect`.
     await request.receive()
-    if not timeout.expired():
-        timeout.reschedule(asyncio.get_running_loop().time())
+    if not timeout_scope.expired():
+        timeout_scope.reschedule(asyncio.get_running_loop().time())

@@ -2,7 +2,7 @@
 
 from collections.abc import AsyncIterator, Callable
 from contextlib import AsyncExitStack, asynccontextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -43,19 +43,43 @@ async def open_services(settings: Settings) -> AsyncIterator[Services]:
     async with AsyncExitStack() as exit_stack:
         database_engine = create_database_engine(settings.database_url)
         exit_stack.push_async_callback(database_engine.dispose)
-        extractor, file_pool = _start_rule_based_extractor(settings, exit_stack)
+        if settings.extractor is ExtractorName.LLM:
+            extractor, file_pool = _start_llm_extractor(settings, exit_stack)
+        else:
+            extractor, file_pool = _start_rule_based_extractor(settings, exit_stack)
         yield Services(settings.extractor, extractor, file_pool, database_engine)
+
+
+def _start_llm_extractor(
+    settings: Settings, exit_stack: AsyncExitStack
+) -> tuple[Extractor, WorkerPool]:
+    # Each extractor is imported on use, so that a server loads the libraries of only one.
+    from app.extraction.llm.client import ModelClient
+    from app.extraction.llm.extractor import LlmExtractor
+
+    client = ModelClient(
+        model_name=settings.llm_model,
+        base_url=str(settings.llm_base_url),
+        api_key=settings.llm_api_key.get_secret_value(),
+    )
+    exit_stack.push_async_callback(client.aclose)
+    file_pool = _start_pool(_build_file_pool_options(settings, initializer=None), exit_stack)
+    return LlmExtractor(client, file_pool), file_pool
 
 
 def _start_rule_based_extractor(
     settings: Settings, exit_stack: AsyncExitStack
 ) -> tuple[Extractor, WorkerPool]:
-    # Imported here so that a server with a hosted model does not load the OCR libraries.
-    from app.extraction.rule_based.extractor import RuleBasedExtractor
-    from app.extraction.rule_based.readers.ocr import load_ocr_engine
+    from app.extraction.rule_based.extractor import (
+        RuleBasedExtractor,
+        initialize_file_worker,
+        initialize_text_worker,
+    )
 
-    text_pool = _start_pool(TEXT_POOL_OPTIONS, exit_stack)
-    file_pool = _start_pool(_build_file_pool_options(settings, load_ocr_engine), exit_stack)
+    text_pool = _start_pool(
+        replace(TEXT_POOL_OPTIONS, initializer=initialize_text_worker), exit_stack
+    )
+    file_pool = _start_pool(_build_file_pool_options(settings, initialize_file_worker), exit_stack)
     return RuleBasedExtractor(text_pool, file_pool), file_pool
 
 

@@ -5,6 +5,7 @@ import ipaddress
 import math
 import secrets
 from collections import OrderedDict
+from typing import cast
 
 from pyrate_limiter import Duration, InMemoryBucket, MonotonicClock, Rate, RateItem
 from starlette.types import ASGIApp, Receive, Scope, Send
@@ -34,10 +35,11 @@ class RateLimiter:
 
         bucket = self._buckets[client_key]
         bucket.leak(timestamp_ms)
-        decision = bucket.put_decision(RateItem("request", timestamp_ms))
-        if decision.allowed:
+        item = RateItem("request", timestamp_ms)
+        if bucket.put(item):
             return None
-        return math.ceil(decision.retry_after_ms / Duration.SECOND.value)
+        retry_after_ms = cast(int, bucket.waiting(item))
+        return math.ceil(retry_after_ms / Duration.SECOND.value)
 
     def _evict_expired_buckets(self, timestamp_ms: int) -> None:
         while self._buckets:
