@@ -55,7 +55,14 @@ module.exports = defineConfig([
   },
   { files: TEST_FILES, languageOptions: { globals: { ...globals.jest, ...globals.node } } },
   {
-    files: ['**/*.config.js', 'benchmarks/**', 'e2e/**/*.js', 'plugins/**', 'scripts/**'],
+    files: [
+      '**/*.config.js',
+      'benchmarks/**',
+      'dev/start.js',
+      'e2e/**/*.js',
+      'plugins/**',
+      'scripts/**',
+    ],
     languageOptions: { globals: globals.node },
   },
 ]);
