@@ -7,6 +7,7 @@ import { MAX_DEFAULT_DURATION_MINUTES, MIN_DEFAULT_DURATION_MINUTES } from './li
 const dateSchema = z.iso.date();
 const timeSchema = z.iso.time({ precision: -1 });
 const wallClockSchema = z.iso.datetime({ local: true, precision: -1 });
+const eventTimeSchema = z.union([wallClockSchema, dateSchema]);
 const optionalTextSchema = z.string().nullable().default(null);
 const sourceKindSchema = z.enum(['image', 'pdf', 'text', 'link']);
 const dateRangeSchema = z.object({ startDate: dateSchema, endDate: dateSchema });
@@ -43,8 +44,8 @@ export const extractedEventSchema = z.object({
 const writtenEventSchema = z.object({
   title: z.string(),
   allDay: z.boolean(),
-  start: z.union([wallClockSchema, dateSchema]),
-  end: z.union([wallClockSchema, dateSchema]),
+  start: eventTimeSchema,
+  end: eventTimeSchema,
   timeZone: z.string(),
   location: optionalTextSchema,
   notes: optionalTextSchema,
@@ -67,6 +68,15 @@ const deviceEventSchema = z.object({
   writtenEventIndex: z.int().default(0),
 });
 
+// A createEvent call whose result is not recorded yet. It outlives a killed process.
+const pendingWriteSchema = z.object({
+  calendarId: z.string(),
+  occurrenceDate: dateSchema.nullable(),
+  event: writtenEventSchema,
+  // Events with the same title and start that the calendar held before the call.
+  duplicateEventIds: z.array(z.string()),
+});
+
 export const draftSchema = z.object({
   id: z.string(),
   captureId: z.string(),
@@ -75,8 +85,8 @@ export const draftSchema = z.object({
   title: z.string(),
   allDay: z.boolean(),
   // Wall-clock times in `timeZone`; for an all-day event, dates with an inclusive `end`.
-  start: z.union([wallClockSchema, dateSchema]),
-  end: z.union([wallClockSchema, dateSchema]),
+  start: eventTimeSchema,
+  end: eventTimeSchema,
   timeZone: z.string(),
   location: optionalTextSchema,
   notes: optionalTextSchema,
@@ -98,12 +108,7 @@ export const draftSchema = z.object({
   state: z.enum(['draft', 'saved', 'exported']).default('draft'),
   deviceEvents: z.array(deviceEventSchema).default([]),
   writtenEvents: z.array(writtenEventSchema).default([]),
-  // Set while device events are being created, so that one written but not recorded is recovered.
-  // `foreignDeviceEventIds` are the matching events that the calendar held beforehand.
-  unfinishedWrite: z
-    .object({ calendarId: z.string(), foreignDeviceEventIds: z.array(z.string()) })
-    .nullable()
-    .default(null),
+  pendingWrite: pendingWriteSchema.nullable().default(null),
   isChangedSinceSave: z.boolean().default(false),
   isManual: z.boolean().default(false),
   editedFields: z

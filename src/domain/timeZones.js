@@ -2,8 +2,14 @@
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 
 import { formatUtcWallClock, getTimePart, MS_PER_MINUTE, parseUtcWallClock } from './dates';
+import { normalizeText } from './text';
 
+const FUTURE_YEAR_COUNT = 5;
 const TIME_ZONE_NAMES = new Set(moment.tz.names());
+
+export const LAST_ZONE_DATA_YEAR = parseInt(moment.tz.dataVersion, 10) + FUTURE_YEAR_COUNT;
+// The dates of one instant in two zones differ by at most this many days.
+export const MAX_ZONE_DAY_DIFFERENCE = 2;
 
 export function isValidTimeZone(timeZone) {
   return TIME_ZONE_NAMES.has(timeZone);
@@ -75,4 +81,14 @@ export function listTimeZoneOptions(epochMs) {
       abbreviations: [...new Set(getZone(timeZone).abbrs)],
     }))
     .sort((first, second) => (first.city < second.city ? -1 : 1));
+}
+
+/** Matches `query` against each option's name, offset and abbreviations. */
+export function searchTimeZoneOptions(options, query) {
+  const normalizedQuery = normalizeText(query);
+  return options.filter(({ timeZone, city, offsetLabel, abbreviations }) =>
+    [timeZone, city, offsetLabel, ...abbreviations].some((text) =>
+      normalizeText(text).includes(normalizedQuery),
+    ),
+  );
 }

@@ -3,23 +3,22 @@
 import { groupBy } from '../collections';
 import { countDaysBetween, getWeekdayIndex } from '../dates';
 import { isWeeklyRule } from '../schedule/recurrence';
+import { normalizeText } from '../text';
 
-/** Returns a key that ignores letter case, character width and spacing. */
-export function normalizeText(text) {
-  return text.normalize('NFKC').toLowerCase().replace(/\s+/g, '');
+export function isWeeklyEvent(event) {
+  return isWeeklyRule(event.recurrence) || event.weekNumbers.length > 0;
 }
 
 /** A weekly event is identified by its weekday, because its date depends on the capture date. */
 export function getDayKey(event) {
-  const isWeekly = isWeeklyRule(event.recurrence) || event.weekNumbers.length > 0;
-  return isWeekly ? `weekday-${getWeekdayIndex(event.date)}` : event.date;
+  return isWeeklyEvent(event) ? `weekday-${getWeekdayIndex(event.date)}` : event.date;
 }
 
 export function getTitleKey(event) {
   return normalizeText(event.title);
 }
 
-function getDayAndTitleKey(event) {
+export function getDayAndTitleKey(event) {
   return `${getDayKey(event)} ${getTitleKey(event)}`;
 }
 

@@ -12,19 +12,19 @@ const CONTENT_FIELDS = [
   'excludedDates',
 ];
 
-/** Compares fields whose values are primitives or arrays of primitives. */
+/** Compares the JSON of each field. */
 export function listChangedFields(previous, next, fields) {
   return fields.filter((field) => JSON.stringify(previous[field]) !== JSON.stringify(next[field]));
 }
 
-export function hasSameContent(previous, next) {
+function hasSameContent(previous, next) {
   const hasSameTimeZone = next.allDay || previous.timeZone === next.timeZone;
   return hasSameTimeZone && listChangedFields(previous, next, CONTENT_FIELDS).length === 0;
 }
 
 /** True also for a draft whose save stopped part-way. */
 export function isInDeviceCalendar(draft) {
-  return draft.state === 'saved' || draft.deviceEvents.length > 0;
+  return draft.state === 'saved' || draft.deviceEvents.length > 0 || draft.pendingWrite !== null;
 }
 
 /** Raises SEQUENCE, and marks the saved or exported copy as outdated. */

@@ -8,8 +8,17 @@ import {
 } from '../dates';
 import { getStepDayCount, getUntilDate, parseRepeatRule, setUntilDate } from './recurrence';
 
+const UNBOUNDED_LOOKAHEAD_DAY_COUNT = 182;
+
 export function isUnboundedSeries(draft) {
   return draft.repeatRule !== null && getUntilDate(draft.repeatRule) === null;
+}
+
+/** Requires a repeat rule, and ignores its last day. */
+export function findRuleDateOnOrAfter(draft, date) {
+  const stepDayCount = getStepDayCount(parseRepeatRule(draft.repeatRule));
+  const stepCount = Math.max(0, Math.ceil(countDaysBetween(draft.start, date) / stepDayCount));
+  return addDays(getDatePart(draft.start), stepCount * stepDayCount);
 }
 
 /** Lists the dates in `dateRange` that the draft's rule generates, with its excluded dates. */
@@ -19,12 +28,10 @@ export function listRuleDates(draft, dateRange) {
   if (recurrence === null) {
     return isDateInRange(firstDate, dateRange) ? [firstDate] : [];
   }
-  const stepDayCount = getStepDayCount(recurrence);
-  const elapsedDayCount = Math.max(0, countDaysBetween(firstDate, dateRange.startDate));
-  const startDate = addDays(firstDate, Math.ceil(elapsedDayCount / stepDayCount) * stepDayCount);
+  const startDate = findRuleDateOnOrAfter(draft, dateRange.startDate);
   const endsInRange = recurrence.untilDate !== null && recurrence.untilDate < dateRange.endDate;
   const endDate = endsInRange ? recurrence.untilDate : dateRange.endDate;
-  return listDatesInRange({ startDate, endDate }, stepDayCount);
+  return listDatesInRange({ startDate, endDate }, getStepDayCount(recurrence));
 }
 
 export function isRuleDate(draft, date) {
@@ -38,10 +45,17 @@ export function isRuleDate(draft, date) {
 export function getSeriesDateRange(draft) {
   const startDate = getDatePart(draft.start);
   if (isUnboundedSeries(draft) && draft.excludedDates.length > 0) {
-    const stepDayCount = getStepDayCount(parseRepeatRule(draft.repeatRule));
-    return { startDate, endDate: addDays(draft.excludedDates.at(-1), stepDayCount) };
+    const endDate = findRuleDateOnOrAfter(draft, addDays(draft.excludedDates.at(-1), 1));
+    return { startDate, endDate };
   }
   return { startDate, endDate: getUntilDate(draft.repeatRule) ?? startDate };
+}
+
+/** Extends the series range of an unbounded series by half a year. */
+export function getLookaheadDateRange(draft) {
+  const { startDate, endDate } = getSeriesDateRange(draft);
+  const dayCount = isUnboundedSeries(draft) ? UNBOUNDED_LOOKAHEAD_DAY_COUNT : 0;
+  return { startDate, endDate: addDays(endDate, dayCount) };
 }
 
 /** Lists the dates in `dateRange` on which an occurrence starts. */

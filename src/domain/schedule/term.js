@@ -51,7 +51,7 @@ function applyTermBounds(draft, term) {
 }
 
 /** Lists the rule dates that `weekNumbers` omits, or that precede the term's first day. */
-export function listOmittedWeekDates(draft, term) {
+function listOmittedWeekDates(draft, term) {
   if (term === null || draft.weekNumbers.length === 0) {
     return [];
   }
@@ -80,8 +80,20 @@ export function applyTerm(draft, term) {
   return { ...boundedDraft, excludedDates: listExcludedDates(boundedDraft, term) };
 }
 
+/** Makes the draft's first date its own. The weeks that `weekNumbers` omits become skipped dates. */
+export function detachFromTermStart(draft, term) {
+  const skippedDates = [...draft.skippedDates, ...listOmittedWeekDates(draft, term)];
+  return { ...draft, followsTermStart: false, weekNumbers: [], skippedDates };
+}
+
 export function setTerm(capture, term) {
   return updateDrafts({ ...capture, term }, (draft) => applyTerm(draft, term));
+}
+
+/** Returns the capture's term, else `rememberedTerm` unless it has ended, else null. */
+export function prefillTerm(capture, rememberedTerm) {
+  const hasEnded = (rememberedTerm?.endDate ?? capture.captureDate) < capture.captureDate;
+  return capture.term ?? (hasEnded ? null : rememberedTerm);
 }
 
 function getBreakError({ startDate, endDate }, term) {

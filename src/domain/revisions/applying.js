@@ -1,0 +1,96 @@
+import { getSaveBlockerCode } from '../blockers';
+import { findSavedCalendarId } from '../calendar/deviceEvents';
+import { executeSteps } from '../calendar/execution';
+import { planSave } from '../calendar/planning';
+import { removeFromCalendar } from '../calendar/saving';
+import { pickFields } from '../collections';
+import { assertDraftCount } from '../drafts/editing';
+import { findDraft, isInDeviceCalendar } from '../drafts/updates';
+import { listDeletedEvents } from './changes';
+import { getPastPart, mergeCaptureSettings } from './merging';
+
+const SOURCE_FIELDS = ['sourceKind', 'sourceUri', 'sourceText', 'pageCount', 'captureDate'];
+const NO_DEVICE_EVENTS = { deviceEvents: [], writtenEvents: [], pendingWrite: null };
+
+// The past part of a changed series takes over the device events, so past occurrences stay.
+function listReplacementDrafts(draft, { nextDraft }, { today, term, createUuid }) {
+  const pastDraft = getPastPart(draft, today, term);
+  if (nextDraft === null) {
+    return pastDraft === null ? [] : [pastDraft];
+  }
+  if (pastDraft === null) {
+    return [{ ...nextDraft, ...pickFields(draft, Object.keys(NO_DEVICE_EVENTS)) }];
+  }
+  const id = createUuid();
+  return [
+    { ...nextDraft, ...NO_DEVICE_EVENTS },
+    { ...pastDraft, id, uid: id },
+  ];
+}
+
+function isReplacedDayOff(draft, changes) {
+  const isUnsavedDayOff = draft.slotStatus === 'not_working' && !isInDeviceCalendar(draft);
+  return (
+    isUnsavedDayOff && changes.some(({ nextDraft }) => nextDraft?.start.startsWith(draft.start))
+  );
+}
+
+function applyChanges(earlier, { revised, changes, today, createUuid }) {
+  const capture = mergeCaptureSettings(earlier, revised);
+  const options = { today, term: capture.term, createUuid };
+  const keptDrafts = earlier.drafts
+    .filter((draft) => !isReplacedDayOff(draft, changes))
+    .flatMap((draft) => {
+      const change = changes.find(({ previousDraft }) => previousDraft?.id === draft.id);
+      return change === undefined ? [draft] : listReplacementDrafts(draft, change, options);
+    });
+  const addedDrafts = changes
+    .filter(({ id, kind }) => kind === 'added' && findDraft(earlier, id) === null)
+    .map(({ nextDraft }) => ({ ...nextDraft, selected: true }));
+  const drafts = [...keptDrafts, ...addedDrafts];
+  assertDraftCount(drafts.length);
+  const draftEvents = drafts.map((draft) => draft.extractedEvent).filter(Boolean);
+  return { ...capture, drafts, extractedEvents: [...draftEvents, ...listDeletedEvents(earlier)] };
+}
+
+// Returns null for a draft that the revision does not write.
+function findTargetCalendarId(draft, earlier) {
+  const previousDraft = findDraft(earlier, draft.id);
+  if (previousDraft !== null) {
+    return previousDraft.sequence === draft.sequence ? null : findSavedCalendarId([previousDraft]);
+  }
+  return findSavedCalendarId(draft.selected ? [...earlier.drafts, draft] : [draft]);
+}
+
+function planRevisionSaves(earlier, capture, calendar) {
+  const { reminderMinutes } = capture;
+  return capture.drafts.flatMap((draft) => {
+    const calendarId = findTargetCalendarId(draft, earlier);
+    const isWritable = calendarId !== null && getSaveBlockerCode(draft, capture, calendar) === null;
+    return isWritable ? [planSave(draft, { calendar, calendarId, reminderMinutes })] : [];
+  });
+}
+
+/**
+ * Applies `revision`, which is `{ revised, changes, today, createUuid }`, to `earlier` and to the
+ * device calendar. `dependencies` are those of `earlier`. Rejects with its drafts still unrevised
+ * if the result has too many or a removal fails. A draft whose write fails or is blocked is left
+ * for an ordinary save.
+ */
+export async function applyRevision(earlier, revision, dependencies) {
+  const preview = applyChanges(earlier, revision);
+  const removedDraftIds = earlier.drafts
+    .map(({ id }) => id)
+    .filter((id) => findDraft(preview, id) === null);
+  const { error } = await removeFromCalendar(removedDraftIds, dependencies);
+  if (error !== null) {
+    throw error;
+  }
+  const capture = await dependencies.updateCapture((stored) => applyChanges(stored, revision));
+  return executeSteps(planRevisionSaves(earlier, capture, dependencies.calendar), dependencies);
+}
+
+/** Returns `capture` with the source of `sourceCapture`. */
+export function replaceSource(capture, sourceCapture) {
+  return { ...capture, ...pickFields(sourceCapture, SOURCE_FIELDS) };
+}
