@@ -12,7 +12,9 @@ const OPENAPI_PATH = path.join(SERVER_DIRECTORY, 'openapi.json');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'src/api/generated');
 
 function exportOpenApiDocument() {
-  const document = execFileSync(PYTHON_PATH, ['-m', 'app.export_openapi'], { cwd: SERVER_DIRECTORY });
+  const document = execFileSync(PYTHON_PATH, ['-m', 'app.export_openapi'], {
+    cwd: SERVER_DIRECTORY,
+  });
   fs.writeFileSync(OPENAPI_PATH, document);
 }
 

@@ -56,7 +56,10 @@ export function createApiClient(baseURL) {
         throw new AppError('request_cancelled', `POST ${path} was aborted by its signal`);
       }
       if (controller.signal.aborted) {
-        throw new AppError('request_timeout', `POST ${path} exceeded REQUEST_TIMEOUT_MS=${REQUEST_TIMEOUT_MS}`);
+        throw new AppError(
+          'request_timeout',
+          `POST ${path} exceeded REQUEST_TIMEOUT_MS=${REQUEST_TIMEOUT_MS}`,
+        );
       }
       if (error.response) {
         throw createResponseError(error.response);

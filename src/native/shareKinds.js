@@ -1,0 +1,19 @@
+// Chinese prose has no spaces, so its punctuation also ends a URL.
+const SINGLE_URL_PATTERN = /^https?:\/\/[^\s，。；！？、]+$/i;
+// The iOS extension reports HEIC, and some Android apps any file, as application/octet-stream.
+const IMAGE_EXTENSION_PATTERN = /\.(avif|hei[cf]|jpe?g|png|webp)$/i;
+const PDF_EXTENSION_PATTERN = /\.pdf$/i;
+
+export function classifySharedText(text) {
+  return SINGLE_URL_PATTERN.test(text) ? { kind: 'link', url: text } : { kind: 'text', text };
+}
+
+export function getSharedFileKind({ mimeType, fileName }) {
+  if (mimeType === 'application/pdf' || PDF_EXTENSION_PATTERN.test(fileName)) {
+    return 'pdf';
+  }
+  if (mimeType?.startsWith('image/') || IMAGE_EXTENSION_PATTERN.test(fileName)) {
+    return 'image';
+  }
+  return 'unsupported';
+}

@@ -1,0 +1,5 @@
+import { openSettings } from 'expo-linking';
+
+export const systemSettings = {
+  openAppSettings: () => openSettings(),
+};
