@@ -1,8 +1,14 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from '../src/App';
-import { createFakeServices } from './fakes/services';
+import { createPreviewServices } from './browser/services';
 
-const services = createFakeServices();
+async function startPreview() {
+  const urlParameters = new URLSearchParams(window.location.search);
+  const services = await createPreviewServices(urlParameters);
+  // Playwright and the browser console drive the remaining fakes through this global.
+  window.previewServices = services;
+  registerRootComponent(() => <App services={services} />);
+}
 
-registerRootComponent(() => <App services={services} />);
+startPreview();

@@ -1,7 +1,9 @@
-import moment from 'moment-timezone';
-import { Platform } from 'react-native';
-
+import { moveToDate } from '../../src/domain/dates';
 import { AppError } from '../../src/domain/errors';
+import { listRuleDates } from '../../src/domain/schedule/occurrences';
+import { formatRepeatRule } from '../../src/domain/schedule/recurrence';
+import { toEpochMs } from '../../src/domain/timeZones';
+import { canStoreSeries } from '../../src/native/calendarEvents';
 import { createFaultInjector } from './faultInjector';
 
 const DEFAULT_CALENDARS = [
@@ -21,36 +23,16 @@ const DEFAULT_CALENDARS = [
   },
   { id: 'work', title: 'Work', sourceName: 'Google', color: '#A8420F', isSystemDefault: false },
 ];
-const DAY_COUNT_BY_FREQUENCY = { DAILY: 1, WEEKLY: 7 };
 
-function listOccurrenceDates(firstDate, recurrence, rangeEndDate) {
-  if (recurrence === null) {
-    return [firstDate];
-  }
-  const lastDate = recurrence.untilDate ?? rangeEndDate;
-  const dayCount = DAY_COUNT_BY_FREQUENCY[recurrence.frequency] * recurrence.interval;
-  const dates = [];
-  for (
-    let date = firstDate;
-    date <= lastDate;
-    date = moment.utc(date).add(dayCount, 'days').format('YYYY-MM-DD')
-  ) {
-    dates.push(date);
-  }
-  return dates;
-}
-
-function listOccurrences(event, { startDate, endDate }) {
-  const { deviceEventId, title, allDay, timeZone, recurrence = null } = event;
-  const [firstDate, startTime] = event.start.split('T');
-  return listOccurrenceDates(firstDate, recurrence, endDate)
-    .filter((date) => date >= startDate && date <= endDate)
-    .map((date) => ({
-      deviceEventId,
-      title,
-      allDay,
-      start: allDay ? date : moment.tz(`${date}T${startTime}`, timeZone).valueOf(),
-    }));
+function listOccurrences(event, dateRange) {
+  const { deviceEventId, title, allDay, timeZone, recurrence } = event;
+  const repeatRule = recurrence ? formatRepeatRule(recurrence) : null;
+  return listRuleDates({ start: event.start, repeatRule }, dateRange).map((date) => ({
+    deviceEventId,
+    title,
+    allDay,
+    start: allDay ? date : toEpochMs(moveToDate(event, date).start, timeZone),
+  }));
 }
 
 export function createFakeCalendar() {
@@ -120,7 +102,7 @@ export function createFakeCalendar() {
       writeFaults.countCall();
       eventsById.delete(deviceEventId);
     },
-    canStoreSeries: ({ allDay, isBounded }) => Platform.OS !== 'android' || !(allDay || isBounded),
+    canStoreSeries,
   };
   return calendar;
 }

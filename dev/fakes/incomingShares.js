@@ -1,10 +1,17 @@
-const EMPTY_ITEM = { uri: null, name: null, text: null, url: null };
+const EMPTY_ITEM = {
+  uri: null,
+  name: null,
+  text: null,
+  url: null,
+  contentHash: null,
+  errorCode: null,
+};
 
 export function createFakeIncomingShares(files) {
   const queuedShares = [];
   let activeListener = null;
 
-  // The content stands in for its own hash: equal content gives an equal `contentHash`.
+  // A text stands in for its own hash, and a file's name and length for the file's.
   function createItem({ kind, text, url, ...file }) {
     if (kind === 'text') {
       return { ...EMPTY_ITEM, kind, text, contentHash: text };
@@ -13,10 +20,10 @@ export function createFakeIncomingShares(files) {
       return { ...EMPTY_ITEM, kind, url, contentHash: url };
     }
     if (kind === 'unsupported') {
-      return { ...EMPTY_ITEM, kind, name: file.name ?? null, contentHash: null };
+      return { ...EMPTY_ITEM, kind, name: file.name ?? null, errorCode: 'unsupported_file' };
     }
     const { uri, name } = files.addFile(file);
-    return { ...EMPTY_ITEM, kind, uri, name, contentHash: files.getFile(uri).content };
+    return { ...EMPTY_ITEM, kind, uri, name, contentHash: `${name}:${file.base64?.length}` };
   }
 
   return {
