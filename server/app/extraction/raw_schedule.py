@@ -31,17 +31,25 @@ class NumericDate:
 
 @dataclass(frozen=True)
 class WeekdayDate:
-    """A weekday alone. `week_offset` is 0 for "this Friday", 1 for "next Friday" and 下周三."""
+    """A weekday alone. `week_offset` is 0 for "this Friday", 1 for "next Friday" and 下周三.
+
+    With `base_date` ("Week of 4 May"), it is the first such weekday on or after that date.
+    """
 
     weekday: int
     week_offset: int | None = None
+    base_date: CalendarDate | NumericDate | None = None
 
 
 @dataclass(frozen=True)
 class RelativeDate:
-    """A number of days after the capture date: 0 for "today", 1 for "tomorrow"."""
+    """A number of days after the capture date: 0 for "today", 1 for "tomorrow".
+
+    With `base_date`, the days count from that date: 1 for "Day 2" of a conference.
+    """
 
     day_offset: int
+    base_date: CalendarDate | NumericDate | None = None
 
 
 RawDate = CalendarDate | NumericDate | WeekdayDate | RelativeDate

@@ -59,7 +59,8 @@ class DateResolver:
 
         resolved_dates = [self._resolve_relative_date(start) for start, _ in spans]
         for index, start in zip(partial_spans, starts, strict=True):
-            resolved_dates[index] = start.resolve(self.capture_date)
+            raw_start, _ = spans[index]
+            resolved_dates[index] = _advance_from_base(raw_start, start.resolve(self.capture_date))
         return resolved_dates
 
     def resolve_next_date(self, value: RawDate | None, earliest_date: date) -> ResolvedDate | None:
@@ -82,14 +83,14 @@ class DateResolver:
         return create_partial_date(value) if isinstance(value, CalendarDate) else None
 
     def _create_partial_span(self, span: RawSpan) -> PartialSpan | None:
-        start, end = (self._create_partial_date(value) for value in span)
+        start, end = (self._create_partial_date(_get_printed_date(value)) for value in span)
         if start is None:
             return None
         return PartialSpan(_inherit_from_end(start, end) if end else start, end)
 
     def _resolve_relative_date(self, value: RawDate | None) -> ResolvedDate | None:
         match value:
-            case RelativeDate(day_offset) if abs(day_offset) <= _MAX_DAY_OFFSET:
+            case RelativeDate(day_offset, base_date=None) if abs(day_offset) <= _MAX_DAY_OFFSET:
                 return ResolvedDate(self.capture_date + timedelta(days=day_offset))
             case WeekdayDate(weekday, int(week_offset)) if (
                 weekday in WEEKDAYS and abs(week_offset) <= _MAX_WEEK_OFFSET
@@ -112,7 +113,22 @@ def _list_numeric_dates(schedule: RawSchedule) -> list[NumericDate]:
         dates += [event.date, event.end_date]
         if event.recurrence:
             dates.append(event.recurrence.until_date)
-    return [value for value in dict.fromkeys(dates) if isinstance(value, NumericDate)]
+    printed_dates = dict.fromkeys(map(_get_printed_date, dates))
+    return [value for value in printed_dates if isinstance(value, NumericDate)]
+
+
+def _get_printed_date(value: RawDate | None) -> CalendarDate | NumericDate | None:
+    return value.base_date if isinstance(value, WeekdayDate | RelativeDate) else value
+
+
+def _advance_from_base(value: RawDate | None, printed_date: ResolvedDate) -> ResolvedDate:
+    """Apply the weekday or day offset of a `value` whose `base_date` is `printed_date`."""
+    match value:
+        case WeekdayDate(weekday):
+            return replace(printed_date, value=find_next_weekday(printed_date.value, weekday))
+        case RelativeDate(day_offset) if abs(day_offset) <= _MAX_DAY_OFFSET:
+            return replace(printed_date, value=printed_date.value + timedelta(days=day_offset))
+    return printed_date
 
 
 def _inherit_from_end(start: PartialDate, end: PartialDate) -> PartialDate:

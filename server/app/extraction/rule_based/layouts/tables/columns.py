@@ -1,0 +1,137 @@
+"""Identifies the columns of a table of one event a row, by their headers and their content."""
+
+from dataclasses import dataclass, replace
+from itertools import pairwise
+
+from app.extraction.rule_based.fields.locations import is_location
+from app.extraction.rule_based.layouts.tables.entries import is_vacant
+from app.extraction.rule_based.layouts.tables.field_values import read_field_timing
+from app.extraction.rule_based.layouts.tables.fields import (
+    TIMING_FIELDS,
+    TITLE_FIELDS,
+    Field,
+    classify_header,
+)
+from app.extraction.rule_based.layouts.tables.matrix import (
+    Matrix,
+    MatrixCell,
+    Row,
+    has_majority,
+    list_filled_cells,
+)
+from app.extraction.rule_based.timing import Timing
+
+_SAMPLE_ROW_COUNT = 40
+# Values of these fields resemble times and dates: room 2.15, a duration of 1:30.
+_HEADER_ONLY_FIELDS = (Field.LOCATION, Field.DURATION, Field.NOTES, Field.INDEX, Field.CODE)
+
+
+@dataclass(frozen=True)
+class Column:
+    """`sample_cells` are the first cells with content. `is_named` means the header gave `field`."""
+
+    index: int
+    header: MatrixCell
+    field: Field
+    is_named: bool
+    sample_cells: list[MatrixCell]
+
+
+def identify_columns(header: Row, rows: Matrix) -> list[Column]:
+    sample_rows = [row for row in rows if len(list_filled_cells(row)) > 1][:_SAMPLE_ROW_COUNT]
+    columns = []
+    for index, header_cell in enumerate(header):
+        cells = list_filled_cells(row[index] for row in sample_rows)
+        sample_cells = [cell for cell in cells if not is_vacant(cell.label)]
+        header_field = classify_header(header_cell.label)
+        field = _choose_field(header_cell, header_field, sample_cells)
+        columns.append(Column(index, header_cell, field, field is header_field, sample_cells))
+    return _mark_tracks(_mark_range_ends(columns), sample_rows)
+
+
+def select_columns(columns: list[Column], *fields: Field) -> list[Column]:
+    return [column for column in columns if column.field in fields]
+
+
+def _choose_field(header: MatrixCell, header_field: Field, cells: list[MatrixCell]) -> Field:
+    if header_field in _HEADER_ONLY_FIELDS:
+        return header_field
+    has_numbers = has_majority(cells, lambda cell: cell.label.isdecimal())
+    if header_field is Field.WEEKDAY and has_numbers and header.label.isascii():
+        # Numbers under 星期 are weekdays, but numbers under "Day" count the days.
+        return Field.INDEX
+    if header_field in TIMING_FIELDS:
+        has_values = any(
+            cell.month or read_field_timing(cell, header_field) != Timing() for cell in cells
+        )
+        return header_field if has_values else Field.NOTES
+    if has_majority(cells, lambda cell: cell.has_only_tokens):
+        return _classify_content(cells) or header_field
+    return header_field
+
+
+def _classify_content(cells: list[MatrixCell]) -> Field | None:
+    if has_majority(cells, lambda cell: cell.timing.date):
+        return Field.DATE
+    if has_majority(cells, lambda cell: cell.timing.has_time):
+        return Field.TIME
+    if has_majority(cells, lambda cell: cell.timing.has_day or cell.timing.has_time):
+        return Field.WEEKDAY
+    if has_majority(cells, lambda cell: cell.timing.week_numbers):
+        return Field.WEEKS
+    return Field.MONTH if has_majority(cells, lambda cell: cell.month) else None
+
+
+def _mark_range_ends(columns: list[Column]) -> list[Column]:
+    """Of two adjacent time or date columns, the second is the end unless it has its own header."""
+    marked_columns = list(columns)
+    filled_columns = [column for column in columns if column.sample_cells]
+    for previous, column in pairwise(filled_columns):
+        content_field = _classify_content(column.sample_cells)
+        has_own_header = bool(column.header.text) and column.header is not previous.header
+        if (
+            column.field in (Field.DATE, Field.TIME)
+            and previous.field in TIMING_FIELDS
+            and content_field is _classify_content(previous.sample_cells)
+            and not has_own_header
+        ):
+            marked_columns[column.index] = replace(column, field=Field.END)
+    return marked_columns
+
+
+def _mark_tracks(columns: list[Column], sample_rows: Matrix) -> list[Column]:
+    """Mark the columns of parallel sessions, each of which holds events of its own."""
+    candidates = select_columns(columns, Field.TRACK, Field.UNKNOWN, Field.SUBJECT)
+    candidates = [column for column in candidates if column.sample_cells]
+    has_tracks = len(candidates) > 1 and _has_track_evidence(columns, candidates, sample_rows)
+    track_indexes = {column.index for column in candidates} if has_tracks else set()
+    marked_columns = []
+    for column in columns:
+        if column.index in track_indexes:
+            column = replace(column, field=Field.TRACK)
+        elif column.field is Field.TRACK:
+            column = replace(column, field=Field.UNKNOWN)
+        marked_columns.append(column)
+    return marked_columns
+
+
+def _has_track_evidence(columns: list[Column], candidates: list[Column], rows: Matrix) -> bool:
+    track_count = sum(map(_is_track_like, candidates))
+    if select_columns(columns, *TITLE_FIELDS, Field.LOCATION, Field.PERSON):
+        return track_count > 1
+    first_index, second_index = candidates[0].index, candidates[1].index
+    has_plenary_row = any(
+        row[first_index] is not row[second_index]
+        and row[first_index].text == row[second_index].text
+        and not is_vacant(row[first_index].label)
+        for row in rows
+    )
+    return track_count > 0 or has_plenary_row
+
+
+def _is_track_like(column: Column) -> bool:
+    return (
+        column.field is Field.TRACK
+        or is_location(column.header.label)
+        or has_majority(column.sample_cells, lambda cell: cell.timing.start_time)
+    )

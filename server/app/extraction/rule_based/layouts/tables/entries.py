@@ -1,0 +1,102 @@
+"""Splits the text of a cell into the events that it lists, and completes them as RawEvents."""
+
+import re
+from bisect import bisect_right
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from itertools import pairwise
+
+from app.extraction.raw_schedule import RawEvent
+from app.extraction.rule_based.description import Description, split_description
+from app.extraction.rule_based.fields.cleaning import has_content
+from app.extraction.rule_based.fields.event_words import is_day_off
+from app.extraction.rule_based.layouts.lines.events import MIN_CONFIDENCE
+from app.extraction.rule_based.layouts.tables.matrix import MatrixCell
+from app.extraction.rule_based.timing import Timing, build_event, collect_timing
+from app.extraction.rule_based.tokens.rule import compile_pattern
+from app.extraction.rule_based.tokens.token_types import (
+    DateToken,
+    PeriodToken,
+    TimeToken,
+    TimeZoneToken,
+    Token,
+    WeekNumbersToken,
+    WeekParityToken,
+)
+from app.extraction.rule_based.tokens.tokenizer import remove_tokens
+from app.schemas import WarningCode
+
+TokenTypes = tuple[type[Token], ...]
+
+TIME_TOKEN_TYPES: TokenTypes = (TimeToken, TimeZoneToken)
+TERM_TOKEN_TYPES: TokenTypes = (WeekNumbersToken, WeekParityToken, PeriodToken)
+
+_VACANCY_PATTERN = compile_pattern(r"free(?:[ ]period)? | n/?a | nil | none | empty | x+ | 空")
+_ENTRY_SEPARATOR_PATTERN = re.compile(r"\n\s*\n|[-_=]{4,}")
+_CLAUSE_SEPARATOR_PATTERN = re.compile(r"[;；,，]| [/&+] ")
+
+
+@dataclass(frozen=True)
+class Entry:
+    timing: Timing
+    description: Description
+    confidence: float = 1.0
+
+    def to_event(self) -> RawEvent:
+        event = build_event(self.timing, self.description)
+        if self.confidence >= MIN_CONFIDENCE:
+            return event
+        return replace(event, warnings=(*event.warnings, WarningCode.LOW_CONFIDENCE))
+
+
+def is_vacant(text: str) -> bool:
+    """Return whether `text` only marks its cell as empty: "", "-", "Free", 无."""
+    return not has_content(text) or is_day_off(text) or bool(_VACANCY_PATTERN.fullmatch(text))
+
+
+def read_entries(cell: MatrixCell, token_types: TokenTypes) -> list[Entry]:
+    """Read the tokens of `token_types` as timing. Others stay in the title: "Black Friday"."""
+    if is_vacant(cell.label):
+        return []
+    entries = []
+    for paragraph in _ENTRY_SEPARATOR_PATTERN.split(cell.text):
+        for text in _split_paragraph(cell, paragraph.strip(), token_types):
+            tokens = _find_tokens(cell, text, token_types)
+            description = split_description(remove_tokens(text, tokens))
+            if tokens or description.title or description.location:
+                entries.append(Entry(collect_timing(tokens), description, cell.confidence))
+    return entries
+
+
+def append_notes(description: Description, *notes: str | None) -> Description:
+    return replace(description, notes="\n".join(filter(None, (description.notes, *notes))) or None)
+
+
+def _find_tokens(cell: MatrixCell, text: str, token_types: TokenTypes) -> list[Token]:
+    # A space for each line break keeps the positions, and joins a time range that wraps.
+    tokens = cell.tokenize_text(text.replace("\n", " "))
+    return [token for token in tokens if isinstance(token, token_types)]
+
+
+def _split_paragraph(cell: MatrixCell, text: str, token_types: TokenTypes) -> list[str]:
+    """Split where a token type repeats: two times, or two week ranges, belong to two events."""
+    tokens = _find_tokens(cell, text, token_types)
+    for anchor_type in (DateToken, TimeToken, WeekNumbersToken, WeekParityToken):
+        anchors = [token for token in tokens if isinstance(token, anchor_type)]
+        if len(anchors) <= 1:
+            continue
+        line_starts = [match.end() for match in re.finditer("\n", text)]
+        clause_starts = [match.end() for match in _CLAUSE_SEPARATOR_PATTERN.finditer(text)]
+        return _split_at_anchors(text, [0, *(line_starts or clause_starts)], anchors)
+    return [text]
+
+
+def _split_at_anchors(text: str, part_starts: list[int], anchors: Sequence[Token]) -> list[str]:
+    """Give each event as many parts before its anchor as the first event has."""
+    anchor_indexes = sorted({bisect_right(part_starts, anchor.start) - 1 for anchor in anchors})
+    leading_part_count = anchor_indexes[0]
+    boundaries = [
+        part_starts[max(index - leading_part_count, previous_index + 1)]
+        for previous_index, index in pairwise(anchor_indexes)
+    ]
+    return [text[start:end].strip() for start, end in pairwise([0, *boundaries, len(text)])]

@@ -1,0 +1,127 @@
+"""The vocabulary of table headers, in English and Chinese."""
+
+import re
+from enum import Enum, auto
+
+from app.extraction.rule_based.tokens.rule import compile_pattern
+
+
+class Field(Enum):
+    DATE = auto()
+    MONTH = auto()
+    WEEKDAY = auto()
+    TIME = auto()
+    START = auto()
+    END = auto()
+    PERIOD = auto()
+    WEEKS = auto()
+    DURATION = auto()
+    TITLE = auto()
+    SUBJECT = auto()
+    DESCRIPTION = auto()
+    CATEGORY = auto()
+    CODE = auto()
+    HOME_TEAM = auto()
+    AWAY_TEAM = auto()
+    LOCATION = auto()
+    PERSON = auto()
+    NOTES = auto()
+    INDEX = auto()
+    TRACK = auto()
+    UNKNOWN = auto()
+
+
+TIMING_FIELDS = frozenset(
+    {
+        Field.DATE,
+        Field.MONTH,
+        Field.WEEKDAY,
+        Field.TIME,
+        Field.START,
+        Field.END,
+        Field.PERIOD,
+        Field.WEEKS,
+    }
+)
+# In order of preference as the source of an event's title.
+TITLE_FIELDS = (Field.TITLE, Field.SUBJECT, Field.DESCRIPTION, Field.CODE, Field.CATEGORY)
+
+_MAX_HEADER_LENGTH = 40
+_ANNOTATION_PATTERN = re.compile(r"[(（\[].*|[:：.*]+$|^#+ ")
+
+# The first pattern that occurs in a header decides, so "Start Time" is START and not TIME.
+_PATTERN_SOURCES = {
+    Field.TRACK: r"""
+        \b(?:track|room|hall|stage|stream|studio|court|group|class|grade|year|session|section|lane)
+        [ -](?:\d{1,4}[a-z]?|[a-z]|[ivx]+)\b
+        | [a-z][ ]track$ | (?:会场|教室|论坛|会议室)[ ]?[\dA-Z一二三四五] | [主分]会场
+        | [\d一二三四五六七八九](?:班|年级|会场)
+    """,
+    Field.INDEX: r"^(?:\#|no|(?:s|sl|sr)\.?[ ]?no|序号|编号)$",
+    Field.DURATION: r"\b(?:duration|length)\b | 时长",
+    Field.WEEKS: r"""
+        ^(?:teaching[ ])?(?:weeks?|wks?)(?:[ ]?(?:no|\#|number))?$ | 周次|周数|起止周|教学周|^周$
+    """,
+    Field.START: r"""
+        \b(?:starts?|starting|begins?)\b | ^(?:from|(?:time[ ]|clock[ ])?in)$ | 开始|上班
+    """,
+    Field.END: r"""
+        \b(?:ends?|ending|finish)\b | ^(?:to|until|(?:time[ ]|clock[ ])?out)$ | 结束|下班
+    """,
+    Field.DATE: r"""
+        \bdates?\b | ^(?:when|due|deadline|w/c|week[ ](?:of|beginning|commencing))$ | 日期|^日$
+    """,
+    Field.TIME: r"""
+        \b(?:times?|timings?|timeslot|kick-?[ ]?off)\b | ^(?:hours?|slot|ko)$ | 时间|時間|时段
+    """,
+    Field.WEEKDAY: r"\b(?:week)?days?\b | 星期|周几",
+    Field.MONTH: r"^month$ | ^月份?$",
+    Field.PERIOD: r"^periods?$ | 节次|节数|课节|^节$",
+    Field.HOME_TEAM: r"^(?:home(?:[ ]team)?|team[ ]?[1a])$ | 主队",
+    Field.AWAY_TEAM: r"""
+        ^(?:(?:away|visiting)(?:[ ]team)?|visitors?|team[ ]?[2b]|opponents?|opposition)$ | 客队|对手
+    """,
+    Field.LOCATION: r"""
+        \b(?:locations?|venues?|where|place|address|site|facility)\b
+        | ^(?:(?:exam|class|meeting|lecture)[ ]?)?
+          (?: rooms?|rm|hall|building|bldg|campus|studio
+              |field|court|pitch|ground|stadium|arena|rink )
+          (?:[ ](?:no|number|name|\#)|[ ]?[/&].*)?$
+        | 地点|地點|教室|场地|场馆|考场|地址|校区|教学楼|球场|^会场$|^会议室$
+    """,
+    Field.PERSON: r"""
+        \b(?:teacher|instructor|lecturer|professor|tutor|speaker|presenter|facilitator|trainer|coach
+            |faculty|staff|chair|host|leader|lead|who|author|employee)s?\b
+        | 教师|老师|讲师|教练|嘉宾|讲者|人员|(?:讲|报告|负责|主持|分享)人
+    """,
+    Field.CODE: r"\b(?:code|abbreviation)\b | ^course[ ](?:no|number|id|\#)$ | 代码|课程编?号",
+    Field.CATEGORY: r"""
+        \b(?:type|category|format|component|shift|role|position|duty)\b
+        | 类型|类别|形式|性质|班次|岗位
+    """,
+    Field.TITLE: r"""
+        \b(?:title|topics?|events?|theme)\b | (?:course|subject|module|class|exam|unit|paper)[ ]name
+        | 名称|课程名|主题|题目|议题
+    """,
+    Field.NOTES: r"""
+        \b(?:notes?|remarks?|comments?|readings?|homework|slides|materials?|links?|due|out)\b
+        | 备注|作业|说明
+    """,
+    Field.SUBJECT: r"""
+        \b(?:subjects?|courses?|class(?:es)?|modules?|activit(?:y|ies)|sessions?|lectures?|lessons?
+            |exam(?:ination)?s?|papers?|talks?|workshop|agenda|program(?:me)?|item|what|name|tasks?
+            |assignments?|assessment|milestone|holidays?|match|fixture|game|meeting|schedule)\b
+        | 课程$|科目|活动|日程|议程|事项|项目|环节|安排|对阵|节日
+    """,
+    Field.DESCRIPTION: r"\b(?:description|contents?|details?|summary)\b | 内容|內容",
+}
+_PATTERNS = {field: compile_pattern(source) for field, source in _PATTERN_SOURCES.items()}
+
+
+def classify_header(header: str) -> Field:
+    """Return the field that `header` names, ignoring an annotation as in "Time (ET)"."""
+    name = _ANNOTATION_PATTERN.sub("", header[: 2 * _MAX_HEADER_LENGTH]).strip()
+    if not name or len(name) > _MAX_HEADER_LENGTH:
+        return Field.UNKNOWN
+    matching_fields = (field for field, pattern in _PATTERNS.items() if pattern.search(name))
+    return next(matching_fields, Field.UNKNOWN)

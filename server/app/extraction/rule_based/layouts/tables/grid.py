@@ -1,0 +1,169 @@
+"""Grids with days along one axis, and times, periods, weeks or activities along the other."""
+
+from collections.abc import Iterator
+from dataclasses import replace
+
+from app.extraction.raw_schedule import RawSchedule, SlotDefinition
+from app.extraction.rule_based.description import Description, split_description
+from app.extraction.rule_based.fields.locations import is_location
+from app.extraction.rule_based.layouts.table_context import TableContext
+from app.extraction.rule_based.layouts.tables.day_labels import attach_weekday, resolve_weekdays
+from app.extraction.rule_based.layouts.tables.day_sections import (
+    Day,
+    DaySection,
+    get_covered_dates,
+)
+from app.extraction.rule_based.layouts.tables.entries import (
+    TERM_TOKEN_TYPES,
+    TIME_TOKEN_TYPES,
+    Entry,
+    TokenTypes,
+    append_notes,
+    read_entries,
+)
+from app.extraction.rule_based.layouts.tables.field_values import convert_to_minutes
+from app.extraction.rule_based.layouts.tables.grid_blocks import Block, collect_blocks
+from app.extraction.rule_based.layouts.tables.matrix import has_majority, list_filled_cells
+from app.extraction.rule_based.layouts.tables.time_axis import Slot, is_day_part, read_slots
+from app.extraction.rule_based.timing import Timing, merge_timings
+from app.extraction.rule_based.tokens.rule import compile_pattern
+from app.extraction.rule_based.tokens.token_types import DateToken
+
+_MAX_BREAK_MINUTES = 30
+# Matched without spaces, since a break is often lettered across the days: L, U, N, C, H.
+_BREAK_PATTERN = compile_pattern(r"""
+    (?: (?:short|long|tea|coffee|morning|afternoon|lunch)?break | lunch(?:time)? | recess | interval
+        | 午休 | [午晚][饭餐] | 大?课间操?(?:休息)? | 休息 )+
+""")
+
+
+def has_time_axis(section: DaySection) -> bool:
+    slots = read_slots(section)
+    return len(slots) > 1 and has_majority(slots, lambda slot: slot.timing.has_time)
+
+
+def parse_grid(sections: list[DaySection], context: TableContext) -> RawSchedule | None:
+    entries: list[Entry] = []
+    slot_definitions: list[SlotDefinition] = []
+    for section in sections:
+        slots = [_remove_break(slot, section.days) for slot in read_slots(section)]
+        slot_definitions += _list_slot_definitions(slots)
+        section_entries = [
+            entry for day in section.days for entry in _read_day_entries(day, slots, context)
+        ]
+        entries += section_entries
+    if not entries:
+        return None
+    return RawSchedule(
+        events=tuple(entry.to_event() for entry in entries),
+        covered_dates=get_covered_dates(sections),
+        slot_definitions=tuple(slot_definitions),
+    )
+
+
+def _is_break(text: str) -> bool:
+    return _BREAK_PATTERN.fullmatch("".join(filter(str.isalnum, text))) is not None
+
+
+def _remove_break(slot: Slot, days: list[Day]) -> Slot:
+    cells = list_filled_cells(
+        cell for row in slot.rows for day in days for cell in day.select_cells(row)
+    )
+    return replace(slot, rows=[]) if _is_break("".join(cell.remainder for cell in cells)) else slot
+
+
+def _list_slot_definitions(slots: list[Slot]) -> Iterator[SlotDefinition]:
+    for slot in slots:
+        timing = slot.timing
+        if len(timing.slot_codes) == 1 and timing.start_time and timing.end_time:
+            yield SlotDefinition(timing.slot_codes[0], timing.start_time, timing.end_time)
+
+
+def _read_day_entries(day: Day, slots: list[Slot], context: TableContext) -> list[Entry]:
+    """Read one day from top to bottom. Equal entries in adjacent slots become one."""
+    is_timed = any(slot.timing.has_time for slot in slots)
+    token_types = _choose_token_types(day, is_timed=is_timed)
+    entries: list[Entry] = []
+    entry_indexes: dict[tuple[Timing, str, int], int] = {}
+    for block in collect_blocks(day, slots):
+        for cell_entry in read_entries(block.cell, token_types):
+            entry = _apply_axes(cell_entry, block, day, slots, context)
+            if not _is_event(entry, is_timed=is_timed):
+                continue
+            content = (cell_entry.timing, _fold_description(cell_entry.description))
+            index = entry_indexes.get((*content, block.first_slot_index - 1))
+            if index is not None and _is_adjacent(entries[index].timing, entry.timing):
+                entries[index] = _extend_entry(entries[index], entry.timing)
+            else:
+                index = len(entries)
+                entries.append(entry)
+            entry_indexes[*content, block.last_slot_index] = index
+    return entries
+
+
+def _choose_token_types(day: Day, *, is_timed: bool) -> TokenTypes:
+    """In a weekly timetable, a date in a cell is a remark ("from 3 March") and not the day."""
+    if day.timing.date is not None:
+        return TIME_TOKEN_TYPES
+    return (*TIME_TOKEN_TYPES, *TERM_TOKEN_TYPES) if is_timed else (*TIME_TOKEN_TYPES, DateToken)
+
+
+def _apply_axes(
+    entry: Entry, block: Block, day: Day, slots: list[Slot], context: TableContext
+) -> Entry:
+    block_slots = slots[block.first_slot_index : block.last_slot_index + 1]
+    first_slot = block_slots[0]
+    slot_timing = Timing(
+        start_time=first_slot.timing.start_time,
+        end_time=block_slots[-1].timing.end_time if first_slot.timing.start_time else None,
+        slot_codes=tuple(code for slot in block_slots for code in slot.timing.slot_codes),
+    )
+    if first_slot.timing.date is not None:
+        context = replace(context, day_timing=Timing(date=first_slot.timing.date))
+    elif entry.timing.date is None and day.timing.date is None:
+        slot_timing = replace(slot_timing, week_numbers=first_slot.timing.week_numbers)
+
+    timing = merge_timings(merge_timings(entry.timing, slot_timing), day.timing)
+    timing = resolve_weekdays(attach_weekday(timing), context)
+    description = _apply_slot_name(entry.description, first_slot.name, context)
+    return replace(entry, timing=timing, description=description)
+
+
+def _apply_slot_name(description: Description, name: str, context: TableContext) -> Description:
+    """A row's name titles a cell that holds only a time; otherwise it is a room or a remark."""
+    if is_day_part(name):
+        name = ""
+    if description.title is None:
+        row_description = split_description(name)
+        location = description.location or row_description.location
+        return Description(row_description.title or context.heading, location, description.notes)
+    if description.location is None and is_location(name):
+        return replace(description, location=name)
+    return append_notes(description, name)
+
+
+def _is_event(entry: Entry, *, is_timed: bool) -> bool:
+    """Reject breaks, bare numbers, and remarks in the untimed rows of a weekly timetable."""
+    title = entry.description.title or ""
+    if entry.timing.has_time:
+        return not _is_break(title)
+    return any(map(str.isalpha, title)) and not (is_timed and entry.timing.is_recurring)
+
+
+def _fold_description(description: Description) -> str:
+    """Drop case, spaces and punctuation, in which two readings of the same text may differ."""
+    return "".join(filter(str.isalnum, f"{description.title}{description.location}".casefold()))
+
+
+def _is_adjacent(timing: Timing, next_timing: Timing) -> bool:
+    if timing.end_time and next_timing.start_time:
+        gap = convert_to_minutes(next_timing.start_time) - convert_to_minutes(timing.end_time)
+        return gap <= _MAX_BREAK_MINUTES
+    slot_codes = timing.slot_codes + next_timing.slot_codes
+    return timing.start_time is None and bool(slot_codes) and all(map(str.isdecimal, slot_codes))
+
+
+def _extend_entry(entry: Entry, next_timing: Timing) -> Entry:
+    slot_codes = tuple(dict.fromkeys(entry.timing.slot_codes + next_timing.slot_codes))
+    timing = replace(entry.timing, end_time=next_timing.end_time, slot_codes=slot_codes)
+    return replace(entry, timing=timing)

@@ -1,0 +1,93 @@
+"""Month calendars: weekday columns whose cells start with, or lie below, a day number."""
+
+from dataclasses import dataclass, replace
+from itertools import pairwise
+
+from app.extraction.raw_schedule import CalendarDate, RawSchedule
+from app.extraction.rule_based.layouts.table_context import TableContext
+from app.extraction.rule_based.layouts.tables.day_labels import assign_months, is_next_day
+from app.extraction.rule_based.layouts.tables.day_rows import read_weekday_row
+from app.extraction.rule_based.layouts.tables.day_sections import apply_caption
+from app.extraction.rule_based.layouts.tables.entries import TIME_TOKEN_TYPES, Entry, read_entries
+from app.extraction.rule_based.layouts.tables.matrix import (
+    Matrix,
+    MatrixCell,
+    has_majority,
+    join_cells,
+    list_filled_cells,
+)
+from app.extraction.rule_based.layouts.tables.shifts import is_shift_code, read_shift_entries
+from app.extraction.rule_based.tokens.named_dates import DAY, MONTH_NAME
+from app.extraction.rule_based.tokens.rule import compile_pattern
+
+_MIN_DAY_COUNT = 10
+_LEADING_DAY_PATTERN = compile_pattern(rf"""
+    (?:{MONTH_NAME}\.?[ ])? (?=(?P<number>\d\d?)){DAY}
+    (?:[日号]|[ ]{MONTH_NAME}(?=\n|$))? (?![-/]\d)
+""")
+
+
+@dataclass(frozen=True)
+class _CalendarDay:
+    number: int
+    weekday: int
+    cells: list[MatrixCell]
+
+
+def parse_month_calendar(matrix: Matrix, context: TableContext) -> RawSchedule | None:
+    for row_index, row in enumerate(matrix):
+        context = apply_caption(context, row)
+        if header := read_weekday_row(row):
+            weekdays = {row.index(cell): timing.weekdays[0] for cell, timing in header.items()}
+            days = _collect_days(matrix[row_index + 1 :], dict(sorted(weekdays.items())))
+            return _build_schedule(days, context) if _is_calendar(days) else None
+    return None
+
+
+def _collect_days(rows: Matrix, weekdays: dict[int, int]) -> list[_CalendarDay]:
+    """`weekdays` maps column indexes. A labelled row below the numbers ends the calendar."""
+    days: list[_CalendarDay] = []
+    week: dict[int, _CalendarDay] = {}
+    for row in rows:
+        cells = {index: row[index] for index in weekdays if row[index].text}
+        numbered_days = {
+            index: day for index, cell in cells.items() if (day := _read_day(cell, weekdays[index]))
+        }
+        if len(numbered_days) * 2 > len(cells):
+            week = numbered_days
+            days += week.values()
+        elif list_filled_cells(row[: min(weekdays)]):
+            break
+        elif len(list_filled_cells(cells.values())) > 1 or len(cells) < len(weekdays):
+            for index in cells.keys() & week.keys():
+                week[index].cells.append(cells[index])
+    return days
+
+
+def _read_day(cell: MatrixCell, weekday: int) -> _CalendarDay | None:
+    match = _LEADING_DAY_PATTERN.match(cell.text)
+    if match is None:
+        return None
+    content_cell = replace(cell, text=cell.text[match.end() :].strip())
+    return _CalendarDay(int(match["number"]), weekday, [content_cell])
+
+
+def _is_calendar(days: list[_CalendarDay]) -> bool:
+    pairs = list(pairwise(day.number for day in days))
+    return len(days) >= _MIN_DAY_COUNT and has_majority(pairs, lambda pair: is_next_day(*pair))
+
+
+def _build_schedule(days: list[_CalendarDay], context: TableContext) -> RawSchedule:
+    dates = assign_months([day.number for day in days], context)
+    cells = [join_cells(day.cells) for day in days]
+    has_shifts = has_majority(list_filled_cells(cells), is_shift_code)
+    events = []
+    for day, date, cell in zip(days, dates, cells, strict=True):
+        entries = read_shift_entries(cell) if has_shifts else read_entries(cell, TIME_TOKEN_TYPES)
+        dated_entries = (_set_date(entry, replace(date, weekday=day.weekday)) for entry in entries)
+        events += [entry.to_event() for entry in dated_entries]
+    return RawSchedule(events=tuple(events), covered_dates=(dates[0], dates[-1]))
+
+
+def _set_date(entry: Entry, date: CalendarDate) -> Entry:
+    return replace(entry, timing=replace(entry.timing, date=date))

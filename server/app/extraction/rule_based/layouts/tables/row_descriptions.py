@@ -1,0 +1,129 @@
+"""Takes the title, location and notes of a row's event from its text columns."""
+
+from dataclasses import replace
+
+from app.extraction.rule_based.description import Description, split_description
+from app.extraction.rule_based.fields.locations import is_location
+from app.extraction.rule_based.layouts.tables.columns import Column, select_columns
+from app.extraction.rule_based.layouts.tables.entries import (
+    Entry,
+    TokenTypes,
+    append_notes,
+    is_vacant,
+    read_entries,
+)
+from app.extraction.rule_based.layouts.tables.fields import TIMING_FIELDS, TITLE_FIELDS, Field
+from app.extraction.rule_based.layouts.tables.matrix import MatrixCell, Row, list_filled_cells
+from app.extraction.rule_based.timing import Timing
+from app.extraction.rule_based.tokens.rule import compile_pattern
+from app.extraction.rule_based.tokens.tokenizer import FIELD_SEPARATOR
+
+_NON_TEXT_FIELDS = TIMING_FIELDS | {Field.DURATION, Field.INDEX}
+_VERSUS_CELL_PATTERN = compile_pattern(r"\t(vs?\.?|[-–@]|at)\t")
+_VERSUS_PREFIX_PATTERN = compile_pattern(r"(?:vs?\.?|at)[ ]|@")
+
+
+def read_row_entries(row: Row, columns: list[Column], token_types: TokenTypes) -> list[Entry]:
+    """Return the titled events of `row`, with the timing of `token_types` that titles contain."""
+    if track_columns := select_columns(columns, Field.TRACK):
+        return _read_track_entries(row, track_columns, token_types)
+    text_columns = _list_text_columns(row, columns)
+    if team_columns := select_columns(text_columns, Field.HOME_TEAM, Field.AWAY_TEAM):
+        title_columns = team_columns
+        entries = [Entry(Timing(), Description(_join_teams(row, team_columns)))]
+    else:
+        title_columns = _choose_title_columns(row, columns, text_columns)
+        entries = read_entries(_join_title_cells(row, title_columns), token_types)
+
+    title_cells = {row[column.index] for column in title_columns}
+    details = read_details(row, [c for c in columns if row[c.index] not in title_cells])
+    return [replace(e, description=_add_details(e.description, details)) for e in entries]
+
+
+def read_details(row: Row, columns: list[Column]) -> Description:
+    """Return the location, and every other text as a note that is labelled with its header."""
+    locations, notes = [], []
+    for column in _list_text_columns(row, columns):
+        text = row[column.index].label
+        if column.field is Field.LOCATION:
+            locations.append(text)
+        else:
+            notes.append(f"{column.header.label}: {text}" if column.header.text else text)
+    return Description(None, " ".join(locations) or None, "\n".join(notes) or None)
+
+
+def _list_text_columns(row: Row, columns: list[Column]) -> list[Column]:
+    """Return the columns with content in `row`. A merged cell belongs to its first column."""
+    first_columns: dict[MatrixCell, Column] = {}
+    for column in columns:
+        cell = row[column.index]
+        if column.field not in _NON_TEXT_FIELDS or cell.has_only_tokens:
+            first_columns.setdefault(cell, column)
+    return [
+        column
+        for cell, column in first_columns.items()
+        if column.field not in _NON_TEXT_FIELDS and not is_vacant(cell.label)
+    ]
+
+
+def _choose_title_columns(
+    row: Row, columns: list[Column], text_columns: list[Column]
+) -> list[Column]:
+    worded_columns = [c for c in text_columns if any(map(str.isalpha, row[c.index].text))]
+    for field in TITLE_FIELDS:
+        if title_columns := select_columns(worded_columns, field):
+            code_columns = select_columns(worded_columns, Field.CODE)
+            leading_codes = [c for c in code_columns if c.index < title_columns[0].index]
+            return [*leading_codes[:1], title_columns[0]]
+    if select_columns(columns, *TITLE_FIELDS):
+        return []
+    unknown_columns = select_columns(worded_columns, Field.UNKNOWN)
+    if unknown_columns and not unknown_columns[0].header.text:
+        return select_columns(columns[unknown_columns[0].index :], Field.UNKNOWN)
+    return (unknown_columns or select_columns(worded_columns, Field.PERSON, Field.NOTES))[:1]
+
+
+def _join_title_cells(row: Row, title_columns: list[Column]) -> MatrixCell:
+    """Join a code and its name, or leave unlabelled cells for `split_description` to sort."""
+    cells = list_filled_cells(row[column.index] for column in title_columns)
+    if len(cells) <= 1:
+        return cells[0] if cells else MatrixCell("")
+    separator = " " if title_columns[0].field is Field.CODE else FIELD_SEPARATOR
+    text = separator.join(cell.text for cell in cells)
+    return replace(cells[0], text=_VERSUS_CELL_PATTERN.sub(r" \1 ", text))
+
+
+def _join_teams(row: Row, team_columns: list[Column]) -> str:
+    teams = [row[column.index].label for column in team_columns]
+    is_opponent_only = [column.field for column in team_columns] == [Field.AWAY_TEAM]
+    if is_opponent_only and not _VERSUS_PREFIX_PATTERN.match(teams[0]):
+        return f"vs {teams[0]}"
+    return " vs ".join(teams)
+
+
+def _add_details(description: Description, details: Description) -> Description:
+    if details.location is None:
+        return append_notes(description, details.notes)
+    located_description = replace(description, location=details.location)
+    return append_notes(located_description, description.location, details.notes)
+
+
+def _read_track_entries(row: Row, columns: list[Column], token_types: TokenTypes) -> list[Entry]:
+    """The header of a track is its room or its name. A cell across tracks belongs to none."""
+    headers_by_cell: dict[MatrixCell, set[str]] = {}
+    for column in columns:
+        headers_by_cell.setdefault(row[column.index], set()).add(column.header.label)
+    entries = []
+    for cell, headers in headers_by_cell.items():
+        header = headers.pop() if len(headers) == 1 else ""
+        for entry in read_entries(cell, token_types):
+            entries.append(replace(entry, description=_add_track(entry.description, header)))
+    return entries
+
+
+def _add_track(description: Description, header: str) -> Description:
+    if description.title is None:
+        return replace(description, title=split_description(header).title)
+    if description.location is None and is_location(header):
+        return replace(description, location=header)
+    return append_notes(description, header)

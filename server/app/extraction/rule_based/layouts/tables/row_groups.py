@@ -1,0 +1,161 @@
+"""Rearranges a table into groups of one header and the rows below it, one event a row."""
+
+from dataclasses import dataclass, replace
+from itertools import chain, pairwise
+
+from app.extraction.rule_based.layouts.tables.fields import TIMING_FIELDS, Field, classify_header
+from app.extraction.rule_based.layouts.tables.matrix import (
+    EMPTY_CELL,
+    Matrix,
+    MatrixCell,
+    Row,
+    has_majority,
+    list_filled_cells,
+    transpose_matrix,
+)
+
+
+@dataclass(frozen=True)
+class RowGroup:
+    """`header` is empty cells where the table has none. `day_cell` names the day of `rows`."""
+
+    header: Row
+    rows: list[Row]
+    day_cell: MatrixCell | None = None
+
+
+def find_row_groups(matrix: Matrix, previous_matrix: Matrix) -> list[RowGroup]:
+    """`previous_matrix` supplies the header of a table that continues from the previous page."""
+    header_index = _find_first_header(matrix)
+    if header_index is None:
+        return _split_at_headers([_find_continued_header(matrix, previous_matrix), *matrix], 0)
+    parts = _split_side_by_side(matrix, matrix[header_index])
+    return [group for part in parts for group in _split_at_headers(part, header_index)]
+
+
+def has_field_column(matrix: Matrix) -> bool:
+    """Detect a table of one event a column, whose first column names the fields."""
+    labels = [line for cell in list_filled_cells(row[0] for row in matrix) for line in _split(cell)]
+    fields = [_classify_label(label) for label in labels]
+    is_labelled = has_majority(fields, lambda field: field is not Field.UNKNOWN)
+    return is_labelled and len(set(fields)) > 1 and not TIMING_FIELDS.isdisjoint(fields[1:])
+
+
+def find_column_groups(matrix: Matrix) -> list[RowGroup]:
+    """Transpose each block of field rows. A label that repeats, or a day, starts another block."""
+    blocks: list[dict[str, Row]] = [{}]
+    for row in chain.from_iterable(map(_split_row_lines, matrix)):
+        label = row[0]
+        if label.text and (label.text in blocks[-1] or label.timing.has_day):
+            blocks.append({})
+        blocks[-1].setdefault(label.text, row)
+    groups = []
+    for block in filter(None, blocks):
+        header, *rows = transpose_matrix(list(block.values()))
+        groups.append(RowGroup(header, rows, _find_day_cell(header)))
+    return groups
+
+
+def _split(cell: MatrixCell) -> list[MatrixCell]:
+    return [replace(cell, text=line.strip()) for line in cell.text.split("\n")]
+
+
+def _split_row_lines(row: Row) -> Matrix:
+    """Give each line of a label a row. Shorter cells are aligned with the label's last line."""
+    line_count = len(_split(row[0]))
+    if line_count == 1:
+        return [row]
+    padding = [EMPTY_CELL] * line_count
+    return transpose_matrix([[*padding, *_split(cell)][-line_count:] for cell in row])
+
+
+def _classify_label(cell: MatrixCell) -> Field:
+    return Field.UNKNOWN if _has_timing(cell) else classify_header(cell.label)
+
+
+def _has_timing(cell: MatrixCell) -> bool:
+    return cell.timing.has_day or cell.timing.has_time
+
+
+def _is_named_header(row: Row) -> bool:
+    """Require the name of a timing field, or a day beside the names of other fields."""
+    cells = list_filled_cells(row)
+    if len(cells) <= 1 or any(cell.timing.has_time or cell.label.isdecimal() for cell in cells):
+        return False
+    if any(map(_has_timing, cells[1:])):
+        return False
+    if _has_timing(cells[0]):
+        return False
+    fields = [classify_header(cell.label) for cell in cells]
+    is_labelled = sum(field is not Field.UNKNOWN for field in fields) > 1
+    return is_labelled and not TIMING_FIELDS.isdisjoint(fields)
+
+
+def _find_first_header(matrix: Matrix) -> int | None:
+    """Return the first named header, or else the last row of several cells above the values."""
+    header_index = None
+    for row_index, row in enumerate(matrix):
+        cells = list_filled_cells(row)
+        if _is_named_header(row):
+            return row_index
+        if len(cells) <= 1:
+            continue
+        if any(cell.timing.has_time for cell in cells):
+            break
+        if any(cell.has_only_tokens and cell.timing.has_day for cell in cells):
+            return row_index if _is_above_times(matrix, row_index) else header_index
+        if not any(map(_has_timing, cells)):
+            header_index = row_index
+    return header_index
+
+
+def _is_above_times(matrix: Matrix, row_index: int) -> bool:
+    """Detect a header that has the day in place of "Time": "Mon 3 March | Room A | Room B"."""
+    day_timing = matrix[row_index][0].timing
+    if row_index + 1 == len(matrix) or day_timing.has_time or day_timing.end_date:
+        return False
+    next_timing = matrix[row_index + 1][0].timing
+    return day_timing.has_day and next_timing.has_time and not next_timing.has_day
+
+
+def _find_continued_header(matrix: Matrix, previous_matrix: Matrix) -> Row:
+    header_index = _find_first_header(previous_matrix)
+    if header_index is not None:
+        header = previous_matrix[header_index]
+        if len(header) == len(matrix[0]) and _is_named_header(header):
+            return header
+    return [EMPTY_CELL] * len(matrix[0])
+
+
+def _split_side_by_side(matrix: Matrix, header: Row) -> list[Matrix]:
+    """Split "Date | Event | Date | Event" where the first header repeats."""
+    cells = list_filled_cells(header)
+    repeated_cells = {cell for cell in cells[2:] if cell.text == cells[0].text}
+    boundaries = [
+        index
+        for index, (previous_cell, cell) in enumerate(pairwise(header), 1)
+        if cell in repeated_cells and cell is not previous_cell
+    ]
+    column_ranges = pairwise([0, *boundaries, len(header)])
+    return [[row[start:end] for row in matrix] for start, end in column_ranges]
+
+
+def _split_at_headers(matrix: Matrix, header_index: int) -> list[RowGroup]:
+    header = matrix[header_index]
+    caption_cells = list_filled_cells(matrix[header_index - 1]) if header_index else []
+    day_cell = _find_day_cell(header) or _find_day_cell(caption_cells)
+    groups = [RowGroup(header, [], day_cell)]
+    for row_index in range(header_index + 1, len(matrix)):
+        row = matrix[row_index]
+        if row[0].text and row[0] is groups[-1].header[0]:
+            continue
+        has_day_header = len(list_filled_cells(row)) > 1 and _is_above_times(matrix, row_index)
+        if has_day_header or _is_named_header(row):
+            groups.append(RowGroup(row, [], _find_day_cell(row)))
+        else:
+            groups[-1].rows.append(row)
+    return groups
+
+
+def _find_day_cell(row: Row) -> MatrixCell | None:
+    return next((cell for cell in row if cell.timing.has_day), None)

@@ -1,0 +1,117 @@
+"""Tables of one event a row: agendas, syllabi, exam lists, fixtures and course lists."""
+
+from dataclasses import dataclass, field, replace
+
+from app.extraction.raw_schedule import RawSchedule
+from app.extraction.rule_based.description import split_description
+from app.extraction.rule_based.layouts.table_context import TableContext
+from app.extraction.rule_based.layouts.tables.columns import (
+    Column,
+    identify_columns,
+    select_columns,
+)
+from app.extraction.rule_based.layouts.tables.entries import (
+    TIME_TOKEN_TYPES,
+    Entry,
+    append_notes,
+    is_vacant,
+)
+from app.extraction.rule_based.layouts.tables.fields import TIMING_FIELDS, TITLE_FIELDS, Field
+from app.extraction.rule_based.layouts.tables.matrix import Row, join_cells, list_filled_cells
+from app.extraction.rule_based.layouts.tables.row_descriptions import (
+    read_details,
+    read_row_entries,
+)
+from app.extraction.rule_based.layouts.tables.row_groups import RowGroup
+from app.extraction.rule_based.layouts.tables.row_timings import TimingCursor, read_row_timings
+from app.extraction.rule_based.timing import Timing, merge_timings
+
+
+def parse_row_list(groups: list[RowGroup], context: TableContext) -> RawSchedule | None:
+    cursor = TimingCursor(context)
+    entries: list[Entry] = []
+    for group in groups:
+        columns = identify_columns(group.header, group.rows)
+        if not select_columns(columns, *TIMING_FIELDS):
+            continue
+        if group.day_cell is not None:
+            cursor.start_day(group.day_cell.timing)
+        reader = _RowReader(columns, cursor)
+        for row in group.rows:
+            reader.read_row(row)
+        entries += reader.entries
+    return RawSchedule(events=tuple(entry.to_event() for entry in entries)) if entries else None
+
+
+@dataclass
+class _RowReader:
+    columns: list[Column]
+    cursor: TimingCursor
+    entries: list[Entry] = field(default_factory=list)
+
+    def read_row(self, row: Row) -> None:
+        cells = list_filled_cells(row)
+        if not cells:
+            return
+        self.cursor.read_captions(row)
+        if self._is_day_heading(row, cells):
+            self.cursor.start_day(cells[0].timing)
+            return
+        for timing in read_row_timings(row, self.columns):
+            if timing.has_day or timing.has_time or self._is_parallel_event(row):
+                self._add_entries(row, timing)
+            else:
+                self._continue_previous_entry(row)
+
+    def _is_day_heading(self, row: Row, cells: Row) -> bool:
+        timing = cells[0].timing
+        is_heading_cell = cells[0].has_only_tokens or cells[0] is row[0]
+        return len(cells) == 1 and timing.has_day and not timing.has_time and is_heading_cell
+
+    def _is_parallel_event(self, row: Row) -> bool:
+        """Tell a second event at the time of the row above from the rest of that row's text."""
+        if not self.cursor.time.has_time or self._has_timing_text(row):
+            return False
+        cells = list_filled_cells(row)
+        return len(cells) > 1 and not any(cell.text[0].islower() for cell in cells)
+
+    def _has_timing_text(self, row: Row) -> bool:
+        return any(row[c.index].text for c in select_columns(self.columns, *TIMING_FIELDS))
+
+    def _add_entries(self, row: Row, row_timing: Timing) -> None:
+        timing = self.cursor.complete_timing(row_timing)
+        has_tracks = bool(select_columns(self.columns, Field.TRACK))
+        token_types = TIME_TOKEN_TYPES if has_tracks or not timing.has_time else ()
+        confidence = min(cell.confidence for cell in row)
+        entries = read_row_entries(row, self.columns, token_types)
+        for entry in entries or self._read_untitled_row(row, timing):
+            description = entry.description
+            if description.title is None:
+                description = replace(description, title=self.cursor.context.heading)
+            self.entries.append(Entry(merge_timings(entry.timing, timing), description, confidence))
+
+    def _read_untitled_row(self, row: Row, timing: Timing) -> list[Entry]:
+        """Use text beside the time, the title of the course above, or the table's heading."""
+        details = read_details(row, self.columns)
+        timing_columns = select_columns(self.columns, *TIMING_FIELDS)
+        timing_cell = join_cells(row[c.index] for c in timing_columns if row[c.index].tokens)
+        if timing_cell.text and not timing_cell.has_only_tokens:
+            title = split_description(timing_cell.remainder).title
+            return [Entry(Timing(), replace(details, title=title))]
+
+        title_columns = select_columns(self.columns, *TITLE_FIELDS, Field.TRACK)
+        if not title_columns:
+            return [Entry(Timing(), details)] if timing.has_time or details.location else []
+        is_grouped_by_title = title_columns[0].index < timing_columns[0].index
+        if is_grouped_by_title and self.entries and not row[title_columns[0].index].text:
+            return [Entry(Timing(), replace(details, title=self.entries[-1].description.title))]
+        return []
+
+    def _continue_previous_entry(self, row: Row) -> None:
+        if not self.entries or self._has_timing_text(row):
+            return
+        texts = [cell.label for cell in list_filled_cells(row) if not is_vacant(cell.label)]
+        description = self.entries[-1].description
+        if texts and texts[0][0].islower():
+            description = replace(description, title=f"{description.title} {texts.pop(0)}")
+        self.entries[-1] = replace(self.entries[-1], description=append_notes(description, *texts))

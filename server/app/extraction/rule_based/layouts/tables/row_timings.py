@@ -1,0 +1,100 @@
+"""Reads when each row's event happens, carrying days and times down to rows that omit them."""
+
+from dataclasses import dataclass, field, replace
+from functools import reduce
+from itertools import islice, product
+
+from app.extraction.raw_schedule import CalendarDate, RawDate
+from app.extraction.rule_based.layouts.table_context import TableContext
+from app.extraction.rule_based.layouts.tables.columns import Column
+from app.extraction.rule_based.layouts.tables.day_labels import (
+    attach_weekday,
+    read_day_counter,
+    resolve_weekdays,
+)
+from app.extraction.rule_based.layouts.tables.day_sections import apply_caption
+from app.extraction.rule_based.layouts.tables.field_values import (
+    add_minutes,
+    read_duration_minutes,
+    read_field_timing,
+    read_field_timings,
+)
+from app.extraction.rule_based.layouts.tables.fields import TIMING_FIELDS, Field
+from app.extraction.rule_based.layouts.tables.matrix import MatrixCell, Row
+from app.extraction.rule_based.timing import Timing, merge_timings
+
+_MAX_TIMINGS_PER_ROW = 20
+
+
+def read_row_timings(row: Row, columns: list[Column]) -> list[Timing]:
+    """Return what the row itself states. Where two columns give a value, the first wins."""
+    alternatives = [
+        read_field_timings(row[column.index], column.field)
+        for column in columns
+        if column.field in TIMING_FIELDS and column.field is not Field.END
+    ]
+    combinations = islice(product(*alternatives), _MAX_TIMINGS_PER_ROW)
+    timings = [reduce(merge_timings, parts) if parts else Timing() for parts in combinations]
+    for column in columns:
+        timings = [_apply_column(timing, column, row[column.index]) for timing in timings]
+    return timings
+
+
+def _apply_column(timing: Timing, column: Column, cell: MatrixCell) -> Timing:
+    """Apply an end, a duration, or the zone in a header such as "Time (ET)"."""
+    if column.field is Field.END:
+        end = read_field_timing(cell, column.field)
+        end_time = timing.end_time or (end.start_time if timing.start_time else None)
+        return replace(timing, end_time=end_time, end_date=timing.end_date or end.date)
+    if column.field is Field.DURATION and timing.start_time and timing.end_time is None:
+        minute_count = read_duration_minutes(cell)
+        if minute_count:
+            return replace(timing, end_time=add_minutes(timing.start_time, minute_count))
+    if column.header.timing.time_zone and timing.start_time == cell.timing.start_time:
+        return replace(timing, time_zone=timing.time_zone or column.header.timing.time_zone)
+    return timing
+
+
+@dataclass
+class TimingCursor:
+    """The month, day and time in force while the rows are read from top to bottom."""
+
+    context: TableContext
+    day: Timing | None = None
+    time: Timing = field(default_factory=Timing)
+
+    def read_captions(self, row: Row) -> None:
+        """Apply a month, or a day counter such as "Day 2", at the start of `row`."""
+        self.context = apply_caption(self.context, row)
+        if date := read_day_counter(row[0], self.context):
+            self.start_day(Timing(date=date))
+
+    def start_day(self, timing: Timing) -> None:
+        self.day = Timing(date=timing.date, end_date=timing.end_date, weekdays=timing.weekdays)
+        self.time = Timing()
+
+    def complete_timing(self, timing: Timing) -> Timing:
+        """Fill what the row omits from the rows above it or from the heading."""
+        if timing.has_day:
+            self.start_day(timing)
+        if timing.has_time:
+            self.time = replace(timing, date=None, end_date=None, weekdays=())
+        elif not timing.has_day:
+            timing = merge_timings(timing, self.time)
+
+        if self.day is None:
+            return merge_timings(timing, self.context.day_timing)
+        timing = merge_timings(timing, self.day)
+        if timing.date is None:
+            return resolve_weekdays(timing, self.context)
+        timing = replace(timing, date=self._fill_month(timing.date))
+        is_series = timing.has_time and (timing.end_date or len(timing.weekdays) > 1)
+        if timing.weekdays and (is_series or timing.is_recurring):
+            return replace(timing, is_recurring=True)
+        return attach_weekday(replace(timing, week_numbers=(), week_parity=None))
+
+    def _fill_month(self, date: RawDate) -> RawDate:
+        month = self.context.month
+        if month is None or not isinstance(date, CalendarDate) or date.month is not None:
+            return date
+        return replace(date, month=month.month, year=month.year)
