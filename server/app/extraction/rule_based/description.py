@@ -28,6 +28,7 @@ LOCATION_PREPOSITION_PATTERN = compile_pattern(
     r"(?:^|[ ])(?:(?P<definite>at[ ]|@[ ]?)|(?:in|on|via)[ ])(?:the[ ])?|^在"
 )
 SENTENCE_END_PATTERN = re.compile(r"(?<=[a-z]{3})(?<!Prof)(?<!Chap)\. (?=[A-Z])|。")
+REMARK_PATTERN = compile_pattern(r"\d:\d|^.{30}")
 COUNTER_PATTERN = compile_pattern(r"[(\#]?\d{1,2}[.)]?")
 TITLE_PREFIX_PATTERN = compile_pattern(r"[a-z]{2,9}[ -]?\#?\d{1,4}[a-z]?")
 
@@ -161,7 +162,8 @@ def _split_title(text: str) -> _Parts:
 
 def _add_title_part(separator: str, part: str, parts: _Parts) -> None:
     value = clean_field(part)
-    if is_person(value) or _is_speaker(separator, value, parts):
+    is_remark = separator.endswith(("(", "（")) and REMARK_PATTERN.search(value)
+    if is_remark or is_person(value) or _is_speaker(separator, value, parts):
         parts.notes.append(value)
     elif location := read_location(value):
         parts.locations.append(location)

@@ -1,34 +1,80 @@
-"""Turns a document into a RawSchedule by handing each block to the parser of its layout."""
+"""Turns a document into a RawSchedule by handing each part to the parser of its layout."""
 
+from collections.abc import Iterable, Iterator
 from dataclasses import replace
+from itertools import filterfalse
+from typing import TypeVar
 
-from app.extraction.raw_schedule import RawEvent, RawSchedule
-from app.extraction.rule_based.description import split_description
-from app.extraction.rule_based.document import Document, Table
-from app.extraction.rule_based.layouts.table_context import TableContext
-from app.extraction.rule_based.layouts.tables.parsing import parse_table
-from app.extraction.rule_based.timing import build_event, collect_timing, merge_timings
-from app.extraction.rule_based.tokens.tokenizer import remove_tokens, tokenize
+from app.extraction.raw_schedule import RawDate, RawEvent, RawSchedule
+from app.extraction.rule_based.document import Document
+from app.extraction.rule_based.layouts.lines.event_list import parse_event_list, parse_titled_events
+from app.extraction.rule_based.layouts.lines.flyer import parse_flyer
+from app.extraction.rule_based.layouts.sections import Section, split_sections
+from app.extraction.rule_based.segments.segment import Segment
+from app.extraction.rule_based.stated_values.heading_dates import find_year
+from app.extraction.rule_based.stated_values.shared_details import (
+    apply_class_time,
+    apply_venue,
+    find_time_zone,
+)
+from app.extraction.rule_based.stated_values.term import find_term, read_term_statement
+from app.extraction.rule_based.stated_values.title import find_document_title
+
+Value = TypeVar("Value")
 
 
 def parse_document(document: Document, participant_name: str | None) -> RawSchedule:
-    events: list[RawEvent] = []
-    context = TableContext(participant_name=participant_name)
-    for block in document.blocks:
-        if isinstance(block, Table):
-            # None means that the layout is not recognised, and the rows are read as lines.
-            table_schedule: RawSchedule | None = parse_table(block, context)
-            events.extend(table_schedule.events if table_schedule else ())
-            context = replace(context, previous_table=block)
-            continue
-        for clause in block.text.split(";"):
-            tokens = tokenize(clause)
-            timing = collect_timing(tokens)
-            description = split_description(remove_tokens(clause, tokens))
-            if timing.has_time or (timing.has_day and description.title):
-                events.append(build_event(merge_timings(timing, context.day_timing), description))
-            elif timing.has_day:
-                context = replace(context, day_timing=timing)
-            elif block.prominence > 1:
-                context = replace(context, heading=description.title)
-    return RawSchedule(events=tuple(events), is_truncated=document.is_truncated)
+    """Transcribe `document`. `participant_name` selects the row or column of a roster."""
+    sections = split_sections(document, participant_name)
+    segments = [segment for section in sections for segment in section.segments]
+    tables = [section.table_schedule for section in sections if section.table_schedule]
+    title = find_document_title(segments)
+    term = find_term(segments)
+
+    events = list(_parse_sections(_remove_term_statements(sections), title))
+    events = apply_venue(apply_class_time(events, segments), segments)
+    return RawSchedule(
+        events=tuple(events),
+        title=title,
+        year=find_year(segments) or _get_first(table.year for table in tables),
+        time_zone=find_time_zone(segments) or _get_first(table.time_zone for table in tables),
+        term_start_date=term.start_date or _get_first(table.term_start_date for table in tables),
+        term_end_date=term.end_date or _get_first(table.term_end_date for table in tables),
+        covered_dates=_join_covered_dates(tables),
+        slot_definitions=tuple(item for section in sections for item in section.slot_definitions),
+        participant_names=tuple(name for table in tables for name in table.participant_names),
+        is_truncated=document.is_truncated or any(table.is_truncated for table in tables),
+    )
+
+
+def _parse_sections(sections: list[Section], title: str | None) -> Iterator[RawEvent]:
+    if len(sections) == 1:
+        yield from _parse_lines(sections[0].segments, title)
+        return
+    for section in sections:
+        yield from parse_titled_events(section.body)
+        yield from section.table_schedule.events if section.table_schedule else ()
+
+
+def _parse_lines(segments: list[Segment], title: str | None) -> list[RawEvent]:
+    flyer_events = parse_flyer(segments)
+    return parse_event_list(segments, title) if flyer_events is None else flyer_events
+
+
+def _remove_term_statements(sections: list[Section]) -> list[Section]:
+    """In a timetable "Term starts 11 January" bounds the series; in a calendar it is an event."""
+    if not any(section.has_series for section in sections):
+        return sections
+    return [
+        replace(section, segments=list(filterfalse(read_term_statement, section.segments)))
+        for section in sections
+    ]
+
+
+def _join_covered_dates(tables: list[RawSchedule]) -> tuple[RawDate, RawDate] | None:
+    spans = [table.covered_dates for table in tables if table.covered_dates]
+    return (spans[0][0], spans[-1][1]) if spans else None
+
+
+def _get_first(values: Iterable[Value | None]) -> Value | None:
+    return next(filter(None, values), None)

@@ -4,7 +4,15 @@ from collections.abc import Iterable
 from dataclasses import dataclass, replace
 from typing import Any, Literal
 
-from app.extraction.raw_schedule import RawDate, RawEvent, RawRecurrence, RawTime, WeekdayDate
+from app.extraction.raw_schedule import (
+    CalendarDate,
+    NumericDate,
+    RawDate,
+    RawEvent,
+    RawRecurrence,
+    RawTime,
+    WeekdayDate,
+)
 from app.extraction.rule_based.description import Description
 from app.extraction.rule_based.tokens.term_units import select_weeks
 from app.extraction.rule_based.tokens.token_types import MonthToken, Token
@@ -25,6 +33,7 @@ class Timing:
     is_recurring: bool = False
     start_time: RawTime | None = None
     end_time: RawTime | None = None
+    is_half_day_assumed: bool = False
     time_zone: str | None = None
     frequency: Literal["DAILY", "WEEKLY"] | None = None
     interval: int | None = None
@@ -36,6 +45,10 @@ class Timing:
     @property
     def has_day(self) -> bool:
         return bool(self.date or self.weekdays or self.frequency == "DAILY")
+
+    @property
+    def has_bare_weekdays(self) -> bool:
+        return bool(self.weekdays) and self.date is None
 
     @property
     def has_time(self) -> bool:
@@ -58,7 +71,15 @@ def merge_timings(timing: Timing, fallback: Timing) -> Timing:
         values["end_date"] = timing.end_date
     if timing.start_time:
         values["end_time"] = timing.end_time
+        values["is_half_day_assumed"] = timing.is_half_day_assumed
     return Timing(**values)
+
+
+def get_day_numbers(timing: Timing) -> set[int]:
+    """Return the numbers that may be the day of the month, to compare spellings of one date."""
+    if isinstance(timing.date, NumericDate):
+        return {timing.date.first_number, timing.date.second_number}
+    return {timing.date.day} if isinstance(timing.date, CalendarDate) else set()
 
 
 def build_event(timing: Timing, description: Description) -> RawEvent:

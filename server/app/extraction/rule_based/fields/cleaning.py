@@ -12,9 +12,7 @@ EMOJI_PATTERN = re.compile(
     "[\U0001f000-\U0001faff\u2300-\u23ff\u25a0-\u27bf\u2b00-\u2bff\ufe0f\u200d]"
 )
 ALPHANUMERIC_PATTERN = re.compile(r"[^\W_]")
-CONNECTOR = (
-    r"(?:on|at|from|by|between|and|every|is|are|starting|beginning|until|around|of|for|in|the|to)"
-)
+CONNECTOR = r"(?:on|at|from|by|between|and|every|is|are|ko|w/c|commencing|starting|beginning|until|around|of|for|in|the|to)"
 TRAILING_CONNECTOR_PATTERN = compile_pattern(
     rf"(?:(?:^|[ ,]+)(?<!check[ ])(?<!sign[ ])(?:{CONNECTOR}|[@&]))+$|[将定]?于$|^[从在自至到起]$"
 )

@@ -16,11 +16,16 @@ EVENT_NOUN = r"""\b(?:
 CHINESE_EVENT_NOUN = r"""(?:
     会议 | 讲座 | 报告 | 活动 | 考试 | 测验 | 比赛 | [大决初]赛 | 培训 | 典礼 | 仪式 | 沙龙 | 论坛 | 面试 | 答辩
     | 聚餐 | 体检 | 演出 | 彩排 | 团建 | 放假 | [春秋]游 | [上补]课 | [开例班年晚大聚长动讨谈讲享乐聘员审结周组]会
-)"""
-COURSE_CODE = r"(?-i:[A-Z]{2,5})[ -]?\d{2,4}[a-z]{0,2}\b"
+)(?![室厅])"""
+COURSE_CODE = (
+    r"(?!week|room|hall|unit|day|year)(?-i:[A-Z]{2,5})[ -]?(?!20[1-3]\d)\d{2,4}[a-z]{0,2}\b"
+)
 
 EVENT_NOUN_PATTERN = compile_pattern(rf"{EVENT_NOUN}|{CHINESE_EVENT_NOUN}")
-COURSE_HEADING_PATTERN = compile_pattern(rf"{COURSE_CODE}(?:[ -]\d{{1,3}})?[\s:–—-]++[a-z]{{3}}")
+COURSE_HEADING_PATTERN = compile_pattern(rf"""
+    {COURSE_CODE}(?:[ -]\d{{1,3}})?[\s:–—-]++[a-z]{{3}}
+    | [a-z][^\d]{{2,60}} (?: [-–][ ]{COURSE_CODE}[ ][-–][ ]\w{{1,4}} | \({COURSE_CODE}\) )$
+""")
 GENERIC_HEADING_PATTERN = compile_pattern(r"""
     (?:(?:my|your|our|the|full|weekly|daily|upcoming|important|key|event|class|course|work)[ ]){0,3}
     (?: schedule | timetable | agenda | program(?:me)? | calendar | itinerary | events | dates | notice
@@ -41,7 +46,7 @@ def has_event_noun(text: str) -> bool:
 
 
 def is_course_heading(text: str) -> bool:
-    """Return whether `text` is a course code followed by a name: "CS 341 - Algorithms"."""
+    """Return whether `text` is a course code with its name: "CS 341 - Algorithms"."""
     return COURSE_HEADING_PATTERN.match(text) is not None
 
 

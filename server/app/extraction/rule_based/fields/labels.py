@@ -41,7 +41,7 @@ LABELS_BY_ROLE = {
     """,
     Role.NOTE: r"notes? | details | description | cost | price | fee | bring | contact | 备注 | 说明 | 注",
     Role.METADATA: r"""
-        from | to | cc | sent | (?:last[ ])?(?:updated|modified|revised)(?:[ ]on)?
+        from | to | cc | sent | status | (?:last[ ])?(?:updated|modified|revised)(?:[ ]on)?
         | (?:date[ ])?(?:posted|published|printed|issued|created|generated)(?:[ ]on)?
         | (?:发布|发送|更新|打印|制表|发文)(?:时间|日期)
     """,

@@ -19,7 +19,7 @@ VENUE_NOUN = r"""(?:
     | canteen | restaurant | pub | bar | tavern | brewery | kitchen | museum | gallery | cinema
     | studio | building | campus | lounge | lobby | foyer | atrium | plaza | square | gardens? | lawn
     | quad | courtyard | terrace | rooftop | beach | pavilion | (?:club|boat)house | office | floor
-    | clinic | hospital | airport | stage | playground | union | commons | hq | school
+    | clinic | hospital | airport | stage | playground | union | commons | hq | school | store
 )"""
 STREET_ADDRESS = r"""\b\d{1,5}[a-z]?,?[ ](?:[\w.'’]++[ ]){1,3}
     (?:st|street|ave|avenue|rd|road|blvd|boulevard|dr|drive|lane|ln|way|place|hwy|pkwy)\b
@@ -32,9 +32,7 @@ CHINESE_VENUE = rf"""(?:
     {HAN}(?:[楼室馆厅]|中心|公园|酒店|大厦|剧[场院]|医院) | [操广球会动育径]场 | [礼食]堂 | 机房 | 校区 | 门口
     | [东西南北正校]门 | \d[楼层室]
 )"""
-CHINESE_ROOM = (
-    rf"(?:{CHINESE_VENUE}|[教区栋座院阶综])[ ]?[(（]?[东西南北中]?[a-z]?-?\d[\w-]*+(?![级届年人次])"
-)
+CHINESE_ROOM = rf"(?:{CHINESE_VENUE}|[教区栋座院阶综])[ ]?[(（]?[东西南北中一二三四五六七八九]?[a-z]?-?\d[\w-]*+(?![级届年人次])"
 
 # A field is a location if one of its comma-separated parts matches.
 LOCATION_PATTERN = compile_pattern(rf"""
@@ -45,17 +43,17 @@ LOCATION_PATTERN = compile_pattern(rf"""
     ) [ ]? (?:$|[,(/])
     | {STREET_ADDRESS}
     | {CHINESE_VENUE}[a-z]?(?:$|[(（]) | {CHINESE_ROOM} | [路街]\d+号
-    | ^(?:{ROOM_CODE}|{BUILDING_AND_NUMBER}|[a-z]{{3,}}+[ ][a-z]?(?!20[1-3]\d)\d{{3,4}}[a-z]?|\d{{3}}[a-z]?)$
+    | ^(?!\w2[a-z]$)(?:{ROOM_CODE}|{BUILDING_AND_NUMBER}|[a-z]{{3,}}+[ ][a-z]?(?!20[1-3]\d)\d{{3,4}}[a-z]?|\d{{3}}[a-z]?)$
 """)
 # Within running text only these forms mark where a location starts.
 TRAILING_LOCATION_PATTERN = compile_pattern(rf"""
-    (?<=[ ]) (?:
+    (?<![^ ]) (?:
         {NUMBERED_ROOM} | (?:main|great|sports|town|village)[ ]{VENUE_NOUN}
         | (?<!to[ ])(?<!for[ ])[a-z]{{1,2}}-?\d{{3}}[a-z]?
     )$
 """)
 ACTIVITY_PATTERN = compile_pattern(
-    r"\b(?:to|at|in|on|for|with|vs?|visit|tour|meet|clean|escape|group|open)\b|参观|前往|[闭开]馆"
+    r"\b(?:to|at|in|on|for|with|vs?|visit|tour|meet|clean|escape|group|open)\b|^room$|参观|前往|[闭开]馆"
 )
 PLACEHOLDER_PATTERN = compile_pattern(r"tb[acd]|n/a|none|staff|to[ ]be[ ]\w+|无|待定")
 
@@ -75,4 +73,4 @@ def is_placeholder(text: str) -> bool:
 def split_trailing_location(text: str) -> tuple[str, str | None]:
     """Split "Math Room B2" into "Math" and "Room B2"."""
     match = TRAILING_LOCATION_PATTERN.search(text)
-    return (text[: match.start()], match[0]) if match else (text, None)
+    return (text[: match.start()], match[0]) if match and match.start() > 0 else (text, None)

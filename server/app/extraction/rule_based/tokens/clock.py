@@ -63,10 +63,10 @@ def resolve_time_range(start: ClockReading, end: ClockReading) -> tuple[RawTime,
     """Give an indefinite end of the range the half of the day that makes the range shortest."""
     if end.is_definite and not start.is_definite:
         end_time = resolve_time(end)
-        start_time = min(_list_candidates(start), key=lambda time: _count_minutes(time, end_time))
+        start_time = min(_list_candidates(start), key=lambda time: count_minutes(time, end_time))
         return start_time, end_time
     start_time = resolve_time(start)
-    end_time = min(_list_candidates(end), key=lambda time: _count_minutes(start_time, time))
+    end_time = min(_list_candidates(end), key=lambda time: count_minutes(start_time, time))
     return start_time, replace(end_time, is_ambiguous=start_time.is_ambiguous)
 
 
@@ -88,7 +88,7 @@ def _list_candidates(reading: ClockReading) -> list[RawTime]:
     return [RawTime(hour, reading.minute) for hour in (morning_hour, morning_hour + NOON_HOUR)]
 
 
-def _count_minutes(start: RawTime, end: RawTime) -> int:
+def count_minutes(start: RawTime, end: RawTime) -> int:
     """Return the minutes from `start` to the next `end`, in [1, 1440]."""
     minutes_per_day = HOURS_PER_DAY * MINUTES_PER_HOUR
     difference = (end.hour - start.hour) * MINUTES_PER_HOUR + end.minute - start.minute

@@ -24,6 +24,12 @@ from app.extraction.rule_based.tokens.token_types import (
 
 APPOSITION_GAP_PATTERN = compile_pattern(r"[\s.,(\[/|·-]{0,6}(?:the\s)?")
 RANGE_GAP_PATTERN = compile_pattern(rf"[.)\]]?起?{RANGE_SEPARATOR}")
+RESCHEDULING_PATTERN = compile_pattern(
+    r"""
+    \b(?:moved|moving|rescheduled|postponed|changed|pushed)(?:[ ]back)?[ ](?:from|to|for|until)\b
+    | (?:改|推迟|延期|提前|调整)[到至为]
+"""
+)
 UNTIL_BEFORE_PATTERN = compile_pattern(
     r"(?:\b(?:until|till?|through|thru|ending(?:[ ]on)?)[ ]|直[到至]|持续[到至])$"
 )
@@ -36,6 +42,9 @@ def merge_tokens(text: str, tokens: list[Token]) -> list[Token]:
         if day:
             merged_days.pop()
         merged_days.append(day or token)
+    if tokens and RESCHEDULING_PATTERN.search(text):
+        # "Moved from 3 March to 5 March" and "moved from 2pm to 4pm" are not ranges.
+        return [_keep_new_time(text, token) for token in merged_days]
 
     merged: list[Token] = []
     for token in merged_days:
@@ -43,6 +52,12 @@ def merge_tokens(text: str, tokens: list[Token]) -> list[Token]:
         merged[-2:] = _merge_date_range(text, merged[-2:])
         merged[-4:] = _merge_date_time_range(text, merged[-4:])
     return [_convert_until_date(text, token) for token in merged]
+
+
+def _keep_new_time(text: str, token: Token) -> Token:
+    if isinstance(token, TimeToken) and token.end_time and text.endswith("from ", 0, token.start):
+        return replace(token, start_time=token.end_time, end_time=None)
+    return token
 
 
 def _is_printed_date(token: Token) -> bool:

@@ -69,9 +69,9 @@ MILITARY_TIME_PATTERN = compile_pattern(rf"""
 """)
 
 EXPLICIT_TIME_PATTERN = compile_pattern(rf"\d:\d|[a-z]|{DAY_PART}|\d[ ]?[点點时]|[点點].")
-DOTTED_TIME_PATTERN = compile_pattern(r"\d\d?(?:\.|[ ]?:[ ]?)[0-5][05]")
+DOTTED_TIME_PATTERN = compile_pattern(r"(?!0\.)\d\d?(?:\.|[ ]?:[ ]?)[0-5][05]")
 TIME_CUE_BEFORE_PATTERN = compile_pattern(
-    rf"(?:{DAY_MASK}[\s.,:)|-]*|\b(?:at|from|around|time:?|between)\s+|@\s*|时间:\s*)$"
+    rf"(?:{DAY_MASK}[\s.,:)|-]*|\b(?:at|by|from|until|around|time:?|between)\s+|@\s*|时间:\s*)$"
 )
 TIME_CUE_AFTER_PATTERN = compile_pattern(rf",?[ ](?:on[ ])?{DAY_MASK}")
 HOUR_CUE_BEFORE_PATTERN = compile_pattern(r"(?:\b(?:at|around)[ ]|@[ ]?)$")
@@ -106,6 +106,8 @@ def _is_time_range(match: re.Match[str]) -> bool:
 
 
 def _is_single_time(match: re.Match[str]) -> bool:
+    if match[0].lower() == "midnight":
+        return _has_time_cue(match)
     if EXPLICIT_TIME_PATTERN.search(match[0]):
         return True
     if _is_quantity(match):
@@ -130,7 +132,8 @@ def _build_unchecked_time_range(match: re.Match[str]) -> list[TimeToken]:
     start, end = parse_clock_reading(match["start"]), parse_clock_reading(match["end"])
     if start is None or end is None:
         return []
-    return [TimeToken(*match.span(), *resolve_time_range(start, end))]
+    is_half_day_assumed = not (start.is_definite or end.is_definite)
+    return [TimeToken(*match.span(), *resolve_time_range(start, end), is_half_day_assumed)]
 
 
 def _build_single_time(match: re.Match[str]) -> list[TimeToken]:
@@ -142,8 +145,9 @@ def _build_unchecked_time(match: re.Match[str]) -> list[TimeToken]:
     if reading is None:
         return []
     time = resolve_time(reading)
-    is_bare_hour = match[0] == str(reading.hour) and reading.hour < NOON_HOUR
-    return [TimeToken(*match.span(), replace(time, is_ambiguous=time.is_ambiguous or is_bare_hour))]
+    if match[0] == str(reading.hour) and reading.hour < NOON_HOUR:
+        time = replace(time, is_ambiguous=True)
+    return [TimeToken(*match.span(), time, is_half_day_assumed=not reading.is_definite)]
 
 
 TIME_RULES = (

@@ -50,10 +50,14 @@ class WeekdayToken(Token):
 
 @dataclass(frozen=True)
 class TimeToken(Token):
-    """A time or a time range: "6.30 pm", "9-10:30am", "0700-1500", 下午2点到4点."""
+    """A time or a time range: "6.30 pm", "9-10:30am", "0700-1500", 下午2点到4点.
+
+    `is_half_day_assumed` means that nothing printed decides between am and pm, as in "9:30".
+    """
 
     start_time: RawTime
     end_time: RawTime | None = None
+    is_half_day_assumed: bool = False
 
 
 @dataclass(frozen=True)

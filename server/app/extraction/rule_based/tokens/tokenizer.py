@@ -41,6 +41,8 @@ LABELLED_NUMBER_PATTERN = compile_pattern(r"""
     [ ]? \d++ (?:[./-]\d++){0,3}+ (?!:\d|[ ]?[ap]m\b)
     | \b(?:room|hall|lab|group|section|block|building|team|studio|court|day|session|lecture|round)
     [ ] (?: [a-z]\b(?![/,]?[ ]?(?:w|th?|r|f)\b) | \d\d?(?=[ ]-[ ]|:[ ]) )
+    | (?<=章)第?.节
+    | \b(?:good|black|ash|palm|easter|cyber|shrove|maundy|giving|mothering)[ ][a-z]{3,6}day\b
 """)
 
 # A month name or a four-digit year outranks a label: "Lab 3 March" holds a date, "Room 3/4" none.

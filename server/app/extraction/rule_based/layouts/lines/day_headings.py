@@ -1,0 +1,96 @@
+"""Carries a day, a week or a date range from a heading down to the entries under it."""
+
+from dataclasses import replace
+from itertools import islice, product, zip_longest
+
+from app.extraction.raw_schedule import CalendarDate, NumericDate, WeekdayDate
+from app.extraction.rule_based.layouts.lines.entries import Entry
+from app.extraction.rule_based.timing import Timing, merge_timings
+from app.limits import MAX_EVENT_COUNT
+
+
+def apply_day_headings(entries: list[Entry]) -> list[Entry]:
+    """Return the entries that are events, each with the day that applies to it."""
+    events = []
+    day_entry: Entry | None = None
+    for entry, next_entry in _pair_with_next(_apply_period_headings(entries)):
+        if day_entry and _takes_day_from(entry, day_entry):
+            _inherit_day(entry, day_entry, next_entry)
+        elif entry.timing.has_day:
+            day_entry = entry
+        if not (next_entry and _is_day_heading(entry, next_entry)):
+            events.append(entry)
+    return events
+
+
+def _pair_with_next(entries: list[Entry]) -> list[tuple[Entry, Entry | None]]:
+    return list(zip_longest(entries, entries[1:]))
+
+
+def _apply_period_headings(entries: list[Entry]) -> list[Entry]:
+    """Apply "Week of 4 May", "5–7 June" or "Week 3" to the bare weekdays below it."""
+    remaining_entries = []
+    period_entry: Entry | None = None
+    for entry, next_entry in _pair_with_next(entries):
+        if next_entry and _is_period_heading(entry, next_entry):
+            period_entry = entry
+            continue
+        if period_entry and entry.timing.has_bare_weekdays:
+            entry.timings = [_apply_period(timing, period_entry.timing) for timing in entry.timings]
+            entry.day_heading = period_entry
+        remaining_entries.append(entry)
+    return remaining_entries
+
+
+def _is_period_heading(entry: Entry, next_entry: Entry) -> bool:
+    timing = entry.timing
+    if timing.has_time or timing.weekdays or timing.until_date:
+        return False
+    if entry.is_week_heading:
+        return True
+    if timing.end_date:
+        is_untitled = entry.description.title is None
+        precedes_day_heading = next_entry.timing.has_day and not next_entry.description.title
+        return next_entry.timing.has_bare_weekdays or (
+            is_untitled and precedes_day_heading and not next_entry.following
+        )
+    return not timing.has_day and not timing.unsupported_recurrence_text
+
+
+def _apply_period(timing: Timing, period: Timing) -> Timing:
+    if not isinstance(period.date, CalendarDate | NumericDate) or period.end_date:
+        return merge_timings(timing, period)
+    last_day = WeekdayDate(timing.weekdays[-1], base_date=period.date) if timing.weekdays else None
+    return replace(timing, date=period.date, until_date=last_day)
+
+
+def _takes_day_from(entry: Entry, day_entry: Entry) -> bool:
+    if not entry.timing.has_day:
+        return True
+    # A date on one line, and its weekday at the start of the next.
+    is_bare_date = day_entry.timing == Timing(date=day_entry.timing.date)
+    is_adjacent = entry.preceding is day_entry.following and not entry.preceding
+    has_one_weekday = entry.timing.has_bare_weekdays and len(entry.timing.weekdays) == 1
+    return is_bare_date and is_adjacent and has_one_weekday and not day_entry.description.title
+
+
+def _is_day_heading(entry: Entry, next_entry: Entry) -> bool:
+    return entry.timing.has_day and not entry.timing.has_time and _takes_day_from(next_entry, entry)
+
+
+def _inherit_day(entry: Entry, day_entry: Entry, next_entry: Entry | None) -> None:
+    days = [
+        replace(day, start_time=None, end_time=None, slot_codes=()) for day in day_entry.timings
+    ]
+    pairs = islice(product(days, entry.timings), MAX_EVENT_COUNT)
+    entry.timings = [merge_timings(timing, day) for day, timing in pairs]
+    if day_entry.timing.has_time:
+        return
+    is_first = entry.preceding is day_entry.following
+    is_last = next_entry is None or next_entry.timing.has_day
+    if is_first and is_last and not entry.preceding and not entry.description.title:
+        # One date line and one time line are a single card, whose title may be above both.
+        entry.anchors = day_entry.anchors + entry.anchors
+        entry.preceding = day_entry.preceding
+    else:
+        entry.day_heading = day_entry

@@ -1,0 +1,84 @@
+"""Divides the text between entries, so that each gets its own title, location and notes."""
+
+from dataclasses import dataclass
+from itertools import zip_longest
+
+from app.extraction.rule_based.fields.labels import Role
+from app.extraction.rule_based.fields.people import resembles_names
+from app.extraction.rule_based.layouts.lines.entries import Entry
+from app.extraction.rule_based.segments.segment import Segment
+
+
+@dataclass(frozen=True)
+class Record:
+    """An entry with the segments above and below it that describe it."""
+
+    entry: Entry
+    above: list[Segment]
+    below: list[Segment]
+
+
+def build_records(entries: list[Entry], *, is_title_above: bool) -> list[Record]:
+    records = []
+    for entry, next_entry in zip_longest(entries, entries[1:]):
+        below = entry.following
+        if next_entry and next_entry.preceding is below:
+            below = below[: _find_record_start(next_entry, is_title_above)]
+        above = entry.preceding[_find_record_start(entry, is_title_above) :]
+        records.append(Record(entry, above, _cut_at_section_end(entry, below)))
+    return records
+
+
+def detect_title_above(entries: list[Entry]) -> bool:
+    """Return whether entries without a title of their own have it above them, rather than below."""
+    untitled = [entry for entry in entries if not entry.has_own_title]
+    above_score = sum(_score_title_above(entry) for entry in untitled)
+    below_score = sum(_score_title_below(entry) for entry in untitled)
+    if above_score != below_score:
+        return above_score > below_score
+    # With one line after every entry, the line above the first entry is the list's heading.
+    has_one_line_each = all(len(entry.following) == 1 for entry in untitled)
+    return not has_one_line_each and not all(entry.day_heading for entry in untitled)
+
+
+def _score_title_above(entry: Entry) -> int:
+    if not any(segment.is_title_line for segment in entry.preceding):
+        return 0
+    is_detached = entry.anchors[0].line.starts_paragraph and not entry.preceding[-1].is_heading
+    return 1 if is_detached else 2
+
+
+def _score_title_below(entry: Entry) -> int:
+    if not any(segment.is_title_line for segment in entry.following):
+        return 0
+    first_segment = entry.following[0]
+    return 1 if first_segment.line.starts_paragraph or not first_segment.is_title_line else 2
+
+
+def _find_record_start(entry: Entry, is_title_above: bool) -> int:
+    """Return the index in `entry.preceding` of the entry's title, or else the list's length."""
+    segments = entry.preceding
+    indexes = [index for index, segment in enumerate(segments) if segment.is_title_line]
+    if entry.has_own_title or not is_title_above or not indexes:
+        return len(segments)
+    return max(indexes, key=lambda index: (_rank_title(segments[index]), index))
+
+
+def _rank_title(segment: Segment) -> tuple[bool, ...]:
+    return (
+        segment.role is Role.TITLE,
+        not segment.is_only_location,
+        segment.is_heading,
+        segment.line.starts_paragraph,
+        not resembles_names(segment.line.text),
+    )
+
+
+def _cut_at_section_end(entry: Entry, segments: list[Segment]) -> list[Segment]:
+    for index, segment in enumerate(segments):
+        may_be_title = index == 0 and not entry.has_own_title
+        is_detail = segment.role or segment.is_only_location
+        is_new_paragraph = segment.line.starts_paragraph and not is_detail
+        if (segment.starts_section or is_new_paragraph) and not may_be_title:
+            return segments[:index]
+    return segments

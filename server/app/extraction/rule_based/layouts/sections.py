@@ -1,0 +1,112 @@
+"""Divides a document at its recognised tables, and reads every other table as lines."""
+
+from dataclasses import dataclass, replace
+from itertools import groupby
+
+from app.extraction.raw_schedule import RawSchedule, SlotDefinition
+from app.extraction.rule_based.description import join_wrapped_texts
+from app.extraction.rule_based.document import Cell, Document, Line, Table
+from app.extraction.rule_based.fields.labels import is_bare_label
+from app.extraction.rule_based.layouts.table_context import TableContext
+from app.extraction.rule_based.layouts.tables.parsing import parse_table
+from app.extraction.rule_based.segments.segment import Segment, build_segments
+from app.extraction.rule_based.stated_values.heading_dates import HeadingDates
+from app.extraction.rule_based.stated_values.legend import extract_legend
+from app.extraction.rule_based.stated_values.term import read_term_statement
+
+# A cell with more lines than this holds a list or a paragraph rather than one wrapped value.
+MAX_WRAPPED_CELL_LINE_COUNT = 3
+
+
+@dataclass(frozen=True)
+class Section:
+    """A run of lines and the table after it. Only the last section has no table."""
+
+    segments: list[Segment]
+    slot_definitions: list[SlotDefinition]
+    table_schedule: RawSchedule | None = None
+
+    @property
+    def body(self) -> list[Segment]:
+        """The segments other than the day heading of the table."""
+        day_heading = _find_day_heading(self.segments) if self.table_schedule else None
+        return [segment for segment in self.segments if segment is not day_heading]
+
+    @property
+    def has_series(self) -> bool:
+        table_events = self.table_schedule.events if self.table_schedule else ()
+        return any(event.recurrence or event.week_numbers for event in table_events) or any(
+            segment.timing.has_bare_weekdays for segment in self.segments
+        )
+
+
+def split_sections(document: Document, participant_name: str | None) -> list[Section]:
+    sections = []
+    context = TableContext(participant_name=participant_name)
+    heading_dates = HeadingDates()
+    segments: list[Segment] = []
+    lines: list[Line] = []
+    for block in document.blocks:
+        if isinstance(block, Line):
+            lines.append(block)
+            continue
+        new_segments = heading_dates.complete_segments(build_segments(lines))
+        segments += new_segments
+        context = _update_context(context, new_segments)
+        table_schedule = parse_table(block, context)
+        if table_schedule is None:
+            lines = _convert_to_lines(block)
+            continue
+        sections.append(_build_section(segments, table_schedule))
+        context = replace(context, previous_table=block)
+        segments, lines = [], []
+    segments += heading_dates.complete_segments(build_segments(lines))
+    return [*sections, _build_section(segments, None)]
+
+
+def _build_section(segments: list[Segment], table_schedule: RawSchedule | None) -> Section:
+    slot_definitions, other_segments = extract_legend(segments)
+    slot_definitions += table_schedule.slot_definitions if table_schedule else ()
+    return Section(other_segments, slot_definitions, table_schedule)
+
+
+def _update_context(context: TableContext, segments: list[Segment]) -> TableContext:
+    titles = [segment for segment in segments if segment.is_title_line and not segment.timings]
+    headings = [segment for segment in titles if segment.is_heading] or titles[:1]
+    months = [segment.month for segment in segments if segment.month]
+    day_heading = _find_day_heading(segments)
+    return replace(
+        context,
+        heading=headings[-1].title if headings else context.heading,
+        day_timing=day_heading.timing if day_heading else context.day_timing,
+        month=months[-1] if months else context.month,
+    )
+
+
+def _find_day_heading(segments: list[Segment]) -> Segment | None:
+    return next(filter(_may_head_table, reversed(segments)), None)
+
+
+def _may_head_table(segment: Segment) -> bool:
+    timing = segment.timing
+    is_class_time = timing.has_time and timing.date is None
+    return timing.has_day and not is_class_time and not read_term_statement(segment)
+
+
+def _convert_to_lines(table: Table) -> list[Line]:
+    cells = sorted(table.cells, key=lambda cell: (cell.row_index, cell.column_index))
+    lines = []
+    for _, row in groupby(cells, key=lambda cell: cell.row_index):
+        row_cells = list(row)
+        confidence = min(cell.confidence for cell in row_cells)
+        lines += [Line(text, confidence=confidence) for text in _read_row(row_cells) if text]
+    return lines
+
+
+def _read_row(cells: list[Cell]) -> list[str]:
+    cell_lines = [cell.text.split("\n") for cell in cells]
+    if len(cells) == 1 or max(map(len, cell_lines)) > MAX_WRAPPED_CELL_LINE_COUNT:
+        return [text for texts in cell_lines for text in texts]
+    values = [join_wrapped_texts(texts) for texts in cell_lines]
+    fields = [f"{value}:" if is_bare_label(value) else f"{value} |" for value in values[:-1]]
+    return [" ".join([*fields, values[-1]])]

@@ -1,0 +1,57 @@
+"""Chooses am or pm for a time that prints neither, from its words or from the time before it."""
+
+from dataclasses import replace
+
+from app.extraction.raw_schedule import RawTime
+from app.extraction.rule_based.timing import Timing
+from app.extraction.rule_based.tokens.clock import HOURS_PER_DAY, NOON_HOUR, count_minutes
+from app.extraction.rule_based.tokens.rule import compile_pattern
+
+MAX_PROGRAMME_GAP_MINUTES = 210
+
+AM_WORD_PATTERN = compile_pattern(r"\b(?:morning|breakfast|sunrise|wake)\b|早[餐饭操读]|起床")
+PM_WORD_PATTERN = compile_pattern(
+    r"\b(?:afternoon|evening|tonight|night(?![ ]shift)|dinner|supper|drinks)\b|晚[餐饭会宴自]"
+)
+
+
+def apply_half_day_words(timing: Timing, text: str) -> Timing:
+    """Read "dinner at 7" as 19:00 and "breakfast at 6" as 06:00."""
+    if timing.start_time is None or not timing.is_half_day_assumed:
+        return timing
+    is_am, is_pm = bool(AM_WORD_PATTERN.search(text)), bool(PM_WORD_PATTERN.search(text))
+    if is_am == is_pm or timing.start_time.hour == NOON_HOUR:
+        return timing
+    hour_shift = 0 if is_pm == (timing.start_time.hour > NOON_HOUR) else NOON_HOUR
+    return replace(_shift_timing(timing, hour_shift, is_ambiguous=False), is_half_day_assumed=False)
+
+
+def apply_previous_time(timing: Timing, previous: Timing) -> Timing:
+    """Read "8:00" as 20:00 after "6:30", and confirm "1:00" as 13:00 after "12:00"."""
+    is_same_day = (timing.date, timing.weekdays) == (previous.date, previous.weekdays)
+    if not (
+        timing.start_time and previous.start_time and timing.is_half_day_assumed and is_same_day
+    ):
+        return timing
+    if _follows_closely(previous.start_time, timing.start_time):
+        return _shift_timing(timing, 0, is_ambiguous=previous.start_time.is_ambiguous)
+    evening_time = _shift_time(timing.start_time, NOON_HOUR, is_ambiguous=True)
+    if previous.is_half_day_assumed and _follows_closely(previous.start_time, evening_time):
+        return _shift_timing(timing, NOON_HOUR, is_ambiguous=True)
+    return timing
+
+
+def _follows_closely(previous: RawTime, time: RawTime) -> bool:
+    return count_minutes(previous, time) <= MAX_PROGRAMME_GAP_MINUTES
+
+
+def _shift_timing(timing: Timing, hour_shift: int, *, is_ambiguous: bool) -> Timing:
+    start_time, end_time = (
+        time and _shift_time(time, hour_shift, is_ambiguous=is_ambiguous)
+        for time in (timing.start_time, timing.end_time)
+    )
+    return replace(timing, start_time=start_time, end_time=end_time)
+
+
+def _shift_time(time: RawTime, hour_shift: int, *, is_ambiguous: bool) -> RawTime:
+    return RawTime((time.hour + hour_shift) % HOURS_PER_DAY, time.minute, is_ambiguous)

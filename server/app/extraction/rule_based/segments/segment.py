@@ -1,0 +1,138 @@
+"""The unit that the line parsers work on: one clause, with its timings and its description."""
+
+from dataclasses import dataclass, replace
+from functools import cached_property
+
+from app.extraction.rule_based.description import Description, read_location, split_description
+from app.extraction.rule_based.document import Line
+from app.extraction.rule_based.fields.cleaning import clean_field, has_content
+from app.extraction.rule_based.fields.event_words import is_course_heading, is_generic_heading
+from app.extraction.rule_based.fields.labels import Role, split_label
+from app.extraction.rule_based.fields.locations import is_placeholder
+from app.extraction.rule_based.fields.people import is_person
+from app.extraction.rule_based.segments.clauses import Clause, split_clauses
+from app.extraction.rule_based.segments.month_headings import prefix_month_names
+from app.extraction.rule_based.segments.prose import describe_sentence, describes_no_event
+from app.extraction.rule_based.segments.token_groups import collect_group_timings, group_tokens
+from app.extraction.rule_based.segments.wrapping import join_wrapped_lines
+from app.extraction.rule_based.timing import Timing
+from app.extraction.rule_based.tokens.rule import HAN, LETTER, compile_pattern
+from app.extraction.rule_based.tokens.token_types import MonthToken, Token
+from app.extraction.rule_based.tokens.tokenizer import FIELD_SEPARATOR, remove_tokens
+
+MIN_HEADING_PROMINENCE = 1.1
+# Text sizes measured on a page vary by about a fifth within one font size.
+MIN_MEASURED_HEADING_PROMINENCE = 1.25
+EMPTY_TIMING = Timing()
+
+WORD_PATTERN = compile_pattern(rf"{LETTER}|{HAN}|[^\x00-\u036f\u2000-\u2bff]")
+CHAT_PREFIX_PATTERN = compile_pattern(r"""
+    ^\[[\d/.,: -]{10,22}(?:[ap]m)?\][ ][^:]{1,30}:[ ] | ^on[ ].{10,120}[ ]wrote:$
+""")
+FILLER_PATTERN = compile_pattern(r"""
+    day[ ]?\w{1,5}(?<!off) | 第.天 | all[ -]day | 全天 | [上下]午 | morning | afternoon | evening
+    | [\d.]+[ ]?(?:hours?|hrs?|h|min(?:ute)?s?) | week
+""")
+
+
+@dataclass(frozen=True)
+class Segment:
+    """`line` holds the clause's text, and `remainder` is that text without its tokens."""
+
+    line: Line
+    role: Role | None
+    tokens: list[Token]
+    timings: list[Timing]
+    remainder: str
+    is_prose: bool
+
+    @property
+    def timing(self) -> Timing:
+        return self.timings[0] if self.timings else EMPTY_TIMING
+
+    @property
+    def title(self) -> str | None:
+        return self.description.title
+
+    @property
+    def is_title_line(self) -> bool:
+        return not self.is_prose and self.title is not None
+
+    @property
+    def is_only_location(self) -> bool:
+        return self.description.location is not None and self.title in (
+            None,
+            self.description.location,
+        )
+
+    @property
+    def starts_section(self) -> bool:
+        return self.is_heading or (self.line.text.endswith((":", "：")) and not self.is_prose)
+
+    @property
+    def month(self) -> MonthToken | None:
+        return next((token for token in self.tokens if isinstance(token, MonthToken)), None)
+
+    @cached_property
+    def is_heading(self) -> bool:
+        threshold = MIN_MEASURED_HEADING_PROMINENCE if self.line.box else MIN_HEADING_PROMINENCE
+        return self.line.prominence >= threshold or is_course_heading(self.line.text)
+
+    @cached_property
+    def description(self) -> Description:
+        """The title is None where the text names only a location, a person or nothing."""
+        if self.role is Role.METADATA or not has_content(self.remainder):
+            return Description()
+        if self.is_prose:
+            return describe_sentence(self.remainder)
+        description = split_description(self.remainder)
+        if self.role is Role.TITLE or description.title is None:
+            return description
+        if self.role is not None or not _is_title(description.title):
+            return replace(description, title=None)
+        if not self.timings and is_person(description.title):
+            return Description(notes=clean_field(self.remainder))
+        return self._read_as_location() or description
+
+    def _read_as_location(self) -> Description | None:
+        """Text such as "Gym" stays a title too, where its position allows one."""
+        if self.timings and has_content(self.remainder.partition(FIELD_SEPARATOR)[0]):
+            return None
+        text = clean_field(self.remainder)
+        location = read_location(text)
+        if location is None or (self.timings and split_description(text).location):
+            return None
+        may_be_title = self.timings or self.line.starts_paragraph or self.is_heading
+        return Description(location if may_be_title else None, location)
+
+
+def build_segments(lines: list[Line]) -> list[Segment]:
+    return [
+        _build_segment(clause, line, starts_line=index == 0)
+        for line in prefix_month_names(join_wrapped_lines(lines))
+        for index, clause in enumerate(split_clauses(CHAT_PREFIX_PATTERN.sub("", line.text)))
+    ]
+
+
+def _build_segment(clause: Clause, line: Line, *, starts_line: bool) -> Segment:
+    text = clause.text.strip()
+    role, _ = split_label(text)
+    groups = group_tokens(clause.text, clause.tokens)
+    tokens = [token for group in groups for token in group]
+    remainder = remove_tokens(clause.text, tokens).strip(" ")
+    is_sentence = role is None and clause.is_prose
+    is_ignored = role is Role.METADATA or (is_sentence and describes_no_event(remainder))
+    return Segment(
+        line=replace(line, text=text, starts_paragraph=line.starts_paragraph and starts_line),
+        role=role,
+        tokens=tokens,
+        timings=[] if is_ignored else collect_group_timings(clause.text, groups),
+        remainder=remainder,
+        is_prose=is_sentence,
+    )
+
+
+def _is_title(text: str) -> bool:
+    if is_generic_heading(text) or is_placeholder(text) or FILLER_PATTERN.fullmatch(text):
+        return False
+    return WORD_PATTERN.search(text) is not None

@@ -1,0 +1,83 @@
+"""Finds the title of a whole source."""
+
+import math
+
+from app.extraction.rule_based.description import join_wrapped_texts
+from app.extraction.rule_based.fields.cleaning import clean_field
+from app.extraction.rule_based.fields.event_words import is_generic_heading
+from app.extraction.rule_based.segments.segment import Segment
+from app.extraction.rule_based.segments.wrapping import have_similar_prominence
+from app.extraction.rule_based.tokens.rule import compile_pattern
+
+MAX_TITLE_LINE_COUNT = 4
+MAX_OPENING_LINE_COUNT = 3
+MAX_OPENING_TITLE_LENGTH = 100
+# A logo or an initial is often the largest text, so shorter texts count for less.
+FULL_WEIGHT_SIZE = 12
+
+NOTICE_TITLE_PATTERN = compile_pattern(
+    r".*?关于(?:举办|举行|召开|开展|组织)?(?P<title>.{2,}?)的?(?:通知|公告)"
+)
+PRESENTER_PATTERN = compile_pattern(
+    r"\b(?:presents?|(?:presented|hosted|sponsored)[ ]by|invites?)\b"
+)
+
+
+def find_document_title(segments: list[Segment]) -> str | None:
+    return find_display_title(segments) or find_opening_title(segments)
+
+
+def find_display_title(segments: list[Segment]) -> str | None:
+    """Return the most prominent heading, which may run over several lines of similar size."""
+    blocks: list[list[Segment]] = [[]]
+    for segment in segments:
+        if not _is_display_text(segment):
+            blocks.append([])
+        elif blocks[-1] and not _continues_block(blocks[-1], segment):
+            blocks.append([segment])
+        else:
+            blocks[-1].append(segment)
+    best_block = max(filter(None, blocks), key=_weigh_block, default=None)
+    return _shorten_notice_title(_join_block(best_block)) if best_block else None
+
+
+def find_opening_title(segments: list[Segment]) -> str | None:
+    """Return the first line of a source without headings, if it reads as a title."""
+    for segment in segments[:MAX_OPENING_LINE_COUNT]:
+        if segment.timing.has_day or segment.timing.has_time:
+            return None
+        text = clean_field(segment.line.text)
+        is_short = len(text) <= MAX_OPENING_TITLE_LENGTH and not text.endswith("?")
+        if segment.is_title_line and is_short and not PRESENTER_PATTERN.search(text):
+            return _shorten_notice_title(segment.title or text if segment.role else text)
+    return None
+
+
+def _is_display_text(segment: Segment) -> bool:
+    if not segment.is_heading or segment.role or segment.timing.has_day or segment.timing.has_time:
+        return False
+    text = clean_field(segment.remainder)
+    return bool(text) and not is_generic_heading(text) and not PRESENTER_PATTERN.search(text)
+
+
+def _continues_block(block: list[Segment], segment: Segment) -> bool:
+    """Only text on a page wraps; two Markdown headings in a row are two headings."""
+    if segment.line.box is None or len(block) >= MAX_TITLE_LINE_COUNT:
+        return False
+    return have_similar_prominence(block[0].line, segment.line)
+
+
+def _weigh_block(block: list[Segment]) -> float:
+    size = len(_join_block(block).encode(errors="replace"))
+    prominence = max(segment.line.prominence for segment in block)
+    return prominence * math.sqrt(min(size / FULL_WEIGHT_SIZE, 1))
+
+
+def _join_block(block: list[Segment]) -> str:
+    return clean_field(join_wrapped_texts(segment.line.text for segment in block))
+
+
+def _shorten_notice_title(title: str) -> str:
+    """Reduce 关于召开家长会的通知 to 家长会."""
+    match = NOTICE_TITLE_PATTERN.fullmatch(title[:MAX_OPENING_TITLE_LENGTH])
+    return match["title"] if match else title
