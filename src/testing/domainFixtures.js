@@ -1,4 +1,6 @@
 import { createCapture } from '../domain/captures';
+import { editDraft } from '../domain/drafts/editing';
+import { getFormValues } from '../domain/drafts/form';
 import { applyExtraction } from '../domain/extraction';
 
 let uuidCount = 0;
@@ -48,4 +50,14 @@ export function buildDraft(eventFields) {
 /** Overwrites fields of every draft, bypassing the domain's rules. */
 export function overrideDrafts(capture, fields) {
   return { ...capture, drafts: capture.drafts.map((draft) => ({ ...draft, ...fields })) };
+}
+
+export function editFirstDraft(capture, changedValues) {
+  const [draft] = capture.drafts;
+  return editDraft(capture, draft.id, { ...getFormValues(draft), ...changedValues });
+}
+
+/** Builds a term of the four weeks from Monday 11 January 2027. */
+export function buildTerm(fields) {
+  return { startDate: '2027-01-11', endDate: '2027-02-05', breaks: [], ...fields };
 }
