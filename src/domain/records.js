@@ -40,15 +40,20 @@ export const extractedEventSchema = z.object({
   warnings: z.array(z.string()).default([]),
 });
 
-// An argument of the calendar service's createEvent.
-const writtenEventSchema = z.object({
+const eventContentShape = {
   title: z.string(),
   allDay: z.boolean(),
+  // Wall-clock times in `timeZone`; for an all-day event, dates with an inclusive `end`.
   start: eventTimeSchema,
   end: eventTimeSchema,
   timeZone: z.string(),
   location: optionalTextSchema,
   notes: optionalTextSchema,
+};
+
+// An argument of the calendar service's createEvent.
+const writtenEventSchema = z.object({
+  ...eventContentShape,
   reminderMinutes: z.int().nullable(),
   recurrence: z
     .object({
@@ -82,14 +87,7 @@ export const draftSchema = z.object({
   captureId: z.string(),
   uid: z.string(),
   sequence: z.int().default(0),
-  title: z.string(),
-  allDay: z.boolean(),
-  // Wall-clock times in `timeZone`; for an all-day event, dates with an inclusive `end`.
-  start: eventTimeSchema,
-  end: eventTimeSchema,
-  timeZone: z.string(),
-  location: optionalTextSchema,
-  notes: optionalTextSchema,
+  ...eventContentShape,
   repeatRule: optionalTextSchema,
   // Sorted rule dates without an occurrence: `skippedDates`, term breaks and omitted weeks.
   excludedDates: z.array(dateSchema).default([]),

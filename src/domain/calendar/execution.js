@@ -49,7 +49,7 @@ async function executeStep(step, dependencies) {
   await storeDraft(step.draftId, (draft) => recordOutcome(draft, step.outcome), dependencies);
 }
 
-/** Runs `steps` sequentially. A failed step does not stop the others; `error` is the first one's. */
+/** Runs `steps` sequentially. A failure does not stop the others; `error` is the first. */
 export async function executeSteps(steps, dependencies) {
   const errors = [];
   for (const step of steps) {

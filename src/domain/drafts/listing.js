@@ -24,7 +24,7 @@ export function assignColorIndexes(drafts, colorCount) {
   );
 }
 
-/** Returns the first occurrence's `{ start, end }` in `deviceTimeZone`, or null if it is the same. */
+/** Returns the first occurrence's `{ start, end }` in `deviceTimeZone`, or null if equal. */
 export function getDeviceTimes(draft, deviceTimeZone) {
   if (draft.allDay) {
     return null;

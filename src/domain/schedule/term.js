@@ -80,7 +80,7 @@ export function applyTerm(draft, term) {
   return { ...boundedDraft, excludedDates: listExcludedDates(boundedDraft, term) };
 }
 
-/** Makes the draft's first date its own. The weeks that `weekNumbers` omits become skipped dates. */
+/** Makes the draft's first date its own. Weeks that `weekNumbers` omits become skipped dates. */
 export function detachFromTermStart(draft, term) {
   const skippedDates = [...draft.skippedDates, ...listOmittedWeekDates(draft, term)];
   return { ...draft, followsTermStart: false, weekNumbers: [], skippedDates };
