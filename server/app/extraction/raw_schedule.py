@@ -95,11 +95,15 @@ class RawEvent:
 
 @dataclass(frozen=True)
 class SlotDefinition:
-    """One entry of a legend: the times of a period number or a shift code."""
+    """One entry of a legend: the times of a period number or a shift code.
+
+    `name` ("Night") replaces the title of an event that is titled with `code` ("N").
+    """
 
     code: str
     start_time: RawTime
     end_time: RawTime
+    name: str | None = None
 
 
 @dataclass(frozen=True)

@@ -1,16 +1,19 @@
 """Converts what an extractor transcribed into the API response."""
 
 from collections.abc import Iterable, Iterator
+from dataclasses import replace
 from datetime import date
 from itertools import product
 
 from app.extraction.normalization.dates import DateResolver, RawSpan
+from app.extraction.normalization.duplicates import remove_duplicate_events
 from app.extraction.normalization.partial_dates import SUPPORTED_YEARS, ResolvedDate
 from app.extraction.normalization.series import Series, SeriesBuilder
 from app.extraction.normalization.texts import clean_single_line, join_notes
 from app.extraction.normalization.times import (
     Timing,
     build_slot_legend,
+    expand_slot_title,
     find_time_zone,
     resolve_timings,
 )
@@ -42,8 +45,9 @@ def normalize_schedule(
     for raw_event, start in zip(schedule.events, event_starts, strict=True):
         series_list = series_builder.build_series(raw_event, start)
         timings = resolve_timings(raw_event, legend)
-        events += _build_events(raw_event, product(series_list, timings), schedule.time_zone)
-    events = _remove_duplicate_events(events)
+        titled_event = replace(raw_event, title=expand_slot_title(raw_event, legend))
+        events += _build_events(titled_event, product(series_list, timings), schedule.time_zone)
+    events = remove_duplicate_events(events)
 
     participant_names = dict.fromkeys(map(clean_single_line, schedule.participant_names))
     return ExtractionResponse(
@@ -115,11 +119,3 @@ def _build_events(
             slot_codes=list(timing.slot_codes),
             warnings=sorted(warnings),
         )
-
-
-def _remove_duplicate_events(events: list[ExtractedEvent]) -> list[ExtractedEvent]:
-    """Keep the first of the events that are equal in every field other than `warnings`."""
-    events_by_content: dict[str, ExtractedEvent] = {}
-    for event in events:
-        events_by_content.setdefault(event.model_dump_json(exclude={"warnings"}), event)
-    return list(events_by_content.values())

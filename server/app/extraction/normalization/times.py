@@ -37,6 +37,14 @@ def resolve_timings(event: RawEvent, legend: SlotLegend) -> list[Timing]:
     return [_resolve_slot_codes(codes, legend) for codes in _group_adjacent_codes(slot_codes)]
 
 
+def expand_slot_title(event: RawEvent, legend: SlotLegend) -> str | None:
+    """Return the title of `event`, or the legend's name for it if the title is its slot code."""
+    if event.title is None or event.slot_codes != (event.title,):
+        return event.title
+    definition = legend.get(event.title.strip().casefold())
+    return definition.name if definition and definition.name else event.title
+
+
 def find_time_zone(name: str | None) -> str | None:
     """Return the IANA spelling of `name`, or None if the zone database does not list it."""
     return _load_time_zone_names().get(name.strip().casefold()) if name else None

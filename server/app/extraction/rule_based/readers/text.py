@@ -13,6 +13,7 @@ from app.extraction.rule_based.readers.text_delimited_tables import (
 )
 from app.extraction.rule_based.readers.text_markup import is_rule, read_line, remove_inline_markup
 from app.extraction.rule_based.readers.text_table_format import Rows, TableFormat, find_row_ranges
+from app.extraction.rule_based.readers.text_word_tables import WordFormat
 
 # In order of precedence: each format sees only the lines that the earlier ones did not take.
 _TABLE_FORMATS: tuple[TableFormat, ...] = (
@@ -22,6 +23,7 @@ _TABLE_FORMATS: tuple[TableFormat, ...] = (
     PunctuationFormat(","),
     PunctuationFormat("，"),
     AlignedFormat(),
+    WordFormat(),
 )
 
 

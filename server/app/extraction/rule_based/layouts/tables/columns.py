@@ -1,11 +1,15 @@
 """Identifies the columns of a table of one event a row, by their headers and their content."""
 
+import re
 from dataclasses import dataclass, replace
 from itertools import pairwise
 
 from app.extraction.rule_based.fields.locations import is_location
 from app.extraction.rule_based.layouts.tables.entries import is_vacant
-from app.extraction.rule_based.layouts.tables.field_values import read_field_timing
+from app.extraction.rule_based.layouts.tables.field_values import (
+    read_field_timing,
+    read_header_time_zone,
+)
 from app.extraction.rule_based.layouts.tables.fields import (
     TIMING_FIELDS,
     TITLE_FIELDS,
@@ -22,11 +26,12 @@ from app.extraction.rule_based.layouts.tables.matrix import (
 from app.extraction.rule_based.timing import Timing
 
 _SAMPLE_ROW_COUNT = 40
+_AMOUNT_PATTERN = re.compile(r"\d+\.\d+")
 # Values of these fields resemble times and dates: room 2.15, a duration of 1:30.
 _HEADER_ONLY_FIELDS = (Field.LOCATION, Field.DURATION, Field.NOTES, Field.INDEX, Field.CODE)
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Column:
     """`sample_cells` are the first cells with content. `is_named` means the header gave `field`."""
 
@@ -46,11 +51,22 @@ def identify_columns(header: Row, rows: Matrix) -> list[Column]:
         header_field = classify_header(header_cell.label)
         field = _choose_field(header_cell, header_field, sample_cells)
         columns.append(Column(index, header_cell, field, field is header_field, sample_cells))
-    return _mark_tracks(_mark_range_ends(columns), sample_rows)
+    return _mark_tracks(_demote_secondary_timings(_mark_range_ends(columns)), sample_rows)
 
 
 def select_columns(columns: list[Column], *fields: Field) -> list[Column]:
     return [column for column in columns if column.field in fields]
+
+
+def list_occasion_columns(columns: list[Column]) -> list[Column]:
+    """Return the date or time columns that each give a row's event once: "Fall", "Spring"."""
+    for field in (Field.DATE, Field.TIME):
+        candidates = select_columns(columns, field)
+        is_labelled = all(column.header.text and not column.is_named for column in candidates)
+        has_zones = any(read_header_time_zone(column.header) for column in candidates)
+        if len(candidates) > 1 and is_labelled and not has_zones:
+            return candidates
+    return []
 
 
 def _choose_field(header: MatrixCell, header_field: Field, cells: list[MatrixCell]) -> Field:
@@ -65,6 +81,9 @@ def _choose_field(header: MatrixCell, header_field: Field, cells: list[MatrixCel
             cell.month or read_field_timing(cell, header_field) != Timing() for cell in cells
         )
         return header_field if has_values else Field.NOTES
+    has_amounts = all(_AMOUNT_PATTERN.fullmatch(cell.label) for cell in cells)
+    if header.text and has_amounts:
+        return header_field
     if has_majority(cells, lambda cell: cell.has_only_tokens):
         return _classify_content(cells) or header_field
     return header_field
@@ -97,6 +116,28 @@ def _mark_range_ends(columns: list[Column]) -> list[Column]:
         ):
             marked_columns[column.index] = replace(column, field=Field.END)
     return marked_columns
+
+
+def _demote_secondary_timings(columns: list[Column]) -> list[Column]:
+    """Make notes of a second column of one field, such as "Due" beside "Date"."""
+    occasion_columns = list_occasion_columns(columns)
+    timing_columns = select_columns(columns, *TIMING_FIELDS)
+    primary_columns: dict[tuple[Field, Field], Column] = {}
+    marked_columns = list(columns)
+    for column in sorted(timing_columns, key=lambda column: not column.is_named):
+        role = Field.END if column.field is Field.END else Field.START
+        is_primary = primary_columns.setdefault((role, _classify_column(column)), column) is column
+        has_no_start = column.field is Field.END and column is timing_columns[0]
+        if has_no_start or not (is_primary or column in occasion_columns):
+            marked_columns[column.index] = replace(column, field=Field.NOTES)
+    return marked_columns
+
+
+def _classify_column(column: Column) -> Field:
+    """Return what a timing column holds, since "Start" and 时间 may head dates or times."""
+    if column.field in (Field.START, Field.END, Field.TIME, Field.WEEKDAY, Field.WEEKS):
+        return _classify_content(column.sample_cells) or column.field
+    return column.field
 
 
 def _mark_tracks(columns: list[Column], sample_rows: Matrix) -> list[Column]:

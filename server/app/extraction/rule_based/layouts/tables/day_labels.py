@@ -5,15 +5,25 @@ from collections.abc import Sequence
 from dataclasses import replace
 from itertools import accumulate, pairwise
 
-from app.extraction.raw_schedule import CalendarDate, NumericDate, RelativeDate, WeekdayDate
+from app.extraction.raw_schedule import (
+    CalendarDate,
+    NumericDate,
+    RawDate,
+    RelativeDate,
+    WeekdayDate,
+)
+from app.extraction.rule_based.layouts.lines.weekday_scope import (
+    NAMED_WEEK_PATTERN,
+    SINGLE_OCCASION_PATTERN,
+)
 from app.extraction.rule_based.layouts.table_context import TableContext
-from app.extraction.rule_based.layouts.tables.matrix import MatrixCell
+from app.extraction.rule_based.layouts.tables.matrix import MatrixCell, Row, list_filled_cells
 from app.extraction.rule_based.timing import Timing
 from app.extraction.rule_based.tokens.named_dates import MAX_MONTH
 from app.extraction.rule_based.tokens.numbers import SMALL_NUMBER, parse_number
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
-MIN_MONTH_LENGTH = 28
+_MIN_MONTH_LENGTH = 28
 
 DAY_COUNTER_PATTERN = compile_pattern(rf"\bday[ -]?(\d\d?)\b | 第({SMALL_NUMBER})天")
 
@@ -27,17 +37,39 @@ def attach_weekday(timing: Timing) -> Timing:
 
 
 def resolve_weekdays(timing: Timing, context: TableContext) -> Timing:
-    """Date a bare weekday within the week that the heading names, or else repeat it weekly."""
+    """Date a bare weekday from the heading, or else repeat it weekly."""
     if timing.date is not None or not timing.weekdays:
         return timing
     heading = context.day_timing
-    if not isinstance(heading.date, CalendarDate | NumericDate):
-        return replace(timing, is_recurring=True)
-    if len(timing.weekdays) == 1 and heading.end_date is None:
-        date = WeekdayDate(timing.weekdays[0], base_date=heading.date)
+    if heading.date and heading.end_date:
+        # Normalization reduces a series that ends within its first week to one event.
+        return replace(timing, date=heading.date, end_date=heading.end_date, is_recurring=True)
+    if timing.is_recurring or len(timing.weekdays) > 1:
+        return timing
+    if named_week := NAMED_WEEK_PATTERN.search(context.heading or ""):
+        date = WeekdayDate(timing.weekdays[0], week_offset=1 if named_week["next"] else 0)
         return replace(timing, date=date, weekdays=())
-    # Normalization reduces a series that ends within its first week to one event.
-    return replace(timing, date=heading.date, end_date=heading.end_date, is_recurring=True)
+    # Above a timetable, one date with its year is mostly the day of issue and not a week.
+    has_week_date = isinstance(heading.date, CalendarDate | NumericDate) and not heading.date.year
+    if has_week_date or SINGLE_OCCASION_PATTERN.search(context.heading or ""):
+        return resolve_in_week(timing, heading.date)
+    return replace(timing, is_recurring=True)
+
+
+def resolve_in_week(timing: Timing, first_date: RawDate | None) -> Timing:
+    """Date one bare weekday within the seven days from `first_date`."""
+    is_bare_weekday = timing.date is None and len(timing.weekdays) == 1
+    if not is_bare_weekday or not isinstance(first_date, CalendarDate | NumericDate):
+        return timing
+    return replace(timing, date=WeekdayDate(timing.weekdays[0], base_date=first_date), weekdays=())
+
+
+def apply_caption(context: TableContext, row: Row) -> TableContext:
+    """Take the month that `row` prints, as from a heading above the table."""
+    cells = list_filled_cells(row)
+    months = (cell.month for cell in cells if cell is cells[0] or cell.has_only_tokens)
+    month = next(filter(None, months), None)
+    return replace(context, month=month) if month else context
 
 
 def read_day_counter(cell: MatrixCell, context: TableContext) -> RelativeDate | None:
@@ -50,7 +82,7 @@ def read_day_counter(cell: MatrixCell, context: TableContext) -> RelativeDate | 
 
 
 def is_next_day(day_number: int, next_day_number: int) -> bool:
-    is_month_end = day_number >= MIN_MONTH_LENGTH and next_day_number == 1
+    is_month_end = day_number >= _MIN_MONTH_LENGTH and next_day_number == 1
     return is_month_end or next_day_number == day_number + 1
 
 

@@ -1,5 +1,7 @@
 """Recognizes a header row of weekdays, dates or day numbers."""
 
+from dataclasses import replace
+from functools import cache
 from itertools import pairwise
 
 from app.extraction.raw_schedule import CalendarDate
@@ -12,47 +14,53 @@ from app.extraction.rule_based.layouts.tables.day_labels import (
 from app.extraction.rule_based.layouts.tables.field_values import read_day_number
 from app.extraction.rule_based.layouts.tables.matrix import MatrixCell, Row, list_filled_cells
 from app.extraction.rule_based.timing import Timing
+from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.extraction.rule_based.tokens.weekdays import (
     CHINESE_SUFFIXES,
+    CHINESE_WEEK,
     DAYS_PER_WEEK,
     ENGLISH_PREFIXES,
 )
 
-DayRow = dict[MatrixCell, Timing]
+# Maps column indexes to days. It is empty for a row that is not a header.
+DayRow = dict[int, Timing]
 
 _MIN_SEQUENCE_LENGTH = 5
+_MIN_CONSECUTIVE_SHARE = 0.8
 _MAX_WEEKDAY_ANNOTATION_LENGTH = 24
 _MAX_DATE_ANNOTATION_LENGTH = 2
+# Recognition often drops the single stroke of 一, or reads it as a dash.
+_MISREAD_MONDAY_PATTERN = compile_pattern(rf"{CHINESE_WEEK}[-–—_]?")
 
 
 def read_weekday_row(row: Row) -> DayRow:
     """Read names ("Mon", 周一), or a sequence of initials ("M T W T F", 一 二 三 四 五)."""
     cells = list_filled_cells(row)
     days = {cell: Timing(weekdays=cell.timing.weekdays) for cell in cells if is_weekday_label(cell)}
-    initial_days = _read_weekday_initials(cells)
-    if len(initial_days) > len(days):
-        return initial_days
-    return _add_misread_weekdays(cells, days) if _is_day_row(cells, days) else {}
+    for cell, next_cell in pairwise(cells):
+        if next_cell.timing.weekdays == (1,) and _MISREAD_MONDAY_PATTERN.fullmatch(cell.label):
+            days[cell] = Timing(weekdays=(0,))
+    return _build_day_row(row, max(days, _read_weekday_initials(cells), key=len))
 
 
 def read_date_row(row: Row, context: TableContext) -> DayRow:
-    cells = list_filled_cells(row)
     days = {}
-    for cell in cells:
+    for cell in list_filled_cells(row):
         if is_date_label(cell):
             days[cell] = Timing(date=cell.timing.date, weekdays=cell.timing.weekdays)
         elif date := read_day_counter(cell, context):
             days[cell] = Timing(date=date)
-    return days if _is_day_row(cells, days) else {}
+    return _build_day_row(row, days)
 
 
 def read_day_number_row(row: Row) -> DayRow:
     """Read consecutive bare numbers, which are days only where the caller finds more evidence."""
     numbers = {cell: number for cell in list_filled_cells(row) if (number := read_day_number(cell))}
-    is_consecutive = all(is_next_day(*pair) for pair in pairwise(numbers.values()))
-    if len(numbers) < _MIN_SEQUENCE_LENGTH or not is_consecutive:
+    steps = [is_next_day(*pair) for pair in pairwise(numbers.values())]
+    if len(numbers) < _MIN_SEQUENCE_LENGTH or sum(steps) < _MIN_CONSECUTIVE_SHARE * len(steps):
         return {}
-    return {cell: Timing(date=CalendarDate(number)) for cell, number in numbers.items()}
+    days = {cell: Timing(date=CalendarDate(number)) for cell, number in numbers.items()}
+    return _build_day_row(row, days)
 
 
 def is_weekday_label(cell: MatrixCell) -> bool:
@@ -73,40 +81,48 @@ def is_date_label(cell: MatrixCell) -> bool:
     return letter_count <= _MAX_WEEKDAY_ANNOTATION_LENGTH
 
 
-def _is_day_row(cells: list[MatrixCell], days: DayRow) -> bool:
+def _build_day_row(row: Row, days: dict[MatrixCell, Timing]) -> DayRow:
     """Require two different days, with few other cells between the first and the last."""
     if len(set(days.values())) <= 1:
-        return False
-    indexes = [index for index, cell in enumerate(cells) if cell in days]
-    other_cell_count = indexes[-1] - indexes[0] + 1 - len(indexes)
-    return other_cell_count * 2 < len(indexes)
+        return {}
+    day_row = {index: days[cell] for index, cell in enumerate(row) if cell in days}
+    other_cell_count = len(list_filled_cells(row[min(day_row) : max(day_row) + 1])) - len(days)
+    return _repair_misread_days(day_row) if other_cell_count * 2 < len(days) else {}
 
 
-def _add_misread_weekdays(cells: list[MatrixCell], days: DayRow) -> DayRow:
-    """Read an illegible cell between Tuesday and Thursday as Wednesday."""
-    completed_days = dict(days)
-    for previous_cell, cell, next_cell in zip(cells, cells[1:], cells[2:], strict=False):
-        if cell in days or previous_cell not in days or next_cell not in days:
-            continue
-        weekday = days[previous_cell].weekdays[-1] + 1
-        if days[next_cell].weekdays[0] == weekday + 1:
-            completed_days[cell] = Timing(weekdays=(weekday,))
-    return completed_days
+def _repair_misread_days(day_row: DayRow) -> DayRow:
+    """Where each column is one day, the column between Tuesday and Thursday is Wednesday."""
+    next_days = {index + 1: _add_day(day) for index, day in day_row.items()}
+    if not any(day_row.get(index) == day for index, day in next_days.items()):
+        return day_row
+    return day_row | {
+        index: day for index, day in next_days.items() if day_row.get(index + 1) == _add_day(day)
+    }
 
 
-def _read_weekday_initials(cells: list[MatrixCell]) -> DayRow:
-    initial_cells = [cell for cell in cells if cell.label.lower() in _WEEKDAYS_BY_INITIAL]
+def _add_day(day: Timing) -> Timing:
+    """Advance a weekday or a day number. The result for any other day equals no header."""
+    if not isinstance(day.date, CalendarDate):
+        return Timing(weekdays=tuple((weekday + 1) % DAYS_PER_WEEK for weekday in day.weekdays))
+    weekday = None if day.date.weekday is None else (day.date.weekday + 1) % DAYS_PER_WEEK
+    return Timing(date=replace(day.date, day=day.date.day + 1, weekday=weekday))
+
+
+def _read_weekday_initials(cells: list[MatrixCell]) -> dict[MatrixCell, Timing]:
+    weekdays_by_initial = _index_weekday_initials()
+    initial_cells = [cell for cell in cells if cell.label.lower() in weekdays_by_initial]
     if len(initial_cells) < _MIN_SEQUENCE_LENGTH:
         return {}
     for first_weekday in range(DAYS_PER_WEEK):
         weekdays = {
             cell: index % DAYS_PER_WEEK for index, cell in enumerate(initial_cells, first_weekday)
         }
-        if all(day in _WEEKDAYS_BY_INITIAL[cell.label.lower()] for cell, day in weekdays.items()):
+        if all(day in weekdays_by_initial[cell.label.lower()] for cell, day in weekdays.items()):
             return {cell: Timing(weekdays=(weekday,)) for cell, weekday in weekdays.items()}
     return {}
 
 
+@cache
 def _index_weekday_initials() -> dict[str, set[int]]:
     weekdays_by_initial = {"r": {ENGLISH_PREFIXES.index("thu")}}
     for weekday, prefix in enumerate(ENGLISH_PREFIXES):
@@ -114,6 +130,3 @@ def _index_weekday_initials() -> dict[str, set[int]]:
         for initial in (prefix[:1], prefix[:2], prefix, *chinese_initials):
             weekdays_by_initial.setdefault(initial, set()).add(weekday)
     return weekdays_by_initial
-
-
-_WEEKDAYS_BY_INITIAL = _index_weekday_initials()

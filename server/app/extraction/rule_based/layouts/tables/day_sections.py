@@ -1,14 +1,18 @@
 """Divides a table into sections, each with a header of days across its columns."""
 
 from dataclasses import dataclass, replace
+from functools import reduce
 
 from app.extraction.raw_schedule import CalendarDate, RawDate
 from app.extraction.rule_based.layouts.table_context import TableContext
-from app.extraction.rule_based.layouts.tables.day_labels import assign_months, attach_weekday
+from app.extraction.rule_based.layouts.tables.day_labels import (
+    apply_caption,
+    assign_months,
+    attach_weekday,
+    resolve_in_week,
+)
 from app.extraction.rule_based.layouts.tables.day_rows import (
     DayRow,
-    is_date_label,
-    is_weekday_label,
     read_date_row,
     read_day_number_row,
     read_weekday_row,
@@ -56,28 +60,21 @@ def find_day_sections(matrix: Matrix, context: TableContext) -> list[DaySection]
     sections: list[DaySection] = []
     row_index = 0
     while row_index < len(matrix):
+        context = apply_caption(context, matrix[row_index])
         day_rows = _read_header(matrix, row_index, context, has_previous_section=bool(sections))
         header_rows = matrix[row_index : row_index + len(day_rows)]
-        context = apply_caption(context, matrix[row_index])
         if day_rows:
-            sections.append(
-                DaySection(_build_days(header_rows, day_rows, context), header_rows, [])
-            )
+            caption_row = matrix[max(row_index - 1, 0)]
+            days = _fill_months(_build_days(header_rows, day_rows), caption_row, context)
+            sections.append(DaySection(days, header_rows, []))
         elif sections:
             sections[-1].rows.append(matrix[row_index])
         row_index += max(len(day_rows), 1)
     return sections
 
 
-def apply_caption(context: TableContext, row: Row) -> TableContext:
-    """Take the month from a row that starts with one, as a heading above the table would give."""
-    first_cell = next((cell for cell in row if cell.text), None)
-    return replace(context, month=first_cell.month) if first_cell and first_cell.month else context
-
-
-def get_covered_dates(sections: list[DaySection]) -> tuple[RawDate, RawDate] | None:
-    first_date, last_date = sections[0].days[0].timing.date, sections[-1].days[-1].timing.date
-    return (first_date, last_date) if first_date and last_date else None
+def get_covered_dates(first_day: Timing, last_day: Timing) -> tuple[RawDate, RawDate] | None:
+    return (first_day.date, last_day.date) if first_day.date and last_day.date else None
 
 
 def _read_header(
@@ -107,24 +104,19 @@ def _read_header(
 def _is_list_row(matrix: Matrix, row_index: int, days: DayRow) -> bool:
     """Detect a row of a table that has several date columns, by the days above or below it."""
     has_dates = any(timing.date for timing in days.values())
-    is_day_label = is_date_label if has_dates else is_weekday_label
-    adjacent_cells = (
-        adjacent_cell
-        for adjacent_row in matrix[max(row_index - 1, 0) : row_index + 2]
-        for cell, adjacent_cell in zip(matrix[row_index], adjacent_row, strict=True)
-        if cell in days and adjacent_cell not in days
-    )
-    return any(is_day_label(cell) and cell.has_only_tokens for cell in adjacent_cells)
+    adjacent_rows = matrix[max(row_index - 1, 0) : row_index + 2]
+    cells = {row[index] for row in adjacent_rows for index in days} - set(matrix[row_index])
+    day_cells = [cell for cell in cells if cell.has_only_tokens and not cell.timing.end_date]
+    return any(cell.timing.date if has_dates else cell.timing.weekdays for cell in day_cells)
 
 
-def _build_days(header_rows: Matrix, day_rows: list[DayRow], context: TableContext) -> list[Day]:
+def _build_days(header_rows: Matrix, day_rows: list[DayRow]) -> list[Day]:
     """Give each day its columns, including those to its right that have an empty header."""
+    corner_date = header_rows[0][0].timing.date
     days: list[Day] = []
     for column_index, cells in enumerate(zip(*header_rows, strict=True)):
-        timing = Timing()
-        for cell, day_row in zip(cells, day_rows, strict=True):
-            timing = merge_timings(timing, day_row.get(cell, timing))
-        timing = attach_weekday(timing)
+        timing = reduce(merge_timings, [row.get(column_index, Timing()) for row in day_rows])
+        timing = resolve_in_week(attach_weekday(timing), corner_date)
 
         is_adjacent = bool(days) and days[-1].column_indexes.stop == column_index
         if is_adjacent and (timing == days[-1].timing or not list_filled_cells(cells)):
@@ -135,13 +127,17 @@ def _build_days(header_rows: Matrix, day_rows: list[DayRow], context: TableConte
     # An unlabelled column after the last day, such as a total, is not part of that day.
     max_column_count = max((len(day.column_indexes) for day in days[:-1]), default=1)
     days[-1] = Day(days[-1].timing, days[-1].column_indexes[:max_column_count])
-    return _fill_months(days, context)
+    return days
 
 
-def _fill_months(days: list[Day], context: TableContext) -> list[Day]:
+def _fill_months(days: list[Day], caption_row: Row, context: TableContext) -> list[Day]:
     printed_dates = [day.timing.date for day in days if isinstance(day.timing.date, CalendarDate)]
     if len(printed_dates) < len(days) or any(date.month for date in printed_dates):
         return days
+    months = [cell.month for cell in list_filled_cells(caption_row) if cell.month]
+    if len(months) > 1:
+        first_date = CalendarDate(printed_dates[0].day, months[0].month, months[0].year)
+        context = replace(context, day_timing=Timing(date=first_date))
     dates = assign_months([date.day for date in printed_dates], context)
     return [
         Day(Timing(date=replace(date, weekday=printed_date.weekday)), day.column_indexes)

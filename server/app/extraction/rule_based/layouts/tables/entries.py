@@ -7,7 +7,7 @@ from dataclasses import dataclass, replace
 from itertools import pairwise
 
 from app.extraction.raw_schedule import RawEvent
-from app.extraction.rule_based.description import Description, split_description
+from app.extraction.rule_based.description import Description, join_wrapped_texts, split_description
 from app.extraction.rule_based.fields.cleaning import has_content
 from app.extraction.rule_based.fields.event_words import is_day_off
 from app.extraction.rule_based.layouts.lines.events import MIN_CONFIDENCE
@@ -33,6 +33,7 @@ TERM_TOKEN_TYPES: TokenTypes = (WeekNumbersToken, WeekParityToken, PeriodToken)
 
 _VACANCY_PATTERN = compile_pattern(r"free(?:[ ]period)? | n/?a | nil | none | empty | x+ | 空")
 _ENTRY_SEPARATOR_PATTERN = re.compile(r"\n\s*\n|[-_=]{4,}")
+_BRACKETED_PATTERN = re.compile(r"[(（][^()（）]{1,80}[)）]")
 _CLAUSE_SEPARATOR_PATTERN = re.compile(r"[;；,，]| [/&+] ")
 
 
@@ -54,22 +55,34 @@ def is_vacant(text: str) -> bool:
     return not has_content(text) or is_day_off(text) or bool(_VACANCY_PATTERN.fullmatch(text))
 
 
+def has_letters(text: str) -> bool:
+    return any(map(str.isalpha, text))
+
+
 def read_entries(cell: MatrixCell, token_types: TokenTypes) -> list[Entry]:
     """Read the tokens of `token_types` as timing. Others stay in the title: "Black Friday"."""
     if is_vacant(cell.label):
         return []
     entries = []
-    for paragraph in _ENTRY_SEPARATOR_PATTERN.split(cell.text):
+    for paragraph in _ENTRY_SEPARATOR_PATTERN.split(_join_wrapped_words(cell)):
         for text in _split_paragraph(cell, paragraph.strip(), token_types):
             tokens = _find_tokens(cell, text, token_types)
             description = split_description(remove_tokens(text, tokens))
-            if tokens or description.title or description.location:
-                entries.append(Entry(collect_timing(tokens), description, cell.confidence))
+            timing = collect_timing(tokens)
+            if timing.has_time or description.location or has_letters(description.title or ""):
+                entries.append(Entry(timing, description, cell.confidence))
     return entries
 
 
 def append_notes(description: Description, *notes: str | None) -> Description:
     return replace(description, notes="\n".join(filter(None, (description.notes, *notes))) or None)
+
+
+def _join_wrapped_words(cell: MatrixCell) -> str:
+    """Remove the line breaks inside brackets, and the spaces inside a letter-spaced word."""
+    if " " not in cell.label:
+        return cell.label
+    return _BRACKETED_PATTERN.sub(lambda match: join_wrapped_texts([match[0]]), cell.text)
 
 
 def _find_tokens(cell: MatrixCell, text: str, token_types: TokenTypes) -> list[Token]:

@@ -3,12 +3,12 @@
 import re
 from dataclasses import replace
 
-from app.extraction.raw_schedule import CalendarDate, RawTime
+from app.extraction.raw_schedule import CalendarDate
 from app.extraction.rule_based.layouts.tables.fields import Field
 from app.extraction.rule_based.layouts.tables.matrix import MatrixCell
 from app.extraction.rule_based.segments.token_groups import collect_group_timings, group_tokens
 from app.extraction.rule_based.timing import Timing, collect_timing
-from app.extraction.rule_based.tokens.clock import HOURS_PER_DAY, MINUTES_PER_HOUR
+from app.extraction.rule_based.tokens.clock import MINUTES_PER_HOUR
 from app.extraction.rule_based.tokens.named_dates import DAY_NUMBER, ORDINAL_SUFFIX
 from app.extraction.rule_based.tokens.rule import RANGE_SEPARATOR, compile_pattern
 from app.extraction.rule_based.tokens.term_units import parse_week_numbers
@@ -57,13 +57,9 @@ def read_duration_minutes(cell: MatrixCell) -> int:
     return round(float(match["hours"] or 0) * MINUTES_PER_HOUR) + int(match["minutes"] or 0)
 
 
-def convert_to_minutes(time: RawTime) -> int:
-    return time.hour * MINUTES_PER_HOUR + time.minute
-
-
-def add_minutes(time: RawTime, minute_count: int) -> RawTime:
-    hour, minute = divmod(convert_to_minutes(time) + minute_count, MINUTES_PER_HOUR)
-    return replace(time, hour=hour % HOURS_PER_DAY, minute=minute)
+def read_header_time_zone(header: MatrixCell) -> str | None:
+    """Read the zone of "Time (ET)", or of a header that is only "ET"."""
+    return header.timing.time_zone or _read_as(header, f"time {header.label}").time_zone
 
 
 def _read_bare_date(cell: MatrixCell) -> Timing | None:

@@ -63,10 +63,10 @@ _PATTERN_SOURCES = {
         ^(?:teaching[ ])?(?:weeks?|wks?)(?:[ ]?(?:no|\#|number))?$ | 周次|周数|起止周|教学周|^周$
     """,
     Field.START: r"""
-        \b(?:starts?|starting|begins?)\b | ^(?:from|(?:time[ ]|clock[ ])?in)$ | 开始|上班
+        \b(?:starts?|starting|begins?|depart\w*)\b | ^(?:from|(?:time[ ]|clock[ ])?in)$ | 开始|上班
     """,
     Field.END: r"""
-        \b(?:ends?|ending|finish)\b | ^(?:to|until|(?:time[ ]|clock[ ])?out)$ | 结束|下班
+        \b(?:ends?|ending|finish|arrives?)\b | ^(?:to|until|(?:time[ ]|clock[ ])?out)$ | 结束|下班
     """,
     Field.DATE: r"""
         \bdates?\b | ^(?:when|due|deadline|w/c|week[ ](?:of|beginning|commencing))$ | 日期|^日$
@@ -105,7 +105,7 @@ _PATTERN_SOURCES = {
     """,
     Field.NOTES: r"""
         \b(?:notes?|remarks?|comments?|readings?|homework|slides|materials?|links?|due|out)\b
-        | 备注|作业|说明
+        | ^(?:result|score)$ | 备注|作业|说明
     """,
     Field.SUBJECT: r"""
         \b(?:subjects?|courses?|class(?:es)?|modules?|activit(?:y|ies)|sessions?|lectures?|lessons?

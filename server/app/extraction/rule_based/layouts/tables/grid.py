@@ -7,7 +7,11 @@ from app.extraction.raw_schedule import RawSchedule, SlotDefinition
 from app.extraction.rule_based.description import Description, split_description
 from app.extraction.rule_based.fields.locations import is_location
 from app.extraction.rule_based.layouts.table_context import TableContext
-from app.extraction.rule_based.layouts.tables.day_labels import attach_weekday, resolve_weekdays
+from app.extraction.rule_based.layouts.tables.day_labels import (
+    attach_weekday,
+    resolve_in_week,
+    resolve_weekdays,
+)
 from app.extraction.rule_based.layouts.tables.day_sections import (
     Day,
     DaySection,
@@ -21,25 +25,25 @@ from app.extraction.rule_based.layouts.tables.entries import (
     append_notes,
     read_entries,
 )
-from app.extraction.rule_based.layouts.tables.field_values import convert_to_minutes
 from app.extraction.rule_based.layouts.tables.grid_blocks import Block, collect_blocks
-from app.extraction.rule_based.layouts.tables.matrix import has_majority, list_filled_cells
+from app.extraction.rule_based.layouts.tables.matrix import list_filled_cells
 from app.extraction.rule_based.layouts.tables.time_axis import Slot, is_day_part, read_slots
+from app.extraction.rule_based.layouts.tables.time_sequences import (
+    adjust_times,
+    count_minutes,
+    is_evening_after,
+)
 from app.extraction.rule_based.timing import Timing, merge_timings
 from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.extraction.rule_based.tokens.token_types import DateToken
 
 _MAX_BREAK_MINUTES = 30
+_MAX_AXIS_DEVIATION_MINUTES = 60
 # Matched without spaces, since a break is often lettered across the days: L, U, N, C, H.
 _BREAK_PATTERN = compile_pattern(r"""
     (?: (?:short|long|tea|coffee|morning|afternoon|lunch)?break | lunch(?:time)? | recess | interval
         | 午休 | [午晚][饭餐] | 大?课间操?(?:休息)? | 休息 )+
 """)
-
-
-def has_time_axis(section: DaySection) -> bool:
-    slots = read_slots(section)
-    return len(slots) > 1 and has_majority(slots, lambda slot: slot.timing.has_time)
 
 
 def parse_grid(sections: list[DaySection], context: TableContext) -> RawSchedule | None:
@@ -48,21 +52,21 @@ def parse_grid(sections: list[DaySection], context: TableContext) -> RawSchedule
     for section in sections:
         slots = [_remove_break(slot, section.days) for slot in read_slots(section)]
         slot_definitions += _list_slot_definitions(slots)
-        section_entries = [
-            entry for day in section.days for entry in _read_day_entries(day, slots, context)
-        ]
-        entries += section_entries
+        for day in section.days:
+            entries += _read_day_entries(day, slots, context)
     if not entries:
         return None
     return RawSchedule(
         events=tuple(entry.to_event() for entry in entries),
-        covered_dates=get_covered_dates(sections),
+        covered_dates=get_covered_dates(sections[0].days[0].timing, sections[-1].days[-1].timing),
         slot_definitions=tuple(slot_definitions),
     )
 
 
 def _is_break(text: str) -> bool:
-    return _BREAK_PATTERN.fullmatch("".join(filter(str.isalnum, text))) is not None
+    """Also match backwards, which is how a word rotated to run upwards is read."""
+    letters = "".join(filter(str.isalnum, text))
+    return bool(_BREAK_PATTERN.fullmatch(letters) or _BREAK_PATTERN.fullmatch(letters[::-1]))
 
 
 def _remove_break(slot: Slot, days: list[Day]) -> Slot:
@@ -118,15 +122,26 @@ def _apply_axes(
         end_time=block_slots[-1].timing.end_time if first_slot.timing.start_time else None,
         slot_codes=tuple(code for slot in block_slots for code in slot.timing.slot_codes),
     )
-    if first_slot.timing.date is not None:
-        context = replace(context, day_timing=Timing(date=first_slot.timing.date))
-    elif entry.timing.date is None and day.timing.date is None:
-        slot_timing = replace(slot_timing, week_numbers=first_slot.timing.week_numbers)
-
-    timing = merge_timings(merge_timings(entry.timing, slot_timing), day.timing)
-    timing = resolve_weekdays(attach_weekday(timing), context)
+    timing = merge_timings(_merge_times(entry.timing, slot_timing), day.timing)
+    timing = resolve_in_week(attach_weekday(timing), first_slot.timing.date)
+    if timing.date is None:
+        week_numbers = timing.week_numbers or first_slot.timing.week_numbers
+        timing = resolve_weekdays(replace(timing, week_numbers=week_numbers), context)
     description = _apply_slot_name(entry.description, first_slot.name, context)
     return replace(entry, timing=timing, description=description)
+
+
+def _merge_times(cell_timing: Timing, slot_timing: Timing) -> Timing:
+    """A time in a cell overrides the axis, which in turn tells whether that time is am or pm."""
+    start, slot_start = cell_timing.start_time, slot_timing.start_time
+    if start and slot_start:
+        is_evening = is_evening_after(slot_start, start)
+        if is_evening or abs(count_minutes(slot_start, start)) <= _MAX_AXIS_DEVIATION_MINUTES:
+            cell_timing = adjust_times(cell_timing, adds_half_day=is_evening, is_ambiguous=False)
+        elif start.is_ambiguous and cell_timing.end_time is None:
+            # Far from its slot, a lone "2.15" is a room or a code.
+            cell_timing = replace(cell_timing, start_time=None)
+    return merge_timings(cell_timing, slot_timing)
 
 
 def _apply_slot_name(description: Description, name: str, context: TableContext) -> Description:
@@ -143,11 +158,10 @@ def _apply_slot_name(description: Description, name: str, context: TableContext)
 
 
 def _is_event(entry: Entry, *, is_timed: bool) -> bool:
-    """Reject breaks, bare numbers, and remarks in the untimed rows of a weekly timetable."""
-    title = entry.description.title or ""
+    """Reject breaks, and remarks in the untimed rows of a weekly timetable."""
     if entry.timing.has_time:
-        return not _is_break(title)
-    return any(map(str.isalpha, title)) and not (is_timed and entry.timing.is_recurring)
+        return not _is_break(entry.description.title or "")
+    return not (is_timed and entry.timing.is_recurring)
 
 
 def _fold_description(description: Description) -> str:
@@ -157,8 +171,7 @@ def _fold_description(description: Description) -> str:
 
 def _is_adjacent(timing: Timing, next_timing: Timing) -> bool:
     if timing.end_time and next_timing.start_time:
-        gap = convert_to_minutes(next_timing.start_time) - convert_to_minutes(timing.end_time)
-        return gap <= _MAX_BREAK_MINUTES
+        return count_minutes(timing.end_time, next_timing.start_time) <= _MAX_BREAK_MINUTES
     slot_codes = timing.slot_codes + next_timing.slot_codes
     return timing.start_time is None and bool(slot_codes) and all(map(str.isdecimal, slot_codes))
 

@@ -1,17 +1,21 @@
 """Month calendars: weekday columns whose cells start with, or lie below, a day number."""
 
 from dataclasses import dataclass, replace
-from itertools import pairwise
+from itertools import groupby, pairwise
 
 from app.extraction.raw_schedule import CalendarDate, RawSchedule
 from app.extraction.rule_based.layouts.table_context import TableContext
-from app.extraction.rule_based.layouts.tables.day_labels import assign_months, is_next_day
+from app.extraction.rule_based.layouts.tables.day_labels import (
+    apply_caption,
+    assign_months,
+    is_next_day,
+)
 from app.extraction.rule_based.layouts.tables.day_rows import read_weekday_row
-from app.extraction.rule_based.layouts.tables.day_sections import apply_caption
 from app.extraction.rule_based.layouts.tables.entries import TIME_TOKEN_TYPES, Entry, read_entries
 from app.extraction.rule_based.layouts.tables.matrix import (
     Matrix,
     MatrixCell,
+    Row,
     has_majority,
     join_cells,
     list_filled_cells,
@@ -38,8 +42,8 @@ def parse_month_calendar(matrix: Matrix, context: TableContext) -> RawSchedule |
     for row_index, row in enumerate(matrix):
         context = apply_caption(context, row)
         if header := read_weekday_row(row):
-            weekdays = {row.index(cell): timing.weekdays[0] for cell, timing in header.items()}
-            days = _collect_days(matrix[row_index + 1 :], dict(sorted(weekdays.items())))
+            weekdays = {index: header[index].weekdays[0] for index in sorted(header)}
+            days = _collect_days(matrix[row_index + 1 :], weekdays)
             return _build_schedule(days, context) if _is_calendar(days) else None
     return None
 
@@ -49,19 +53,25 @@ def _collect_days(rows: Matrix, weekdays: dict[int, int]) -> list[_CalendarDay]:
     days: list[_CalendarDay] = []
     week: dict[int, _CalendarDay] = {}
     for row in rows:
-        cells = {index: row[index] for index in weekdays if row[index].text}
+        cells = _join_weekday_cells(row, weekdays)
         numbered_days = {
-            index: day for index, cell in cells.items() if (day := _read_day(cell, weekdays[index]))
+            weekday: day for weekday, cell in cells.items() if (day := _read_day(cell, weekday))
         }
         if len(numbered_days) * 2 > len(cells):
             week = numbered_days
             days += week.values()
         elif list_filled_cells(row[: min(weekdays)]):
             break
-        elif len(list_filled_cells(cells.values())) > 1 or len(cells) < len(weekdays):
-            for index in cells.keys() & week.keys():
-                week[index].cells.append(cells[index])
+        elif len(list_filled_cells(cells.values())) > 1 or not all(row[i].text for i in weekdays):
+            for weekday in cells.keys() & week.keys():
+                week[weekday].cells.append(cells[weekday])
     return days
+
+
+def _join_weekday_cells(row: Row, weekdays: dict[int, int]) -> dict[int, MatrixCell]:
+    column_groups = groupby(weekdays, key=lambda index: weekdays[index])
+    cells = {weekday: join_cells(row[i] for i in indexes) for weekday, indexes in column_groups}
+    return {weekday: cell for weekday, cell in cells.items() if cell.text}
 
 
 def _read_day(cell: MatrixCell, weekday: int) -> _CalendarDay | None:

@@ -4,8 +4,13 @@ from app.extraction.raw_schedule import RawSchedule
 from app.extraction.rule_based.document import Table
 from app.extraction.rule_based.layouts.table_context import TableContext
 from app.extraction.rule_based.layouts.tables.day_sections import find_day_sections
-from app.extraction.rule_based.layouts.tables.grid import has_time_axis, parse_grid
-from app.extraction.rule_based.layouts.tables.matrix import Matrix, build_matrix, transpose_matrix
+from app.extraction.rule_based.layouts.tables.grid import parse_grid
+from app.extraction.rule_based.layouts.tables.legend_table import parse_legend_table
+from app.extraction.rule_based.layouts.tables.matrix import (
+    Matrix,
+    build_matrix,
+    transpose_matrix,
+)
 from app.extraction.rule_based.layouts.tables.month_calendar import parse_month_calendar
 from app.extraction.rule_based.layouts.tables.roster import parse_roster
 from app.extraction.rule_based.layouts.tables.row_groups import (
@@ -26,6 +31,7 @@ def parse_table(table: Table, context: TableContext) -> RawSchedule | None:
         or parse_month_calendar(matrix, context)
         or _parse_day_columns(matrix, context)
         or _parse_day_rows(matrix, context)
+        or parse_legend_table(matrix)
         or _parse_event_rows(matrix, context)
     )
 
@@ -36,17 +42,17 @@ def _parse_event_columns(matrix: Matrix, context: TableContext) -> RawSchedule |
 
 def _parse_day_columns(matrix: Matrix, context: TableContext) -> RawSchedule | None:
     sections = find_day_sections(matrix, context)
-    if any(map(has_time_axis, sections)):
-        return parse_grid(sections, context)
     return parse_roster(sections, context) or parse_grid(sections, context)
 
 
 def _parse_day_rows(matrix: Matrix, context: TableContext) -> RawSchedule | None:
     """A column of days makes a grid or a roster only below a header of times or of names."""
     sections = find_day_sections(transpose_matrix(matrix), context)
-    if any(map(has_time_axis, sections)):
-        return parse_grid(sections, context)
-    return parse_roster(sections, context)
+    if roster := parse_roster(sections, context):
+        return roster
+    slots = [slot for section in sections for slot in read_slots(section)]
+    has_time_axis = len(slots) > 1 and has_majority(slots, lambda slot: slot.timing.has_time)
+    return parse_grid(sections, context) if has_time_axis else None
 
 
 def _parse_event_rows(matrix: Matrix, context: TableContext) -> RawSchedule | None:

@@ -1,17 +1,19 @@
 """Rosters: one row a person, with a shift code or working hours under each day."""
 
+import re
 from dataclasses import dataclass, replace
 
-from app.extraction.raw_schedule import RawEvent, RawSchedule
+from app.extraction.raw_schedule import RawEvent, RawSchedule, SlotDefinition
+from app.extraction.rule_based.document import Line
 from app.extraction.rule_based.fields.cleaning import has_content
 from app.extraction.rule_based.layouts.table_context import TableContext
-from app.extraction.rule_based.layouts.tables.day_labels import resolve_weekdays
+from app.extraction.rule_based.layouts.tables.day_labels import resolve_in_week
 from app.extraction.rule_based.layouts.tables.day_sections import (
     Day,
     DaySection,
     get_covered_dates,
 )
-from app.extraction.rule_based.layouts.tables.field_values import convert_to_minutes
+from app.extraction.rule_based.layouts.tables.entries import has_letters
 from app.extraction.rule_based.layouts.tables.fields import (
     TIMING_FIELDS,
     Field,
@@ -30,11 +32,15 @@ from app.extraction.rule_based.layouts.tables.shifts import (
     read_working_hours,
 )
 from app.extraction.rule_based.layouts.tables.time_axis import is_day_part
-from app.extraction.rule_based.timing import merge_timings
-from app.extraction.rule_based.tokens.rule import compile_pattern
+from app.extraction.rule_based.layouts.tables.time_sequences import count_minutes
+from app.extraction.rule_based.segments.segment import build_segments
+from app.extraction.rule_based.stated_values.legend import extract_legend
+from app.extraction.rule_based.timing import Timing, merge_timings
+from app.extraction.rule_based.tokens.rule import HAN, compile_pattern
 
 _MIN_SHIFT_MINUTES = 4 * 60
 _SAMPLE_CELL_COUNT = 60
+_MAX_LEGEND_ROW_COUNT = 8
 _MAX_NAME_LENGTH = 40
 _MAX_INITIALS_LENGTH = 2
 _NAME_HEADER_PATTERN = compile_pattern(r"""
@@ -73,7 +79,10 @@ def parse_roster(sections: list[DaySection], context: TableContext) -> RawSchedu
         events=tuple(
             event for person in selected_people for event in _read_shifts(person, context)
         ),
-        covered_dates=get_covered_dates(sections),
+        covered_dates=get_covered_dates(
+            _resolve_day(sections[0].days[0], context), _resolve_day(sections[-1].days[-1], context)
+        ),
+        slot_definitions=_read_footer_legend(sections[-1]),
         participant_names=tuple(names.values()) if has_choice else (),
     )
 
@@ -84,7 +93,7 @@ def _fold_name(name: str) -> str:
 
 def _is_name(cell: MatrixCell) -> bool:
     label = cell.label
-    if len(label) > _MAX_NAME_LENGTH or not any(map(str.isalpha, label)):
+    if len(label) > _MAX_NAME_LENGTH or not has_letters(label):
         return False
     if cell.timing.has_time or cell.timing.week_numbers or is_day_part(label):
         return False
@@ -133,6 +142,9 @@ def _is_roster(section: DaySection, people: list[_PersonRows], context: TableCon
     """Tell a roster from a table of classes by days, whose cells also hold time ranges."""
     day_cells = (person.join_day_cells(day) for person in people for day in person.days)
     cells = [cell for cell in day_cells if has_content(cell.text)][:_SAMPLE_CELL_COUNT]
+    label_cells = [join_cells(section.select_labels(row)) for row in section.rows]
+    if has_majority(label_cells, lambda cell: cell.timing.has_time):
+        return False
     headers = [header.label for header in section.label_headers]
     if any(map(_NAME_HEADER_PATTERN.search, headers)):
         return True
@@ -148,18 +160,30 @@ def _is_roster(section: DaySection, people: list[_PersonRows], context: TableCon
 def _has_shift_length(cell: MatrixCell) -> bool:
     for timing in read_working_hours(cell):
         if timing.start_time and timing.end_time:
-            length = convert_to_minutes(timing.end_time) - convert_to_minutes(timing.start_time)
+            length = count_minutes(timing.start_time, timing.end_time)
             return length < 0 or length >= _MIN_SHIFT_MINUTES
     return False
 
 
+def _read_footer_legend(section: DaySection) -> tuple[SlotDefinition, ...]:
+    """Read a legend that a spreadsheet keeps in the rows below the last person."""
+    rows = [list_filled_cells(row) for row in section.rows[-_MAX_LEGEND_ROW_COUNT:]]
+    lines = [Line(" ".join(cell.label for cell in cells)) for cells in rows if cells]
+    definitions, _ = extract_legend(build_segments(lines))
+    return tuple(definitions)
+
+
+def _resolve_day(day: Day, context: TableContext) -> Timing:
+    """A roster changes from week to week, so its bare weekdays never repeat."""
+    return resolve_in_week(day.timing, context.day_timing.date)
+
+
 def _read_shifts(person: _PersonRows, context: TableContext) -> list[RawEvent]:
+    default_title = "上班" if re.search(HAN, person.name) else "Shift"
     events = []
     for day in person.days:
-        day_timing = resolve_weekdays(day.timing, context)
         for entry in read_shift_entries(person.join_day_cells(day)):
-            title = entry.description.title or context.heading or person.name
-            description = replace(entry.description, title=title)
-            timing = merge_timings(entry.timing, day_timing)
+            description = replace(entry.description, title=entry.description.title or default_title)
+            timing = merge_timings(entry.timing, _resolve_day(day, context))
             events.append(replace(entry, timing=timing, description=description).to_event())
     return events

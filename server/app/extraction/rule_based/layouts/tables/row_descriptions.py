@@ -3,12 +3,14 @@
 from dataclasses import replace
 
 from app.extraction.rule_based.description import Description, split_description
+from app.extraction.rule_based.fields.event_words import COURSE_CODE
 from app.extraction.rule_based.fields.locations import is_location
 from app.extraction.rule_based.layouts.tables.columns import Column, select_columns
 from app.extraction.rule_based.layouts.tables.entries import (
     Entry,
     TokenTypes,
     append_notes,
+    has_letters,
     is_vacant,
     read_entries,
 )
@@ -19,6 +21,7 @@ from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.extraction.rule_based.tokens.tokenizer import FIELD_SEPARATOR
 
 _NON_TEXT_FIELDS = TIMING_FIELDS | {Field.DURATION, Field.INDEX}
+_COURSE_CODE_PATTERN = compile_pattern(COURSE_CODE)
 _VERSUS_CELL_PATTERN = compile_pattern(r"\t(vs?\.?|[-–@]|at)\t")
 _VERSUS_PREFIX_PATTERN = compile_pattern(r"(?:vs?\.?|at)[ ]|@")
 
@@ -69,12 +72,10 @@ def _list_text_columns(row: Row, columns: list[Column]) -> list[Column]:
 def _choose_title_columns(
     row: Row, columns: list[Column], text_columns: list[Column]
 ) -> list[Column]:
-    worded_columns = [c for c in text_columns if any(map(str.isalpha, row[c.index].text))]
+    worded_columns = [c for c in text_columns if has_letters(row[c.index].text)]
     for field in TITLE_FIELDS:
         if title_columns := select_columns(worded_columns, field):
-            code_columns = select_columns(worded_columns, Field.CODE)
-            leading_codes = [c for c in code_columns if c.index < title_columns[0].index]
-            return [*leading_codes[:1], title_columns[0]]
+            return _prepend_course_code(row, worded_columns, title_columns[0])
     if select_columns(columns, *TITLE_FIELDS):
         return []
     unknown_columns = select_columns(worded_columns, Field.UNKNOWN)
@@ -83,12 +84,20 @@ def _choose_title_columns(
     return (unknown_columns or select_columns(worded_columns, Field.PERSON, Field.NOTES))[:1]
 
 
+def _prepend_course_code(row: Row, columns: list[Column], title_column: Column) -> list[Column]:
+    for column in select_columns(columns, Field.CODE, Field.SUBJECT):
+        is_course_code = _COURSE_CODE_PATTERN.fullmatch(row[column.index].label)
+        if is_course_code and column.index < title_column.index:
+            return [column, title_column]
+    return [title_column]
+
+
 def _join_title_cells(row: Row, title_columns: list[Column]) -> MatrixCell:
     """Join a code and its name, or leave unlabelled cells for `split_description` to sort."""
     cells = list_filled_cells(row[column.index] for column in title_columns)
     if len(cells) <= 1:
         return cells[0] if cells else MatrixCell("")
-    separator = " " if title_columns[0].field is Field.CODE else FIELD_SEPARATOR
+    separator = FIELD_SEPARATOR if title_columns[0].field is Field.UNKNOWN else " "
     text = separator.join(cell.text for cell in cells)
     return replace(cells[0], text=_VERSUS_CELL_PATTERN.sub(r" \1 ", text))
 

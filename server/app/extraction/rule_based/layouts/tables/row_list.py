@@ -1,5 +1,7 @@
 """Tables of one event a row: agendas, syllabi, exam lists, fixtures and course lists."""
 
+import re
+from collections.abc import Iterator
 from dataclasses import dataclass, field, replace
 
 from app.extraction.raw_schedule import RawSchedule
@@ -8,6 +10,7 @@ from app.extraction.rule_based.layouts.table_context import TableContext
 from app.extraction.rule_based.layouts.tables.columns import (
     Column,
     identify_columns,
+    list_occasion_columns,
     select_columns,
 )
 from app.extraction.rule_based.layouts.tables.entries import (
@@ -17,7 +20,12 @@ from app.extraction.rule_based.layouts.tables.entries import (
     is_vacant,
 )
 from app.extraction.rule_based.layouts.tables.fields import TIMING_FIELDS, TITLE_FIELDS, Field
-from app.extraction.rule_based.layouts.tables.matrix import Row, join_cells, list_filled_cells
+from app.extraction.rule_based.layouts.tables.matrix import (
+    Matrix,
+    Row,
+    join_cells,
+    list_filled_cells,
+)
 from app.extraction.rule_based.layouts.tables.row_descriptions import (
     read_details,
     read_row_entries,
@@ -25,31 +33,52 @@ from app.extraction.rule_based.layouts.tables.row_descriptions import (
 from app.extraction.rule_based.layouts.tables.row_groups import RowGroup
 from app.extraction.rule_based.layouts.tables.row_timings import TimingCursor, read_row_timings
 from app.extraction.rule_based.timing import Timing, merge_timings
+from app.extraction.rule_based.tokens.named_dates import YEAR
 
 
 def parse_row_list(groups: list[RowGroup], context: TableContext) -> RawSchedule | None:
     cursor = TimingCursor(context)
-    entries: list[Entry] = []
-    for group in groups:
-        columns = identify_columns(group.header, group.rows)
-        if not select_columns(columns, *TIMING_FIELDS):
-            continue
-        if group.day_cell is not None:
-            cursor.start_day(group.day_cell.timing)
-        reader = _RowReader(columns, cursor)
-        for row in group.rows:
-            reader.read_row(row)
-        entries += reader.entries
-    return RawSchedule(events=tuple(entry.to_event() for entry in entries)) if entries else None
+    entries = [entry for group in groups for entry in _read_group(group, cursor)]
+    if not entries:
+        return None
+    header_year = re.search(YEAR, " ".join(cell.remainder for cell in groups[0].header))
+    return RawSchedule(
+        events=tuple(entry.to_event() for entry in entries),
+        year=int(header_year[0]) if header_year else None,
+    )
+
+
+def _read_group(group: RowGroup, cursor: TimingCursor) -> Iterator[Entry]:
+    columns = identify_columns(group.header, group.rows)
+    if group.day_cell is not None:
+        cursor.start_day(group.day_cell.timing)
+    occasion_columns = list_occasion_columns(columns)
+    if select_columns(columns, *TIMING_FIELDS) and not occasion_columns:
+        yield from _RowReader(columns, cursor, cursor.context.heading).read_rows(group.rows)
+
+    shared_columns = [column for column in columns if column not in occasion_columns]
+    for occasion_column in occasion_columns:
+        occasion = occasion_column.header.label
+        reader = _RowReader([*shared_columns, occasion_column], cursor, occasion)
+        rows = [row for row in group.rows if row[occasion_column.index].tokens]
+        for entry in reader.read_rows(rows):
+            note = None if entry.description.title == occasion else occasion
+            yield replace(entry, description=append_notes(entry.description, note))
 
 
 @dataclass
 class _RowReader:
     columns: list[Column]
     cursor: TimingCursor
+    default_title: str | None
     entries: list[Entry] = field(default_factory=list)
 
-    def read_row(self, row: Row) -> None:
+    def read_rows(self, rows: Matrix) -> list[Entry]:
+        for row in rows:
+            self._read_row(row)
+        return self.entries
+
+    def _read_row(self, row: Row) -> None:
         cells = list_filled_cells(row)
         if not cells:
             return
@@ -87,7 +116,7 @@ class _RowReader:
         for entry in entries or self._read_untitled_row(row, timing):
             description = entry.description
             if description.title is None:
-                description = replace(description, title=self.cursor.context.heading)
+                description = replace(description, title=self.default_title)
             self.entries.append(Entry(merge_timings(entry.timing, timing), description, confidence))
 
     def _read_untitled_row(self, row: Row, timing: Timing) -> list[Entry]:

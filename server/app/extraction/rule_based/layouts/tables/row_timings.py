@@ -8,19 +8,20 @@ from app.extraction.raw_schedule import CalendarDate, RawDate
 from app.extraction.rule_based.layouts.table_context import TableContext
 from app.extraction.rule_based.layouts.tables.columns import Column
 from app.extraction.rule_based.layouts.tables.day_labels import (
+    apply_caption,
     attach_weekday,
     read_day_counter,
     resolve_weekdays,
 )
-from app.extraction.rule_based.layouts.tables.day_sections import apply_caption
 from app.extraction.rule_based.layouts.tables.field_values import (
-    add_minutes,
     read_duration_minutes,
     read_field_timing,
     read_field_timings,
+    read_header_time_zone,
 )
 from app.extraction.rule_based.layouts.tables.fields import TIMING_FIELDS, Field
 from app.extraction.rule_based.layouts.tables.matrix import MatrixCell, Row
+from app.extraction.rule_based.layouts.tables.time_sequences import TimeSequence, add_minutes
 from app.extraction.rule_based.timing import Timing, merge_timings
 
 _MAX_TIMINGS_PER_ROW = 20
@@ -50,9 +51,13 @@ def _apply_column(timing: Timing, column: Column, cell: MatrixCell) -> Timing:
         minute_count = read_duration_minutes(cell)
         if minute_count:
             return replace(timing, end_time=add_minutes(timing.start_time, minute_count))
-    if column.header.timing.time_zone and timing.start_time == cell.timing.start_time:
-        return replace(timing, time_zone=timing.time_zone or column.header.timing.time_zone)
+    if column.field in (Field.TIME, Field.START) and timing.time_zone is None:
+        return replace(timing, time_zone=read_header_time_zone(column.header))
     return timing
+
+
+def _select_day(timing: Timing) -> Timing:
+    return replace(timing, start_time=None, end_time=None, slot_codes=(), week_numbers=())
 
 
 @dataclass
@@ -62,6 +67,7 @@ class TimingCursor:
     context: TableContext
     day: Timing | None = None
     time: Timing = field(default_factory=Timing)
+    sequence: TimeSequence = field(default_factory=TimeSequence)
 
     def read_captions(self, row: Row) -> None:
         """Apply a month, or a day counter such as "Day 2", at the start of `row`."""
@@ -70,7 +76,9 @@ class TimingCursor:
             self.start_day(Timing(date=date))
 
     def start_day(self, timing: Timing) -> None:
-        self.day = Timing(date=timing.date, end_date=timing.end_date, weekdays=timing.weekdays)
+        if _select_day(timing) != self.day:
+            self.sequence = TimeSequence()
+        self.day = _select_day(timing)
         self.time = Timing()
 
     def complete_timing(self, timing: Timing) -> Timing:
@@ -78,12 +86,13 @@ class TimingCursor:
         if timing.has_day:
             self.start_day(timing)
         if timing.has_time:
+            timing = self.sequence.resolve_timing(timing)
             self.time = replace(timing, date=None, end_date=None, weekdays=())
         elif not timing.has_day:
             timing = merge_timings(timing, self.time)
 
         if self.day is None:
-            return merge_timings(timing, self.context.day_timing)
+            return merge_timings(timing, _select_day(self.context.day_timing))
         timing = merge_timings(timing, self.day)
         if timing.date is None:
             return resolve_weekdays(timing, self.context)

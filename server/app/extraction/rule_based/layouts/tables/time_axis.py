@@ -3,23 +3,26 @@
 import re
 from dataclasses import dataclass, replace
 from itertools import pairwise
+from statistics import median_low
 
-from app.extraction.raw_schedule import RawTime
 from app.extraction.rule_based.layouts.tables.day_sections import DaySection
 from app.extraction.rule_based.layouts.tables.field_values import (
-    add_minutes,
-    convert_to_minutes,
     read_field_timing,
 )
 from app.extraction.rule_based.layouts.tables.fields import Field, classify_header
 from app.extraction.rule_based.layouts.tables.matrix import MatrixCell, Row, list_filled_cells
+from app.extraction.rule_based.layouts.tables.time_sequences import (
+    TimeSequence,
+    add_minutes,
+    count_minutes,
+)
 from app.extraction.rule_based.timing import Timing, merge_timings
-from app.extraction.rule_based.tokens.clock import NOON_HOUR
 from app.extraction.rule_based.tokens.numbers import SMALL_NUMBER, parse_number_list
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
 _MIN_FIRST_HOUR = 6
 _MAX_SLOT_MINUTES = 120
+_SUBDIVISION_ROW_COUNTS = (2, 4)
 _ROMAN_NUMERALS = ("I", "II", "III", "IV", "V", "VI", "VII", "VIII", "IX", "X")
 _FIRST_NUMBER_PATTERN = re.compile(r"\d{1,4}")
 _PERIOD_LABEL_PATTERN = compile_pattern(rf"""
@@ -56,33 +59,9 @@ def read_slots(section: DaySection) -> list[Slot]:
 
     if not any(slot.timing.has_time for slot in slots):
         return [_read_day_part(slot) for slot in slots]
-    timings = _fill_end_times(order_times([slot.timing for slot in slots]))
-    return [replace(slot, timing=timing) for slot, timing in zip(slots, timings, strict=True)]
-
-
-def order_times(timings: list[Timing]) -> list[Timing]:
-    """Settle am and pm along an axis that ascends: 8:00 after 6:00 pm is 20:00."""
-    ordered_timings = []
-    previous_start = None
-    for timing in timings:
-        start = timing.start_time
-        if start and previous_start:
-            is_afternoon = start.hour < NOON_HOUR <= previous_start.hour <= start.hour + NOON_HOUR
-            timing = replace(
-                timing,
-                start_time=_settle_time(start, previous_start, is_afternoon),
-                end_time=_settle_time(timing.end_time, previous_start, is_afternoon),
-            )
-        previous_start = timing.start_time or previous_start
-        ordered_timings.append(timing)
-    return ordered_timings
-
-
-def _settle_time(time: RawTime | None, previous: RawTime, is_afternoon: bool) -> RawTime | None:
-    if time is None:
-        return None
-    hour = time.hour + NOON_HOUR if is_afternoon and time.hour < NOON_HOUR else time.hour
-    return RawTime(hour, time.minute, is_ambiguous=time.is_ambiguous and previous.is_ambiguous)
+    sequence = TimeSequence()
+    slots = [replace(slot, timing=sequence.resolve_timing(slot.timing)) for slot in slots]
+    return _subdivide_slots(_fill_end_times(slots))
 
 
 def _is_attribute_label(cell: MatrixCell) -> bool:
@@ -135,15 +114,38 @@ def _read_day_part(slot: Slot) -> Slot:
     return replace(slot, timing=replace(slot.timing, slot_codes=(slot.name,)))
 
 
-def _fill_end_times(timings: list[Timing]) -> list[Timing]:
-    """End a slot that prints only its start where the next begins; the last keeps that length."""
-    filled_timings = []
-    length = 0
-    for timing, next_timing in pairwise([*timings, Timing()]):
-        start, next_start = timing.start_time, next_timing.start_time
-        if start and next_start:
-            length = convert_to_minutes(next_start) - convert_to_minutes(start)
-        if start and timing.end_time is None and 0 < length <= _MAX_SLOT_MINUTES:
-            timing = replace(timing, end_time=add_minutes(start, length))
-        filled_timings.append(timing)
-    return filled_timings
+def _fill_end_times(slots: list[Slot]) -> list[Slot]:
+    """End a slot that prints only its start where the next begins, unless a break lies between."""
+    starts = [slot.timing.start_time for slot in slots]
+    gaps = [count_minutes(start, end) if start and end else 0 for start, end in pairwise(starts)]
+    usual_gap = median_low([gap for gap in gaps if gap > 0] or [0])
+    filled_slots = []
+    for slot, start, gap in zip(slots, starts, [*gaps, 0], strict=True):
+        precedes_break = gap >= 2 * usual_gap and gaps.count(usual_gap) * 2 > len(gaps)
+        length = usual_gap if gap <= 0 or precedes_break else gap
+        if start and slot.timing.end_time is None and 0 < length <= _MAX_SLOT_MINUTES:
+            slot = replace(slot, timing=replace(slot.timing, end_time=add_minutes(start, length)))
+        filled_slots.append(slot)
+    return filled_slots
+
+
+def _subdivide_slots(slots: list[Slot]) -> list[Slot]:
+    """Give each row an equal part of its slot, if a cell runs from mid-slot into the next slot."""
+    has_partial_cell = any(
+        set(list_filled_cells(slot.rows[-1])).intersection(next_slot.rows[0])
+        - set(slot.rows[0]).intersection(next_slot.rows[-1])
+        for slot, next_slot in pairwise(slots)
+    )
+    return [part for slot in slots for part in _split_slot(slot)] if has_partial_cell else slots
+
+
+def _split_slot(slot: Slot) -> list[Slot]:
+    start, end = slot.timing.start_time, slot.timing.end_time
+    if start is None or end is None or len(slot.rows) not in _SUBDIVISION_ROW_COUNTS:
+        return [slot]
+    row_minutes = count_minutes(start, end) // len(slot.rows)
+    times = [add_minutes(start, index * row_minutes) for index in range(len(slot.rows))]
+    return [
+        Slot(Timing(start_time=row_start, end_time=row_end), slot.name, [row])
+        for row, (row_start, row_end) in zip(slot.rows, pairwise([*times, end]), strict=True)
+    ]
