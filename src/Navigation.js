@@ -3,9 +3,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useTheme } from './context/ThemeContext';
 import { ExtractingScreen } from './screens/ExtractingScreen';
+import { GuideScreen } from './screens/GuideScreen';
 import { HomeScreen } from './screens/HomeScreen';
+import { InboxScreen } from './screens/InboxScreen';
 import { PasteTextScreen } from './screens/PasteTextScreen';
 import { ReviewScreen } from './screens/ReviewScreen';
+import { SearchScreen } from './screens/SearchScreen';
+import { SettingsScreen } from './screens/SettingsScreen';
 
 const RootStack = createNativeStackNavigator({
   initialRouteName: 'Home',
@@ -13,9 +17,13 @@ const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   screens: {
     Extracting: ExtractingScreen,
+    Guide: GuideScreen,
     Home: HomeScreen,
+    Inbox: InboxScreen,
     PasteText: PasteTextScreen,
     Review: ReviewScreen,
+    Search: SearchScreen,
+    Settings: SettingsScreen,
   },
 });
 

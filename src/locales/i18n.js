@@ -6,6 +6,12 @@ import { createInstance } from 'i18next';
 import { en } from './en';
 import { zh } from './zh';
 
+// Each language is named in itself, so that its speakers recognise it in any interface language.
+export const LANGUAGES = [
+  { code: 'en', name: 'English', shortName: 'EN' },
+  { code: 'zh', name: '简体中文', shortName: '中文' },
+];
+
 export function resolveLanguage(languageCode) {
   return languageCode === 'zh' ? 'zh' : 'en';
 }
