@@ -9,6 +9,7 @@ from app.extraction.rule_based.layouts.tables.legend_table import parse_legend_t
 from app.extraction.rule_based.layouts.tables.matrix import (
     Matrix,
     build_matrix,
+    has_majority,
     transpose_matrix,
 )
 from app.extraction.rule_based.layouts.tables.month_calendar import parse_month_calendar
@@ -19,6 +20,7 @@ from app.extraction.rule_based.layouts.tables.row_groups import (
     has_field_column,
 )
 from app.extraction.rule_based.layouts.tables.row_list import parse_row_list
+from app.extraction.rule_based.layouts.tables.time_axis import read_slots
 
 
 def parse_table(table: Table, context: TableContext) -> RawSchedule | None:
