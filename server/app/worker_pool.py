@@ -3,16 +3,25 @@
 import asyncio
 import multiprocessing
 import os
+import resource
 import signal
+import sys
 from collections.abc import Callable
+from contextlib import suppress
 from dataclasses import dataclass
 from multiprocessing import resource_tracker
+from pathlib import Path
 from typing import TypeVar, TypeVarTuple
 
 from pebble import ProcessExpired, ProcessPool
 
 from app.errors import ApiError, ErrorCode
+from app.limits import BYTES_PER_MEGABYTE
 from app.logs import configure_logging, log_unexpected_error, logger
+
+# A small compressed file can expand without bound.
+MAX_TASK_MEMORY_BYTE_COUNT = 1_536 * BYTES_PER_MEGABYTE
+STATM_DATA_FIELD_INDEX = 5
 
 Arguments = TypeVarTuple("Arguments")
 Result = TypeVar("Result")
@@ -105,6 +114,17 @@ def _initialize_worker(options: WorkerPoolOptions) -> None:
     os.nice(options.niceness)
     if options.initializer:
         options.initializer()
+    if sys.platform == "linux":
+        _limit_memory_growth()
+
+
+def _limit_memory_growth() -> None:
+    """The limit is relative, because libraries reserve memory in proportion to the core count."""
+    page_count = int(Path("/proc/self/statm").read_text().split()[STATM_DATA_FIELD_INDEX])
+    byte_count = page_count * resource.getpagesize() + MAX_TASK_MEMORY_BYTE_COUNT
+    # ValueError means that a lower limit already applies.
+    with suppress(ValueError):
+        resource.setrlimit(resource.RLIMIT_DATA, (byte_count, byte_count))
 
 
 def _call_function(function: Callable[[*Arguments], Result], *arguments: *Arguments) -> Result:
@@ -112,6 +132,9 @@ def _call_function(function: Callable[[*Arguments], Result], *arguments: *Argume
         return function(*arguments)
     except ApiError:
         raise
+    except MemoryError:
+        message = f"task exceeds MAX_TASK_MEMORY_BYTE_COUNT={MAX_TASK_MEMORY_BYTE_COUNT}"
+        raise ApiError(ErrorCode.FILE_TOO_LARGE, message) from None
     except Exception as error:
         # Logged in the worker, because pickling discards the stack.
         log_unexpected_error(error)

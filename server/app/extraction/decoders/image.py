@@ -1,5 +1,6 @@
 """Validates and decodes an uploaded image."""
 
+from contextlib import suppress
 from io import BytesIO
 
 from PIL import Image, ImageOps
@@ -12,19 +13,21 @@ IMAGE_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "BMP", "TIFF", "AVIF")
 # A larger JPEG is decoded at 1/2, 1/4 or 1/8 scale, but never below this size.
 MIN_JPEG_DRAFT_SIZE = (3_000, 3_000)
 
-# Pillow's format plugins report corrupt data with any of these.
-DECODING_ERRORS = (OSError, SyntaxError, ValueError, EOFError, RuntimeError)
-
 
 def decode_image(content: bytes) -> Image.Image:
     """Return the first frame of `content` as an upright RGB image."""
+    image = open_image(content)
     try:
-        image = open_image(content)
         image.draft("RGB", MIN_JPEG_DRAFT_SIZE)
-        ImageOps.exif_transpose(image, in_place=True)
-        return _convert_to_rgb(image)
-    except DECODING_ERRORS as error:
+        image.load()
+    # Pillow's format plugins have no common exception type for corrupt data.
+    except Exception as error:
         raise ApiError(ErrorCode.UNSUPPORTED_FILE, "image data is corrupt") from error
+
+    # Malformed EXIF data leaves the pixels usable.
+    with suppress(Exception):
+        ImageOps.exif_transpose(image, in_place=True)
+    return _convert_to_rgb(image)
 
 
 def open_image(content: bytes) -> Image.Image:
@@ -34,7 +37,7 @@ def open_image(content: bytes) -> Image.Image:
         image = Image.open(BytesIO(content), formats=IMAGE_FORMATS)
     except Image.DecompressionBombError as error:
         raise ApiError(ErrorCode.FILE_TOO_LARGE, pixel_count_message) from error
-    except DECODING_ERRORS as error:
+    except Exception as error:
         message = f"image format is not one of {', '.join(IMAGE_FORMATS)}"
         raise ApiError(ErrorCode.UNSUPPORTED_FILE, message) from error
 

@@ -10,6 +10,7 @@ from app.limits import MAX_PDF_PAGE_COUNT
 
 # About 200 dpi for A4 and Letter. A fixed area bounds memory for any declared page size.
 RENDERED_PAGE_PIXEL_COUNT = 3_800_000
+MAX_RENDERED_SIDE_LENGTH = 16_000
 
 ENCRYPTION_ERROR_CODES = (pypdfium2.raw.FPDF_ERR_PASSWORD, pypdfium2.raw.FPDF_ERR_SECURITY)
 
@@ -30,7 +31,8 @@ def open_pdf(content: bytes) -> pypdfium2.PdfDocument:
 def render_pdf_page(page: pypdfium2.PdfPage) -> Image.Image:
     """Return `page` as an RGB image of about RENDERED_PAGE_PIXEL_COUNT pixels."""
     width, height = page.get_size()
-    scale = math.sqrt(RENDERED_PAGE_PIXEL_COUNT / (width * height))
+    area_scale = math.sqrt(RENDERED_PAGE_PIXEL_COUNT / (width * height))
+    scale = min(area_scale, MAX_RENDERED_SIDE_LENGTH / max(width, height))
     image: Image.Image = page.render(scale=scale).to_pil()
     return image.convert("RGB")
 

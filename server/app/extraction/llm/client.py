@@ -84,24 +84,26 @@ class ModelClient:
 async def _read_stream(
     stream: openai.AsyncStream[ChatCompletionChunk], completion: Completion
 ) -> None:
+    finish_reason = None
     async for chunk in stream:
         # The SDK does not validate chunks, and providers omit `choices` or `delta` from some.
         for choice in chunk.choices or []:
-            _append_choice(completion, choice)
-        if completion.interruption:
-            return
+            completion.text += _read_content(choice)
+            finish_reason = choice.finish_reason or finish_reason
+        if len(completion.text) > MAX_OUTPUT_LENGTH:
+            break
+
+    if finish_reason != "stop":
+        completion.interruption = ApiError(
+            ErrorCode.MODEL_INVALID_OUTPUT, "model output is cut off"
+        )
 
 
-def _append_choice(completion: Completion, choice: Choice) -> None:
+def _read_content(choice: Choice) -> str:
     delta = choice.delta or ChoiceDelta()
     if delta.refusal or choice.finish_reason == "content_filter":
         raise ApiError(ErrorCode.MODEL_REFUSAL, "model refused the source")
-
-    if isinstance(delta.content, str):
-        completion.text += delta.content
-    if choice.finish_reason == "length" or len(completion.text) > MAX_OUTPUT_LENGTH:
-        message = "model output reached its length limit"
-        completion.interruption = ApiError(ErrorCode.MODEL_INVALID_OUTPUT, message)
+    return delta.content if isinstance(delta.content, str) else ""
 
 
 def _convert_provider_error(error: openai.APIError) -> ApiError:

@@ -5,7 +5,7 @@ therefore short strings, and an event's rarely used fields are the items of one 
 """
 
 from collections.abc import Callable
-from typing import Annotated, Any, Literal, Self
+from typing import Annotated, Any, Literal, Self, TypeVar
 
 from pydantic import (
     BaseModel,
@@ -48,6 +48,8 @@ def _discard_invalid_value(signal: type[Exception]) -> WrapValidator:
 OMIT_IF_INVALID = _discard_invalid_value(PydanticOmit)
 DEFAULT_IF_INVALID = _discard_invalid_value(PydanticUseDefault)
 
+Item = TypeVar("Item")
+ValidItems = tuple[Annotated[Item, OMIT_IF_INVALID], ...]
 Text = Annotated[str | None, WithJsonSchema({"type": "string"})]
 Date = Annotated[RawDate | None, _parse_with(notation.parse_date)]
 DateRange = Annotated[tuple[RawDate | None, RawDate | None], _parse_with(notation.parse_date_range)]
@@ -144,10 +146,10 @@ class OutputSchedule(BaseModel):
     term_start: Annotated[Date, DEFAULT_IF_INVALID] = None
     term_end: Annotated[Date, DEFAULT_IF_INVALID] = None
     covered_dates: Annotated[DateRange, DEFAULT_IF_INVALID] = (None, None)
-    legend: tuple[Annotated[OutputLegendEntry, OMIT_IF_INVALID], ...] = ()
-    participants: tuple[Annotated[str, OMIT_IF_INVALID], ...] = ()
+    legend: Annotated[ValidItems[OutputLegendEntry], DEFAULT_IF_INVALID] = ()
+    participants: Annotated[ValidItems[str], DEFAULT_IF_INVALID] = ()
     # Last, so that output that is cut off still holds the fields above.
-    events: tuple[Annotated[OutputEvent, OMIT_IF_INVALID], ...]
+    events: ValidItems[OutputEvent]
 
     @model_validator(mode="before")
     @classmethod
