@@ -5,6 +5,7 @@ import { compareByStart, getDatePart } from '../dates';
 import { trimSeries } from '../schedule/occurrences';
 import { normalizeText } from '../text';
 import { convertWallClock } from '../timeZones';
+import { isInDeviceCalendar } from './updates';
 
 /** Returns `[{ date, drafts }]` by first occurrence, with all-day drafts first in each day. */
 export function groupDraftsByDay(drafts) {
@@ -33,4 +34,15 @@ export function getDeviceTimes(draft, deviceTimeZone) {
   const start = convertWallClock(occurrence.start, draft.timeZone, deviceTimeZone);
   const end = convertWallClock(occurrence.end, draft.timeZone, deviceTimeZone);
   return start === occurrence.start ? null : { start, end };
+}
+
+/** Returns `saved`, `changed`, `partly_saved` or `exported`; null for an undelivered draft. */
+export function getDeliveryStatus(draft) {
+  if (draft.state === 'saved') {
+    return draft.isChangedSinceSave ? 'changed' : 'saved';
+  }
+  if (isInDeviceCalendar(draft)) {
+    return 'partly_saved';
+  }
+  return draft.state === 'exported' ? 'exported' : null;
 }
