@@ -25,12 +25,18 @@ function createQueryClient() {
 
 /** Keeps the query cache current, so that no caller of the store invalidates anything itself. */
 function createCacheListeners(queryClient) {
+  // A read that began before the write would otherwise finish later and count as current.
+  async function invalidateList(queryKey) {
+    await queryClient.cancelQueries({ queryKey });
+    await queryClient.invalidateQueries({ queryKey });
+  }
+
   return {
     onCaptureChange: (id, capture) => {
       queryClient.setQueryData([...queryKeys.capture, id], capture);
-      queryClient.invalidateQueries({ queryKey: queryKeys.captureList });
+      invalidateList(queryKeys.captureList);
     },
-    onSharedItemChange: () => queryClient.invalidateQueries({ queryKey: queryKeys.sharedItems }),
+    onSharedItemChange: () => invalidateList(queryKeys.sharedItems),
     onSettingsChange: (settings) => queryClient.setQueryData(queryKeys.settings, settings),
     onClear: () => {
       queryClient.removeQueries({ type: 'inactive' });

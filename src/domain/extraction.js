@@ -65,7 +65,7 @@ export function applyExtraction(capture, response, { defaultDurationMin, createU
     term: capture.term ?? sourceTerm,
     participantNames: response.participantNames ?? [],
     coveredDateRange: response.coveredDateRange ?? null,
-    isTruncated: response.isTruncated ?? false,
+    isTruncated: capture.isSourceTruncated || (response.isTruncated ?? false),
     extractedEvents,
   };
   const draftOptions = { createUuid, defaultDurationMin, sourceTimeZone, sourceTerm };

@@ -125,6 +125,8 @@ export const captureSchema = z.object({
   // File name relative to the sources directory for an image or a PDF; the URL for a link.
   sourceUri: optionalTextSchema,
   sourceText: optionalTextSchema,
+  // True if `sourceText` is only the start of a longer page or text.
+  isSourceTruncated: z.boolean().default(false),
   pageCount: z.int().nullable().default(null),
   sharedItemId: optionalTextSchema,
   status: z.enum(['pending', 'extracting', 'ready', 'failed', 'done']).default('pending'),

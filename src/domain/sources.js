@@ -22,6 +22,11 @@ export function isFileKind(sourceKind) {
   return sourceKind === 'image' || sourceKind === 'pdf';
 }
 
+// An image's name, such as IMG_0042.jpg, would be a worse title than the extracted one.
+export function getFileTitle(sourceKind, name) {
+  return sourceKind === 'pdf' ? name : null;
+}
+
 /** Returns the first non-blank line, cut to the length of a title, or null. */
 export function getFirstLine(text) {
   return text?.match(FIRST_LINE_PATTERN)?.[0].trimEnd() ?? null;

@@ -23,7 +23,7 @@ async function readSourceContent({ sourceKind, sourceText, sourceUri }, files) {
  * Sends a capture's source to the extractor and stores the outcome. Unmounting cancels the request,
  * and a response that arrives afterwards is discarded.
  */
-export function useExtraction({ captureId, participantName, onSuccess }) {
+export function useExtraction({ captureId, participantName }) {
   const { extractor, files, createUuid } = useServices();
   const { defaultDurationMin } = useSettings();
   const { languageTag } = useLocale();
@@ -85,7 +85,7 @@ export function useExtraction({ captureId, participantName, onSuccess }) {
   function runExtraction() {
     if (!abortControllerRef.current) {
       abortControllerRef.current = new AbortController();
-      mutate(abortControllerRef.current.signal, { onSuccess });
+      mutate(abortControllerRef.current.signal);
     }
   }
 

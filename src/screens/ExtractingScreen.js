@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +6,7 @@ import { CaptureLoader } from '../components/captures/CaptureLoader';
 import { ExtractionFailure } from '../components/extracting/ExtractionFailure';
 import { ExtractionProgress } from '../components/extracting/ExtractionProgress';
 import { ExtractionQueued } from '../components/extracting/ExtractionQueued';
+import { RetryActions } from '../components/extracting/RetryActions';
 import { OfflineBanner } from '../components/sources/OfflineBanner';
 import { Button } from '../components/ui/Button';
 import { Screen } from '../components/ui/Screen';
@@ -18,17 +19,32 @@ function getStoredError({ status, errorCode }) {
   return status === 'failed' ? new AppError(errorCode, `Stored errorCode=${errorCode}`) : null;
 }
 
+/** Leaves for Review once `isExtracted`, and removes this screen so that Back never returns to it. */
+function useReviewTransition(captureId, isExtracted) {
+  const navigation = useNavigation();
+  // An incoming share can open the Inbox above this screen.
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (!isExtracted || !isFocused) {
+      return;
+    }
+    const { name, params } = navigation.getState().routes.at(-2);
+    if (name === 'Review' && params.captureId === captureId) {
+      navigation.goBack();
+    } else {
+      navigation.replace('Review', { captureId });
+    }
+  }, [captureId, isExtracted, isFocused, navigation]);
+}
+
 function ExtractingContent({ capture, participantName = capture.participantName }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const [startsOnMount] = useState(isOnline && capture.status !== 'failed');
-  const extraction = useExtraction({
-    captureId: capture.id,
-    participantName,
-    // popTo replaces this screen when Review is not below it, so Back never returns here.
-    onSuccess: () => navigation.popTo('Review', { captureId: capture.id }),
-  });
+  const extraction = useExtraction({ captureId: capture.id, participantName });
+  useReviewTransition(capture.id, extraction.status === 'success');
 
   const runInitialExtraction = useEffectEvent(extraction.runExtraction);
   useEffect(() => {
@@ -39,17 +55,10 @@ function ExtractingContent({ capture, participantName = capture.participantName 
 
   const isRunning = extraction.status === 'idle' ? startsOnMount : extraction.status !== 'error';
   const error = extraction.error ?? getStoredError(capture);
-  const footer = (
-    <>
-      {!isRunning && (
-        <Button label={t('common.retry')} disabled={!isOnline} onPress={extraction.runExtraction} />
-      )}
-      <Button
-        variant="secondary"
-        label={isRunning ? t('common.cancel') : t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
-    </>
+  const footer = isRunning ? (
+    <Button variant="secondary" label={t('common.cancel')} onPress={() => navigation.goBack()} />
+  ) : (
+    <RetryActions error={error} onRetry={extraction.runExtraction} />
   );
 
   return (

@@ -15,6 +15,7 @@ import { useServices } from '../context/ServicesContext';
 import { useTheme } from '../context/ThemeContext';
 import { useShowToast } from '../context/ToastContext';
 import { MAX_TEXT_LENGTH } from '../domain/limits';
+import { countCodePoints } from '../domain/text';
 import { useAddCapture } from '../hooks/useAddCapture';
 import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
 import { useExclusiveAction } from '../hooks/useExclusiveAction';
@@ -30,8 +31,7 @@ export function PasteTextScreen() {
   const [text, setText] = useState('');
 
   const hasText = text.trim() !== '';
-  // Counts code points, as the server does.
-  const lengthValues = { length: [...text].length, maxLength: MAX_TEXT_LENGTH };
+  const lengthValues = { length: countCodePoints(text), maxLength: MAX_TEXT_LENGTH };
   const isTooLong = lengthValues.length > MAX_TEXT_LENGTH;
   const skipDiscardConfirmation = useDiscardConfirmation(hasText);
 

@@ -44,6 +44,12 @@ export function createCollection({
     return afterRead(record);
   }
 
+  // On Android, one value over about 2 MB would make a multiGet of the whole batch fail.
+  async function readValidRecords(storage, keys) {
+    const results = await Promise.allSettled(keys.map((key) => storage.getItem(key)));
+    return results.map((result) => parseRecord(schema, result.value)).filter(Boolean);
+  }
+
   async function writeRecord(storage, value) {
     // Validating first ensures that a write never replaces a readable record by an unreadable one.
     const record = schema.parse(beforeWrite(value));
@@ -91,15 +97,21 @@ export function createCollection({
 
       while (unreadKeys.length > 0 && page.records.length < minCount) {
         const batchKeys = unreadKeys.splice(0, READ_BATCH_SIZE);
-        const entries = await storage.multiGet(batchKeys);
-        const records = entries.map(([, json]) => parseRecord(schema, json)).filter(Boolean);
+        const records = await readValidRecords(storage, batchKeys);
         page.records.push(...records.map(afterRead).filter(predicate));
-        page.unreadableCount += entries.length - records.length;
+        page.unreadableCount += batchKeys.length - records.length;
         page.nextCursor = unreadKeys.length > 0 ? batchKeys.at(-1) : null;
       }
       return page;
     });
   }
 
-  return { addRecord, getRecord, updateRecord, deleteRecord, listRecords };
+  function listIds() {
+    return database.runOperation(async (storage) => {
+      const keys = await listKeysNewestFirst(storage);
+      return keys.map((key) => key.split('/').at(-1));
+    });
+  }
+
+  return { addRecord, getRecord, updateRecord, deleteRecord, listRecords, listIds };
 }

@@ -1,14 +1,16 @@
-import { sharedItemSchema } from '../domain/records';
 import { createCaptureRepository } from './captureRepository';
-import { createCollection } from './collection';
 import { createDatabase } from './database';
 import { createSettingsRepository } from './settingsRepository';
+import { createSharedItemRepository } from './sharedItemRepository';
 
 const INSTALL_ID_KEY = 'installId';
 
 /** Creates the repositories over the storage service. `listeners` are told of every write. */
 export function createStore({ storage, createUuid }, listeners = {}) {
   const database = createDatabase(storage);
+  const captures = createCaptureRepository(database, (id, capture) =>
+    listeners.onCaptureChange?.(id, capture),
+  );
 
   function getInstallId() {
     return database.runOperation(async () => {
@@ -28,16 +30,10 @@ export function createStore({ storage, createUuid }, listeners = {}) {
   }
 
   return {
-    captures: createCaptureRepository(database, (id, capture) =>
-      listeners.onCaptureChange?.(id, capture),
+    captures,
+    sharedItems: createSharedItemRepository(database, captures, () =>
+      listeners.onSharedItemChange?.(),
     ),
-    sharedItems: createCollection({
-      database,
-      name: 'sharedItem',
-      schema: sharedItemSchema,
-      timestampField: 'receivedAt',
-      onChange: () => listeners.onSharedItemChange?.(),
-    }),
     settings: createSettingsRepository(database, (settings) =>
       listeners.onSettingsChange?.(settings),
     ),

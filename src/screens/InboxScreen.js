@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { InboxIllustration } from '../components/illustrations/InboxIllustration';
+import { SharedItemRow } from '../components/inbox/SharedItemRow';
+import { GuideLink } from '../components/sources/GuideLink';
+import { OfflineBanner } from '../components/sources/OfflineBanner';
+import { SourceList } from '../components/sources/SourceList';
+import { EmptyState } from '../components/ui/EmptyState';
+import { QueryFallback } from '../components/ui/QueryFallback';
+import { Screen } from '../components/ui/Screen';
+import { useFormatAge } from '../hooks/useFormatAge';
+import { useInboxActions } from '../hooks/useInboxActions';
+import { usePendingItemsQuery } from '../hooks/useSharedItems';
+import { useSourcePicker } from '../hooks/useSourcePicker';
+import { spacing } from '../theme/metrics';
+
+export function InboxScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const formatAge = useFormatAge();
+  const query = usePendingItemsQuery();
+  const items = query.data ?? [];
+
+  const { openPicker } = useSourcePicker((captureId) =>
+    navigation.navigate('Extracting', { captureId }),
+  );
+  // After the last item, Back from Review must not lead to an empty Inbox.
+  const openScreen = items.length > 1 ? navigation.navigate : navigation.replace;
+  const { importItem, deleteItem, importingItemId } = useInboxActions({
+    onImported: (captureId) => openScreen('Extracting', { captureId }),
+    onUseScreenshot: () => openPicker('pickImage'),
+  });
+
+  function renderRow(item) {
+    return (
+      <SharedItemRow
+        item={item}
+        age={formatAge(item.receivedAt)}
+        importingItemId={importingItemId}
+        onImport={importItem}
+        onDelete={deleteItem}
+      />
+    );
+  }
+
+  const emptyState = (
+    <EmptyState
+      illustration={<InboxIllustration />}
+      title={t('inbox.empty.title')}
+      message={t('inbox.empty.message')}
+    >
+      <GuideLink label={t('inbox.empty.guideLink')} />
+    </EmptyState>
+  );
+
+  return (
+    <Screen title={t('inbox.title')}>
+      <SourceList
+        records={items}
+        renderRow={renderRow}
+        ListHeaderComponent={<OfflineBanner style={styles.banner} />}
+        ListEmptyComponent={query.isSuccess ? emptyState : <QueryFallback query={query} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.md },
+});
