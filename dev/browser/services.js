@@ -7,7 +7,9 @@ import { createApiClient } from '../../src/api/client';
 import { createExtractor } from '../../src/api/extractor';
 import { createFakeCalendar } from '../fakes/calendar';
 import { createFakeExtractor } from '../fakes/extractor';
+import { createFakePickers } from '../fakes/pickers';
 import { createFakeServices } from '../fakes/services';
+import { seedSampleData } from '../sampleData';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { deliverDropsAsShares } from './dropShares';
 import { loadBrowserFiles } from './files';
@@ -45,6 +47,16 @@ function createCalendar(scenario) {
   return calendar;
 }
 
+function createPickers(files, cameraScenario) {
+  const pickers = createBrowserPickers(files);
+  if (cameraScenario !== 'denied') {
+    return pickers;
+  }
+  const { denyCameraPermission, takePhoto } = createFakePickers(files);
+  denyCameraPermission();
+  return { ...pickers, takePhoto };
+}
+
 /** docs/services.md lists the URL parameters. */
 export async function createPreviewServices(urlParameters) {
   const files = await loadBrowserFiles();
@@ -53,7 +65,7 @@ export async function createPreviewServices(urlParameters) {
     ...createApiServices(urlParameters),
     storage: AsyncStorage,
     files,
-    pickers: createBrowserPickers(files),
+    pickers: createPickers(files, urlParameters.get('camera')),
     clipboard,
     calendar,
     sharing: createBrowserSharing(files),
@@ -66,5 +78,8 @@ export async function createPreviewServices(urlParameters) {
     DateTimePicker: BrowserDateTimePicker,
   });
   deliverDropsAsShares(services.incomingShares);
+  if (urlParameters.has('sample')) {
+    await seedSampleData(services);
+  }
   return services;
 }
