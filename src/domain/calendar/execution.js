@@ -5,8 +5,13 @@
 
 import { getDatePart } from '../dates';
 import { updateDraft } from '../drafts/updates';
+import { AppError, getErrorCode } from '../errors';
 import { createEventFinder, getQueryDateRange } from './conflicts';
 import { recordDeletion, recordOutcome, recordWrite } from './deviceEvents';
+
+export function readCapture({ updateCapture }) {
+  return updateCapture((capture) => capture);
+}
 
 function storeDraft(draftId, update, { updateCapture }) {
   return updateCapture((capture) => updateDraft(capture, draftId, update));
@@ -66,6 +71,20 @@ export async function executeSteps(steps, dependencies) {
   };
 }
 
+/** Throws if a step failed. A failure of the calendar itself gets `errorCode` and the count. */
+export function assertStepsCompleted({ error, failedCount }, errorCode) {
+  if (error === null) {
+    return;
+  }
+  if (getErrorCode(error) !== 'calendar_unavailable') {
+    throw error;
+  }
+  throw new AppError(errorCode, `failedCount=${failedCount} calendar steps did not complete`, {
+    details: { count: failedCount },
+    cause: error,
+  });
+}
+
 async function findPendingEventId({ pendingWrite, deviceEvents }, calendar) {
   const { calendarId, event, duplicateEventIds } = pendingWrite;
   const date = getDatePart(event.start);
@@ -77,7 +96,7 @@ async function findPendingEventId({ pendingWrite, deviceEvents }, calendar) {
 
 /** Records each event that was written but not recorded, and resolves to the current capture. */
 export async function recoverPendingWrites(dependencies) {
-  let capture = await dependencies.updateCapture((storedCapture) => storedCapture);
+  let capture = await readCapture(dependencies);
   for (const pendingDraft of capture.drafts.filter((draft) => draft.pendingWrite !== null)) {
     const eventId = await findPendingEventId(pendingDraft, dependencies.calendar);
     const recordEvent = (draft) => recordWrite(draft, pendingDraft.pendingWrite, eventId);

@@ -6,6 +6,7 @@
 import { listSelectedDrafts } from '../drafts/selection';
 import { findDraft, isInDeviceCalendar } from '../drafts/updates';
 import { getLookaheadDateRange } from '../schedule/occurrences';
+import { assertPermissionGranted } from './access';
 import {
   findDraftConflict,
   getQueryDateRange,
@@ -13,12 +14,18 @@ import {
   listDraftsToSave,
   skipDuplicates,
 } from './conflicts';
-import { executeSteps, recoverPendingWrites } from './execution';
+import { executeSteps, readCapture, recoverPendingWrites } from './execution';
 import { planRemoval, planSave, planUndo } from './planning';
+
+/** Rejects without permission. Resolves to the capture, with interrupted writes recorded. */
+export async function prepareCapture(dependencies) {
+  await assertPermissionGranted(dependencies.calendar);
+  return recoverPendingWrites(dependencies);
+}
 
 /** Lists the conflicts of the selected drafts with `calendarId`, from one calendar query. */
 export async function findSaveConflicts(calendarId, dependencies) {
-  const drafts = listSelectedDrafts(await recoverPendingWrites(dependencies));
+  const drafts = listSelectedDrafts(await prepareCapture(dependencies));
   if (drafts.length === 0) {
     return [];
   }
@@ -35,7 +42,7 @@ export async function findSaveConflicts(calendarId, dependencies) {
  */
 export async function saveToCalendar({ calendarId, ...choices }, dependencies) {
   const { calendar, updateCapture } = dependencies;
-  await recoverPendingWrites(dependencies);
+  await prepareCapture(dependencies);
   const capture = await updateCapture((storedCapture) => skipDuplicates(storedCapture, choices));
   const drafts = listDraftsToSave(capture, choices);
   const steps = drafts.map((draft) => ({
@@ -47,7 +54,7 @@ export async function saveToCalendar({ calendarId, ...choices }, dependencies) {
 
 /** Deletes the events that a save created, and recreates those that it replaced. */
 export async function undoSave(previousDrafts, dependencies) {
-  const capture = await recoverPendingWrites(dependencies);
+  const capture = await prepareCapture(dependencies);
   const steps = previousDrafts.flatMap((previousDraft) => {
     const draft = findDraft(capture, previousDraft.id);
     return draft === null ? [] : [planUndo(draft, previousDraft)];
@@ -55,9 +62,14 @@ export async function undoSave(previousDrafts, dependencies) {
   return executeSteps(steps, dependencies);
 }
 
-/** Deletes exactly the device events that the drafts with `draftIds` wrote. */
+/** Deletes exactly the device events that the drafts with `draftIds` wrote; by default, all. */
 export async function removeFromCalendar(draftIds, dependencies) {
-  const capture = await recoverPendingWrites(dependencies);
-  const drafts = capture.drafts.filter((draft) => draftIds.includes(draft.id));
-  return executeSteps(drafts.filter(isInDeviceCalendar).map(planRemoval), dependencies);
+  const listRemovedDrafts = ({ drafts }) =>
+    drafts.filter((draft) => isInDeviceCalendar(draft) && (draftIds?.includes(draft.id) ?? true));
+
+  if (listRemovedDrafts(await readCapture(dependencies)).length === 0) {
+    return executeSteps([], dependencies);
+  }
+  const capture = await prepareCapture(dependencies);
+  return executeSteps(listRemovedDrafts(capture).map(planRemoval), dependencies);
 }

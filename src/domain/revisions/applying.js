@@ -1,15 +1,22 @@
 import { getSaveBlockerCode } from '../blockers';
 import { findSavedCalendarId } from '../calendar/deviceEvents';
-import { executeSteps } from '../calendar/execution';
+import { assertStepsCompleted, executeSteps } from '../calendar/execution';
 import { planSave } from '../calendar/planning';
-import { removeFromCalendar } from '../calendar/saving';
+import { prepareCapture, removeFromCalendar } from '../calendar/saving';
 import { pickFields } from '../collections';
 import { assertDraftCount } from '../drafts/editing';
 import { findDraft, isInDeviceCalendar } from '../drafts/updates';
 import { listDeletedEvents } from './changes';
 import { getPastPart, mergeCaptureSettings } from './merging';
 
-const SOURCE_FIELDS = ['sourceKind', 'sourceUri', 'sourceText', 'pageCount', 'captureDate'];
+const SOURCE_FIELDS = [
+  'sourceKind',
+  'sourceUri',
+  'sourceText',
+  'isSourceTruncated',
+  'pageCount',
+  'captureDate',
+];
 const NO_DEVICE_EVENTS = { deviceEvents: [], writtenEvents: [], pendingWrite: null };
 
 // The past part of a changed series takes over the device events, so past occurrences stay.
@@ -74,18 +81,19 @@ function planRevisionSaves(earlier, capture, calendar) {
 /**
  * Applies `revision`, which is `{ revised, changes, today, createUuid }`, to `earlier` and to the
  * device calendar. `dependencies` are those of `earlier`. Rejects with its drafts still unrevised
- * if the result has too many or a removal fails. A draft whose write fails or is blocked is left
- * for an ordinary save.
+ * if the result has too many, permission is missing or a removal fails. A draft whose write fails
+ * or is blocked is left for an ordinary save.
  */
 export async function applyRevision(earlier, revision, dependencies) {
   const preview = applyChanges(earlier, revision);
+  if (earlier.drafts.some(isInDeviceCalendar)) {
+    await prepareCapture(dependencies);
+  }
   const removedDraftIds = earlier.drafts
     .map(({ id }) => id)
     .filter((id) => findDraft(preview, id) === null);
-  const { error } = await removeFromCalendar(removedDraftIds, dependencies);
-  if (error !== null) {
-    throw error;
-  }
+  const removalResult = await removeFromCalendar(removedDraftIds, dependencies);
+  assertStepsCompleted(removalResult, 'calendar_removal_failed');
   const capture = await dependencies.updateCapture((stored) => applyChanges(stored, revision));
   return executeSteps(planRevisionSaves(earlier, capture, dependencies.calendar), dependencies);
 }

@@ -90,7 +90,7 @@ describe('applyRevision', () => {
 
     const result = applyAllChanges(harness, buildCapture([events[0], events[2]]));
 
-    await expect(result).rejects.toMatchObject({ code: 'calendar_unavailable' });
+    await expect(result).rejects.toMatchObject({ code: 'calendar_removal_failed' });
     expect(harness.capture.drafts).toHaveLength(3);
   });
 });
