@@ -1,11 +1,4 @@
-const EMPTY_ITEM = {
-  uri: null,
-  name: null,
-  text: null,
-  url: null,
-  contentHash: null,
-  errorCode: null,
-};
+import { EMPTY_SHARE_ITEM } from '../../src/native/shareKinds';
 
 export function createFakeIncomingShares(files) {
   const queuedShares = [];
@@ -14,16 +7,16 @@ export function createFakeIncomingShares(files) {
   // A text stands in for its own hash, and a file's name and length for the file's.
   function createItem({ kind, text, url, ...file }) {
     if (kind === 'text') {
-      return { ...EMPTY_ITEM, kind, text, contentHash: text };
+      return { ...EMPTY_SHARE_ITEM, kind, text, contentHash: text };
     }
     if (kind === 'link') {
-      return { ...EMPTY_ITEM, kind, url, contentHash: url };
+      return { ...EMPTY_SHARE_ITEM, kind, url, contentHash: url };
     }
     if (kind === 'unsupported') {
-      return { ...EMPTY_ITEM, kind, name: file.name ?? null, errorCode: 'unsupported_file' };
+      return { ...EMPTY_SHARE_ITEM, kind, name: file.name ?? null, errorCode: 'unsupported_file' };
     }
     const { uri, name } = files.addFile(file);
-    return { ...EMPTY_ITEM, kind, uri, name, contentHash: `${name}:${file.base64?.length}` };
+    return { ...EMPTY_SHARE_ITEM, kind, uri, name, contentHash: `${name}:${file.base64?.length}` };
   }
 
   return {

@@ -4,6 +4,15 @@ const SINGLE_URL_PATTERN = /^https?:\/\/[^\s，。；！？、]+$/i;
 const IMAGE_EXTENSION_PATTERN = /\.(avif|hei[cf]|jpe?g|png|webp)$/i;
 const PDF_EXTENSION_PATTERN = /\.pdf$/i;
 
+export const EMPTY_SHARE_ITEM = {
+  uri: null,
+  name: null,
+  text: null,
+  url: null,
+  contentHash: null,
+  errorCode: null,
+};
+
 export function classifySharedText(text) {
   return SINGLE_URL_PATTERN.test(text) ? { kind: 'link', url: text } : { kind: 'text', text };
 }

@@ -5,20 +5,11 @@ import { File, Paths } from 'expo-file-system';
 
 import { getErrorCode } from '../domain/errors';
 import { deleteIfExists, getExistingFile } from './files';
-import { classifySharedText, getSharedFileKind } from './shareKinds';
+import { classifySharedText, EMPTY_SHARE_ITEM, getSharedFileKind } from './shareKinds';
 import { runStorageWrite } from './storageErrors';
 
-const EMPTY_ITEM = {
-  uri: null,
-  name: null,
-  text: null,
-  url: null,
-  contentHash: null,
-  errorCode: null,
-};
-
 function createUnsupportedItem(name, errorCode = 'unsupported_file') {
-  return { ...EMPTY_ITEM, kind: 'unsupported', name, errorCode };
+  return { ...EMPTY_SHARE_ITEM, kind: 'unsupported', name, errorCode };
 }
 
 async function createTextItem(sharedText) {
@@ -27,7 +18,7 @@ async function createTextItem(sharedText) {
     return createUnsupportedItem(null);
   }
   const contentHash = await digestStringAsync(CryptoDigestAlgorithm.MD5, text);
-  return { ...EMPTY_ITEM, ...classifySharedText(text), contentHash };
+  return { ...EMPTY_SHARE_ITEM, ...classifySharedText(text), contentHash };
 }
 
 // For a Safari page, `url` is document.baseURI, which a <base> element changes. app.json makes
@@ -50,7 +41,7 @@ async function createFileItem(sharedFile, stagingDirectory) {
       stagingDirectory.create({ idempotent: true });
       await original.copy(copy);
     });
-    return { ...EMPTY_ITEM, kind, uri: copy.uri, name, contentHash: copy.md5 };
+    return { ...EMPTY_SHARE_ITEM, kind, uri: copy.uri, name, contentHash: copy.md5 };
   } catch (error) {
     return createUnsupportedItem(name, getErrorCode(error));
   }
