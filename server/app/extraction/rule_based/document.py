@@ -77,8 +77,55 @@ class Table:
 
 
 @dataclass(frozen=True)
+class Word:
+    """Text on one baseline that is never split: a PDF word, or a segment detected by OCR.
+
+    `size` is the line height, which differs from `box.height` for rotated text.
+    """
+
+    text: str
+    box: Box
+    size: float
+    confidence: float = 1.0
+
+
+@dataclass(frozen=True)
+class Rule:
+    """A drawn line or a color boundary. For a horizontal rule, `position` is y and the rest x."""
+
+    position: float
+    start: float
+    end: float
+
+    @property
+    def length(self) -> float:
+        return self.end - self.start
+
+
+@dataclass(frozen=True)
+class Rules:
+    horizontal: tuple[Rule, ...] = ()
+    vertical: tuple[Rule, ...] = ()
+
+
+@dataclass(frozen=True)
+class Page:
+    """Positioned content. `block_indexes` are the blocks of the document that it was read as."""
+
+    height: float
+    words: tuple[Word, ...] = ()
+    rules: Rules = Rules()
+    is_truncated: bool = False
+    block_indexes: Sequence[int] = ()
+
+
+@dataclass(frozen=True)
 class Document:
-    """The lines and tables of all pages, in reading order."""
+    """The lines and tables of all pages, in reading order.
+
+    `pages` serves layouts in which a position is a value. Plain text has no pages.
+    """
 
     blocks: tuple[Line | Table, ...]
     is_truncated: bool = False
+    pages: tuple[Page, ...] = ()

@@ -1,29 +1,39 @@
 """Reads a photo, a screenshot or a scanned page with OCR."""
 
 import math
+import re
 import statistics
 import time
-from itertools import pairwise
+from dataclasses import replace
+from itertools import takewhile
 
 import cv2
 import numpy as np
 from PIL import Image
 
 from app.extraction.decoders.image import decode_image
-from app.extraction.rule_based.document import Box, Document
-from app.extraction.rule_based.readers.characters import normalize_characters
+from app.extraction.rule_based.document import Document, Page, Word
 from app.extraction.rule_based.readers.geometry.assembly import build_document
-from app.extraction.rule_based.readers.ocr import detect_text, is_upside_down, recognize_text
-from app.extraction.rule_based.readers.page import Page, Rule, Word
+from app.extraction.rule_based.readers.geometry.text_rows import (
+    DESCRIPTION_PATTERN,
+    compute_body_size,
+    group_text_rows,
+    list_words,
+)
+from app.extraction.rule_based.readers.image_words import (
+    compute_text_box,
+    measure_text_size,
+    recognize_word,
+    split_at_rules,
+)
+from app.extraction.rule_based.readers.ocr import detect_text, is_upside_down
 from app.extraction.rule_based.readers.raster.arrays import (
-    FloatArray,
     Pixels,
     Quads,
     crop_quad,
     is_vertical_quad,
     measure_quad,
     scale_pixels,
-    slice_quad,
 )
 from app.extraction.rule_based.readers.raster.rectification import rectify_page
 from app.extraction.rule_based.readers.raster.rules import detect_rules
@@ -34,11 +44,14 @@ OCR_TIME_BUDGET_SECONDS = 30
 MAX_SHORT_SIDE_LENGTH = 1800
 MAX_PIXEL_COUNT = 16_000_000
 MIN_SIDE_LENGTH = 16
-MIN_WORD_CONFIDENCE = 0.5
-MIN_SPLIT_ASPECT_RATIO = 0.6
 
-# The detector pads each side of a segment by about this fraction of the padded line height.
-DETECTION_PADDING_RATIO = 0.12
+# The height of a detected segment varies by this fraction with its ascenders and descenders.
+TEXT_SIZE_TOLERANCE = 0.22
+
+MIN_PHONE_ASPECT_RATIO = 1.7
+STATUS_BAR_HEIGHT_TO_WIDTH_RATIO = 0.1
+STATUS_BAR_CLOCK_PATTERN = re.compile(r"\D{0,3}\d\d?:\d\d[^:]{0,4}")
+STATUS_BAR_LABEL_PATTERN = re.compile(r"(Vo)?LTE|VPN|中国(移动|联通|电信)|[上下]午")
 
 
 def read_image(content: bytes) -> Document:
@@ -56,18 +69,21 @@ def recognize_page(image: Image.Image, deadline: float) -> Page:
         return Page(height=len(pixels))
 
     pixels, quads = rectify_page(pixels, quads)
-    text_size = statistics.median(_measure_text_size(quad) for quad in quads)
-    rules = detect_rules(pixels, [_compute_text_box(quad) for quad in quads], text_size)
-    cell_quads = [part for quad in quads for part in _split_at_rules(quad, rules.vertical)]
+    text_size = statistics.median(measure_text_size(quad) for quad in quads)
+    rules = detect_rules(pixels, [compute_text_box(quad) for quad in quads], text_size)
+    cell_quads = [part for quad in quads for part in split_at_rules(pixels, quad, rules.vertical)]
 
-    words: list[Word] = []
-    for quad in cell_quads:
-        if time.monotonic() > deadline:
-            return Page(len(pixels), tuple(words), rules, is_truncated=True)
-        word = _recognize_word(pixels, quad)
-        if word.text and word.confidence >= MIN_WORD_CONFIDENCE:
-            words.append(word)
-    return Page(len(pixels), tuple(words), rules)
+    timely_quads = takewhile(lambda _quad: time.monotonic() < deadline, cell_quads)
+    results = [recognize_word(pixels, quad) for quad in timely_quads]
+    words = _clean_words([word for word in results if word], pixels)
+    return Page(len(pixels), words, rules, is_truncated=len(results) < len(cell_quads))
+
+
+def _clean_words(words: list[Word], pixels: Pixels) -> tuple[Word, ...]:
+    if not words:
+        return ()
+    body_size = compute_body_size(words)
+    return tuple(_unify_body_size(word, body_size) for word in _remove_status_bar(words, pixels))
 
 
 def _convert_to_pixels(image: Image.Image) -> Pixels:
@@ -99,44 +115,19 @@ def _is_sideways(quads: Quads) -> bool:
     return sum(vertical_lengths) > sum(lengths) / 2
 
 
-def _split_at_rules(quad: FloatArray, vertical_rules: tuple[Rule, ...]) -> list[FloatArray]:
-    """Split a segment that the detector extended across the border between two cells."""
-    (left, top), (right, bottom) = quad.min(axis=0), quad.max(axis=0)
-    min_part_width = (bottom - top) * MIN_SPLIT_ASPECT_RATIO
-    crossing_rules = [rule for rule in vertical_rules if rule.start < top and rule.end > bottom]
-    positions = [left]
-    for position in sorted(rule.position for rule in crossing_rules):
-        if positions[-1] + min_part_width < position < right - min_part_width:
-            positions.append(position)
-
-    fractions = [(position - left) / (right - left) for position in (*positions, right)]
-    return [slice_quad(quad, start, end) for start, end in pairwise(fractions)]
+def _unify_body_size(word: Word, body_size: float) -> Word:
+    is_body_text = abs(word.size - body_size) <= TEXT_SIZE_TOLERANCE * body_size
+    return replace(word, size=body_size) if is_body_text else word
 
 
-def _recognize_word(pixels: Pixels, quad: FloatArray) -> Word:
-    crop = crop_quad(pixels, quad)
-    crops = [crop]
-    if is_vertical_quad(quad):
-        crops.append(cv2.rotate(crop, cv2.ROTATE_90_CLOCKWISE))
-        crops.append(cv2.rotate(crop, cv2.ROTATE_90_COUNTERCLOCKWISE))
-    text, confidence = max(map(recognize_text, crops), key=lambda result: result[1])
-    return Word(
-        text=normalize_characters(text).strip(),
-        box=_compute_text_box(quad),
-        size=_measure_text_size(quad),
-        confidence=confidence,
+def _remove_status_bar(words: list[Word], pixels: Pixels) -> list[Word]:
+    """Drop the top row of a phone screenshot, whose clock would be read as an event's time."""
+    height, width = pixels.shape[:2]
+    top_row, *other_rows = group_text_rows(words)
+    is_status_bar = (
+        height >= MIN_PHONE_ASPECT_RATIO * width
+        and top_row.box.center_y < STATUS_BAR_HEIGHT_TO_WIDTH_RATIO * width
+        and any(STATUS_BAR_CLOCK_PATTERN.fullmatch(word.text) for word in top_row.words)
+        and not DESCRIPTION_PATTERN.search(STATUS_BAR_LABEL_PATTERN.sub("", top_row.text))
     )
-
-
-def _measure_text_size(quad: FloatArray) -> float:
-    width, height = measure_quad(quad)
-    return (width if is_vertical_quad(quad) else height) * (1 - 2 * DETECTION_PADDING_RATIO)
-
-
-def _compute_text_box(quad: FloatArray) -> Box:
-    """Return `quad` without its padding, rotated about its center to be axis-aligned."""
-    width, height = measure_quad(quad)
-    padding = DETECTION_PADDING_RATIO * min(width, height)
-    half_width, half_height = width / 2 - padding, height / 2 - padding
-    x, y = quad.mean(axis=0).tolist()
-    return Box(x - half_width, y - half_height, x + half_width, y + half_height)
+    return list_words(other_rows) if is_status_bar else words

@@ -1,8 +1,10 @@
 """Text detection and recognition with the models bundled in `rapidocr`."""
 
 import math
+from collections.abc import Callable
 from functools import cache
 from importlib.resources import files
+from typing import Any
 
 import numpy as np
 from rapidocr import RapidOCR
@@ -10,6 +12,7 @@ from rapidocr import RapidOCR
 from app.extraction.rule_based.readers.raster.arrays import Pixels, Quads, scale_pixels
 
 MODEL_DIRECTORY = files("rapidocr") / "models"
+MIN_INPUT_SIDE_LENGTH = 32
 
 ENGINE_PARAMETERS = {
     # An explicit model_path disables the download of a missing or modified model.
@@ -20,7 +23,7 @@ ENGINE_PARAMETERS = {
     # `detect_text` chooses the input size. The defaults enlarge a narrow image without bound.
     "Global.use_preprocess_img": False,
     "Global.use_vertical_padding": False,
-    "Det.limit_side_len": 32,
+    "Det.limit_side_len": MIN_INPUT_SIDE_LENGTH,
     # Crops are padded to this width. The default of 320 doubles the time for short table cells.
     "Rec.rec_img_shape": [3, 48, 96],
     # Requests run in parallel in separate worker processes.
@@ -36,8 +39,14 @@ ORIENTATION_SAMPLE_COUNT = 12
 
 
 @cache
-def load_ocr_engine() -> RapidOCR:
-    return RapidOCR(params=ENGINE_PARAMETERS)
+def load_ocr_engine() -> Callable[..., Any]:
+    """Return the engine. The type of its result depends on the stages that a call enables."""
+    engine = RapidOCR(params=ENGINE_PARAMETERS)
+    # The engine loads each model when its stage first runs.
+    blank_pixels = np.zeros((MIN_INPUT_SIDE_LENGTH, MIN_INPUT_SIDE_LENGTH, 3), dtype=np.uint8)
+    engine(blank_pixels, use_det=True, use_cls=False, use_rec=False)
+    engine(blank_pixels, use_det=False, use_cls=True, use_rec=True)
+    return engine
 
 
 def detect_text(pixels: Pixels) -> Quads:

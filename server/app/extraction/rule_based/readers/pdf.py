@@ -7,10 +7,10 @@ import pypdfium2
 from pypdfium2 import raw as pdfium
 
 from app.extraction.decoders.pdf import open_pdf, render_pdf_page
-from app.extraction.rule_based.document import Document
+from app.extraction.rule_based.document import Document, Page
 from app.extraction.rule_based.readers.geometry.assembly import build_document
+from app.extraction.rule_based.readers.geometry.text_rows import compute_body_size
 from app.extraction.rule_based.readers.image import OCR_TIME_BUDGET_SECONDS, recognize_page
-from app.extraction.rule_based.readers.page import Page, compute_body_size
 from app.extraction.rule_based.readers.pdf_text import TextLayer, read_text_layer
 from app.extraction.rule_based.readers.raster.arrays import Pixels
 from app.extraction.rule_based.readers.raster.rules import detect_rules

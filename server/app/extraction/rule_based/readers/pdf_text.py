@@ -9,9 +9,8 @@ from typing import NamedTuple
 import pypdfium2
 from pypdfium2 import raw as pdfium
 
-from app.extraction.rule_based.document import Box, merge_boxes
+from app.extraction.rule_based.document import Box, Word, merge_boxes
 from app.extraction.rule_based.readers.characters import normalize_characters
-from app.extraction.rule_based.readers.page import Word
 
 # In line heights.
 MAX_CHARACTER_GAP = 0.25
@@ -24,7 +23,7 @@ UNMAPPED_CATEGORIES = ("Cc", "Co", "Cs", "Cn")
 
 
 class Character(NamedTuple):
-    """`box` is in PDF user space with y negated. `rotation` is clockwise, in degrees."""
+    """`box` is in PDF user space with y negated. `rotation` makes the glyph upright."""
 
     text: str
     box: Box
@@ -60,7 +59,7 @@ def _read_characters(text_page: pypdfium2.PdfTextPage) -> Iterator[Character]:
     for index in range(text_page.count_chars()):
         angle = math.degrees(pdfium.FPDFText_GetCharAngle(text_page, index))
         box = _convert_rectangle(text_page.get_charbox(index, loose=True))
-        yield Character(_read_character_text(text_page, index), box, round(angle / 90) * 90 % 360)
+        yield Character(_read_character_text(text_page, index), box, round(-angle / 90) * 90 % 360)
 
 
 def _read_character_text(text_page: pypdfium2.PdfTextPage, index: int) -> str:

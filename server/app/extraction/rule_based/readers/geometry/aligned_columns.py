@@ -1,19 +1,26 @@
 """Finds the ranges of rows whose phrases align in columns, and the borders of those columns."""
 
 from bisect import bisect
-from collections.abc import Iterable, Iterator, Sequence
-from itertools import pairwise
-from typing import NamedTuple
+from collections.abc import Iterable, Sequence
+from itertools import pairwise, zip_longest
 
-from app.extraction.rule_based.document import Box
-from app.extraction.rule_based.readers.geometry.text_rows import TextRow, list_words
+from app.extraction.rule_based.readers.geometry.gutters import Gutter, find_gutters
+from app.extraction.rule_based.readers.geometry.text_rows import (
+    MIN_PHRASE_GAP,
+    TextRow,
+    build_text_row,
+    list_stacked_phrases,
+    list_words,
+    measure_gap,
+)
 
 # In line heights.
 MIN_GUTTER_WIDTH = 0.15
+ALIGNMENT_TOLERANCE = 0.02
 MAX_ROW_GAP = 7.0
 MAX_WRAPPED_LINE_GAP = 0.6
 
-MAX_SIZE_RATIO = 1.5
+MAX_SIZE_RATIO = 1.7
 MIN_OPEN_GUTTER_RATIO = 0.6
 
 # The fraction of rows whose text may overflow into the next column.
@@ -23,97 +30,102 @@ MAX_OVERFLOW_RATIO = 0.15
 COMPARED_ROW_COUNT = 4
 
 
-class Gutter(NamedTuple):
-    left: float
-    right: float
-
-
-def split_aligned_ranges(rows: Sequence[TextRow]) -> Iterator[list[TextRow]]:
-    """Yield each range of aligned rows, and every other row as a range of its own."""
-    aligned_rows: list[TextRow] = []
-    for row in rows:
-        if aligned_rows and not _continues_range(aligned_rows, row):
-            yield aligned_rows
-            aligned_rows = []
-        if aligned_rows or len(row.phrases) > 1:
-            aligned_rows.append(row)
-        else:
-            yield [row]
-    if aligned_rows:
-        yield aligned_rows
+def split_aligned_ranges(rows: Sequence[TextRow]) -> list[list[TextRow]]:
+    """Return each range of aligned rows, and every other row as a range of its own."""
+    ranges: list[list[TextRow]] = []
+    merged_rows = _merge_staggered_rows(rows)
+    for row, next_row in zip_longest(merged_rows, merged_rows[1:]):
+        if ranges and _continues_range(ranges[-1], row, next_row):
+            ranges[-1].append(row)
+            continue
+        new_range = [row]
+        while ranges and _is_leading_cell_line(ranges[-1], new_range):
+            new_range = ranges.pop() + new_range
+        ranges.append(new_range)
+    return ranges
 
 
 def find_column_borders(rows: Sequence[TextRow]) -> list[float]:
     """Return the x of each border between the columns of `rows`."""
     split_rows = [row for row in rows if len(row.phrases) > 1]
-    gutters = _find_gutters(
+    gutters = find_gutters(
         boxes=[word.box for word in list_words(split_rows)],
         min_width=MIN_GUTTER_WIDTH * rows[0].size,
         max_overflow_count=int(MAX_OVERFLOW_RATIO * len(split_rows)),
     )
     borders = [(gutter.left + gutter.right) / 2 for gutter in gutters]
-    # Spaces also align, as in "10:00 PM" above "11:00 PM", but no phrase starts after them.
-    first_words = [phrase.words[0] for row in split_rows for phrase in row.phrases]
-    start_columns = {bisect(borders, word.box.center_x) for word in first_words}
-    return [border for index, border in enumerate(borders) if index + 1 in start_columns]
+
+    # Spaces also align, as in "10:00 PM" above "11:00 PM". A narrow gutter therefore counts only
+    # if it is the last or the only one in a gap between two phrases.
+    min_wide_width = MIN_PHRASE_GAP * rows[0].size
+    indexes = {index for index, gutter in enumerate(gutters) if gutter.width >= min_wide_width}
+    for row in sorted(split_rows, key=lambda row: len(row.phrases), reverse=True):
+        for phrase, next_phrase in pairwise(row.phrases):
+            start = bisect(borders, phrase.words[-1].box.center_x)
+            end = bisect(borders, next_phrase.words[0].box.center_x)
+            if start < end and indexes.isdisjoint(range(start, end)):
+                indexes.add(end - 1)
+    return [borders[index] for index in sorted(indexes)]
 
 
-def _continues_range(aligned_rows: list[TextRow], row: TextRow) -> bool:
-    previous_row = aligned_rows[-1]
-    gap = (row.box.top - previous_row.box.bottom) / row.size
-    if gap > MAX_ROW_GAP:
+def _merge_staggered_rows(rows: Sequence[TextRow]) -> list[TextRow]:
+    """Put a label that is centered beside two lines on the row of the first."""
+    merged_rows = list(rows[:1])
+    for row in rows[1:]:
+        previous = merged_rows[-1]
+        if measure_gap(previous, row) < 0 and not list_stacked_phrases(previous, row):
+            merged_rows[-1] = build_text_row(list_words([previous, row]))
+        else:
+            merged_rows.append(row)
+    return merged_rows
+
+
+def _is_leading_cell_line(previous_range: list[TextRow], aligned_rows: list[TextRow]) -> bool:
+    """Detect a line of a tall cell that starts above the vertically centered first column."""
+    line, phrases = previous_range[0], aligned_rows[-1].phrases
+    if len(previous_range) > 1 or len(phrases) == 1:
+        return False
+    is_adjacent = measure_gap(line, aligned_rows[0]) < MAX_WRAPPED_LINE_GAP
+    is_in_one_column = len(list_stacked_phrases(line, aligned_rows[-1])) == 1
+    return is_adjacent and is_in_one_column and line.box.left > phrases[0].box.right
+
+
+def _continues_range(aligned_rows: list[TextRow], row: TextRow, next_row: TextRow | None) -> bool:
+    split_rows = [row for row in aligned_rows if len(row.phrases) > 1][-COMPARED_ROW_COUNT:]
+    gutters = _find_phrase_gutters(split_rows, row.size)
+    gap = measure_gap(aligned_rows[-1], row)
+    if not gutters or gap > MAX_ROW_GAP or not _have_similar_size(split_rows, row):
         return False
 
-    compared_rows = [row for row in aligned_rows if len(row.phrases) > 1][-COMPARED_ROW_COUNT:]
-    gutters = _find_phrase_gutters(compared_rows)
     open_count = _count_open_gutters(gutters, [row])
     if len(row.phrases) > 1:
-        row_gutters = _find_phrase_gutters([row])
-        open_count += _count_open_gutters(row_gutters, compared_rows)
+        row_gutters = _find_phrase_gutters([row], row.size)
+        open_count += _count_open_gutters(row_gutters, split_rows)
         return open_count > MIN_OPEN_GUTTER_RATIO * (len(gutters) + len(row_gutters))
 
-    if not gutters or open_count < len(gutters):
-        return False
-    is_in_first_column = row.box.left < gutters[0].left
-    is_heading = is_in_first_column and gap > MAX_WRAPPED_LINE_GAP
-    return not is_heading and row.size < MAX_SIZE_RATIO * compared_rows[-1].size
+    first_column_end = gutters[0].left
+    is_row_label = next_row is not None and next_row.box.left > first_column_end
+    is_heading = row.box.left < first_column_end and gap > MAX_WRAPPED_LINE_GAP and not is_row_label
+    return open_count == len(gutters) and not is_heading
 
 
-def _find_phrase_gutters(rows: Sequence[TextRow]) -> list[Gutter]:
+def _have_similar_size(rows: Sequence[TextRow], row: TextRow) -> bool:
+    return any(1 / MAX_SIZE_RATIO < row.size / other.size < MAX_SIZE_RATIO for other in rows)
+
+
+def _find_phrase_gutters(rows: Sequence[TextRow], text_size: float) -> list[Gutter]:
     boxes = [phrase.box for row in rows for phrase in row.phrases]
-    return _find_gutters(boxes, MIN_GUTTER_WIDTH * rows[0].size, max_overflow_count=0)
+    return find_gutters(boxes, MIN_GUTTER_WIDTH * text_size, max_overflow_count=0)
 
 
 def _count_open_gutters(gutters: Iterable[Gutter], rows: Sequence[TextRow]) -> int:
-    """Count the `gutters` that no phrase of `rows` covers completely."""
-    boxes = [phrase.box for row in rows for phrase in row.phrases]
-    return sum(
-        not any(box.left <= gutter.left and gutter.right <= box.right for box in boxes)
-        for gutter in gutters
-    )
+    phrases = [phrase for row in rows for phrase in row.phrases]
+    return sum(not any(_covers_gutter(phrase, gutter) for phrase in phrases) for gutter in gutters)
 
 
-def _find_gutters(boxes: Sequence[Box], min_width: float, max_overflow_count: int) -> list[Gutter]:
-    """Return the horizontal intervals between `boxes`, ignoring a few boxes that cross them."""
-    edges = sorted([(box.left, 1) for box in boxes] + [(box.right, -1) for box in boxes])
-    gutters: list[Gutter] = []
-    candidates: list[tuple[int, Gutter]] = []
-    overlap_count = 0
-    for (left, count_change), (right, _) in pairwise(edges):
-        overlap_count += count_change
-        if overlap_count <= max_overflow_count:
-            candidates.append((overlap_count, Gutter(left, right)))
-        elif candidates:
-            is_margin = candidates[0][1].left == edges[0][0]
-            gutters.extend(_select_gutters(candidates, is_margin))
-            candidates = []
-    gutters.extend(_select_gutters(candidates, is_margin=True))
-    return [gutter for gutter in gutters if gutter.right - gutter.left >= min_width]
-
-
-def _select_gutters(candidates: list[tuple[int, Gutter]], is_margin: bool) -> list[Gutter]:
-    """Of adjacent sparse intervals, keep the empty ones, or else the last one before a column."""
-    empty_gutters = [gutter for overlap_count, gutter in candidates if overlap_count == 0]
-    if empty_gutters or is_margin:
-        return empty_gutters
-    return [Gutter(candidates[0][1].left, candidates[-1][1].right)]
+def _covers_gutter(phrase: TextRow, gutter: Gutter) -> bool:
+    """Two cells that nearly touch form one phrase, with a word that starts at the column's edge."""
+    if gutter.left < phrase.box.left or phrase.box.right < gutter.right:
+        return False
+    tolerance = ALIGNMENT_TOLERANCE * phrase.size
+    return all(abs(word.box.left - gutter.right) > tolerance for word in phrase.words)

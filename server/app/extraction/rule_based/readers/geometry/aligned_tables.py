@@ -2,17 +2,18 @@
 
 from bisect import bisect
 from collections import Counter, defaultdict
-from collections.abc import Sequence
-from itertools import pairwise
+from collections.abc import Sequence, Sized
+from itertools import groupby, pairwise
 
-from app.extraction.rule_based.document import Cell, Table, merge_boxes
+from app.extraction.rule_based.document import Cell, Rule, Table, Word, merge_boxes
 from app.extraction.rule_based.readers.geometry.text_rows import (
     TextRow,
     compute_confidence,
     join_words,
+    list_stacked_phrases,
+    measure_gap,
     split_between,
 )
-from app.extraction.rule_based.readers.page import Rule, Word
 from app.extraction.rule_based.tokens.token_types import TimeToken
 
 # In line heights: a gap that exceeds the smallest gap by this much separates table rows.
@@ -20,7 +21,8 @@ MIN_ROW_PADDING = 0.3
 MAX_LINE_GAP = 1.0
 
 MIN_SEPARATED_GROUP_COUNT = 3
-MAX_CELL_LINE_COUNT = 5
+MAX_CELL_LINE_COUNT = 6
+MIN_SEPARATOR_WIDTH_RATIO = 0.9
 MIN_WIDE_TABLE_COLUMN_COUNT = 4
 RANGE_CONNECTORS = ("-", "–", "—", "~", " to", "至")
 
@@ -92,37 +94,42 @@ def _is_tabular(lines: Sequence[LineCells]) -> bool:
 
 
 def _split_at_separators(rows: Sequence[TextRow], rules: Sequence[Rule]) -> list[list[TextRow]]:
-    """Split `rows` at horizontal rules and at gaps that are wider than the line spacing."""
-    line_gap = min((_measure_gap(*pair) for pair in pairwise(rows)), default=0)
-    max_gap = min(max(line_gap, 0) + MIN_ROW_PADDING, MAX_LINE_GAP)
-
-    def is_separated(upper: TextRow, lower: TextRow) -> bool:
-        return _measure_gap(upper, lower) > max_gap or _has_rule_between(upper, lower, rules)
-
-    return split_between(rows, is_separated)
-
-
-def _measure_gap(upper: TextRow, lower: TextRow) -> float:
-    return (lower.box.top - upper.box.bottom) / min(upper.size, lower.size)
-
-
-def _has_rule_between(upper: TextRow, lower: TextRow, rules: Sequence[Rule]) -> bool:
-    """An underline does not count: a separator is wider than the text."""
-    box = merge_boxes([upper.box, lower.box])
-    return any(
-        upper.box.center_y < rule.position < lower.box.center_y
-        and rule.start < box.center_x < rule.end
-        and rule.end - rule.start > box.width + upper.size
+    """Split `rows` at horizontal rules and, unless those separate all table rows, at padding."""
+    box = merge_boxes([row.box for row in rows])
+    positions = sorted(
+        rule.position
         for rule in rules
+        if min(rule.end, box.right) - max(rule.start, box.left)
+        >= MIN_SEPARATOR_WIDTH_RATIO * box.width
     )
+    bands = groupby(rows, key=lambda row: bisect(positions, row.box.center_y))
+    groups = [list(band_rows) for _, band_rows in bands]
+    if _are_table_rows(groups):
+        return groups
+
+    max_gap = min(_measure_line_gap(rows) + MIN_ROW_PADDING, MAX_LINE_GAP)
+
+    def has_padding(upper: TextRow, lower: TextRow) -> bool:
+        return measure_gap(upper, lower) > max_gap
+
+    return [part for group in groups for part in split_between(group, has_padding)]
+
+
+def _measure_line_gap(rows: Sequence[TextRow]) -> float:
+    """Return the smallest gap between two lines of one column."""
+    pairs = [pair for upper, lower in pairwise(rows) for pair in list_stacked_phrases(upper, lower)]
+    return max(min((measure_gap(*pair) for pair in pairs), default=0), 0)
+
+
+def _are_table_rows(groups: Sequence[Sized]) -> bool:
+    """Return whether `groups` of lines look like single table rows and not like sections."""
+    return len(groups) >= MIN_SEPARATED_GROUP_COUNT and max(map(len, groups)) <= MAX_CELL_LINE_COUNT
 
 
 def _split_into_table_rows(groups: list[list[LineCells]]) -> list[list[LineCells]]:
     if _has_stacked_times(groups):
         return groups
-    has_row_separators = (
-        len(groups) >= MIN_SEPARATED_GROUP_COUNT and max(map(len, groups)) <= MAX_CELL_LINE_COUNT
-    )
+    has_row_separators = _are_table_rows(groups)
     table_rows = []
     for first_line, *other_lines in groups:
         table_rows.append([first_line])

@@ -1,11 +1,9 @@
 """Arranges the words of one page as lines and tables in reading order."""
 
 import statistics
-from bisect import bisect
 from collections.abc import Iterator, Sequence
-from itertools import pairwise
 
-from app.extraction.rule_based.document import Line, Table
+from app.extraction.rule_based.document import Line, Page, Rule, Table
 from app.extraction.rule_based.readers.geometry.aligned_columns import (
     find_column_borders,
     split_aligned_ranges,
@@ -16,13 +14,15 @@ from app.extraction.rule_based.readers.geometry.aligned_tables import (
     split_into_cells,
 )
 from app.extraction.rule_based.readers.geometry.page_columns import split_page_columns
+from app.extraction.rule_based.readers.geometry.reading_order import order_regions
 from app.extraction.rule_based.readers.geometry.ruled_tables import find_ruled_tables
 from app.extraction.rule_based.readers.geometry.text_rows import (
     TextRow,
+    compute_body_size,
     compute_confidence,
     group_text_rows,
+    measure_gap,
 )
-from app.extraction.rule_based.readers.page import Page, Rule, Word, compute_body_size
 
 # Sizes within this fraction of the body size are body text.
 BODY_SIZE_TOLERANCE = 0.12
@@ -40,7 +40,10 @@ def build_page_blocks(page: Page) -> list[Line | Table]:
         return []
     body_size = compute_body_size(page.words)
     items = list(_arrange_page(page, body_size))
-    gaps = [_measure_gap(previous, item) for previous, item in pairwise([None, *items])]
+    gaps = [
+        _measure_spacing(previous, item)
+        for previous, item in zip([None, *items], items, strict=False)
+    ]
     max_line_gap = _estimate_line_gap(gaps) + MIN_PARAGRAPH_SPACING
     return [
         _build_line(item, body_size, starts_paragraph=gap is None or gap > max_line_gap)
@@ -51,19 +54,13 @@ def build_page_blocks(page: Page) -> list[Line | Table]:
 
 
 def _arrange_page(page: Page, body_size: float) -> Iterator[TextRow | Table]:
-    """Yield the ruled tables from top to bottom, each after the text above it."""
     tables, words = find_ruled_tables(page.words, page.rules, body_size)
-    tables.sort(key=lambda table: table.box.top)
-    table_tops = [table.box.top for table in tables]
-    sections: list[list[Word]] = [[] for _ in range(len(tables) + 1)]
-    for word in words:
-        sections[bisect(table_tops, word.box.center_y)].append(word)
-
-    for index, section in enumerate(sections):
-        for rows in split_page_columns(group_text_rows(section)):
+    for region in order_regions(tables, words):
+        if isinstance(region, Table):
+            yield region
+            continue
+        for rows in split_page_columns(group_text_rows(region)):
             yield from _arrange_rows(rows, page.rules.horizontal)
-        if index < len(tables):
-            yield tables[index].table
 
 
 def _arrange_rows(rows: list[TextRow], rules: Sequence[Rule]) -> Iterator[TextRow | Table]:
@@ -89,13 +86,11 @@ def _is_label(row: TextRow) -> bool:
     return row.box.width <= MAX_LABEL_WIDTH * row.size and not row.tokens
 
 
-def _measure_gap(previous: TextRow | Table | None, item: TextRow | Table) -> float | None:
+def _measure_spacing(previous: TextRow | Table | None, item: TextRow | Table) -> float | None:
     """Return the gap in line heights, or None unless both are rows and `item` is the lower."""
     if not isinstance(previous, TextRow) or not isinstance(item, TextRow):
         return None
-    if item.box.center_y < previous.box.bottom:
-        return None
-    return (item.box.top - previous.box.bottom) / min(previous.size, item.size)
+    return measure_gap(previous, item) if item.box.center_y > previous.box.bottom else None
 
 
 def _estimate_line_gap(gaps: Sequence[float | None]) -> float:

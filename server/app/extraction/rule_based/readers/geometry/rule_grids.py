@@ -9,9 +9,8 @@ import cv2
 import numpy as np
 from numpy.typing import NDArray
 
-from app.extraction.rule_based.document import Box
+from app.extraction.rule_based.document import Box, Rule, Rules
 from app.extraction.rule_based.readers.geometry.text_rows import split_between
-from app.extraction.rule_based.readers.page import Rule, Rules
 
 # In line heights: rules this close are one border, or intersect.
 SNAP_TOLERANCE = 0.45
@@ -54,7 +53,7 @@ def _merge_collinear_rules(rules: Sequence[Rule], tolerance: float) -> list[Rule
                 pieces.remove(touching_piece)
             pieces.append(_merge_rules([touching_piece, rule]) if touching_piece else rule)
         merged_rules.extend(pieces)
-    return sorted(merged_rules, key=lambda rule: rule.start - rule.end)[:MAX_RULE_COUNT]
+    return sorted(merged_rules, key=lambda rule: -rule.length)[:MAX_RULE_COUNT]
 
 
 def _is_touching(previous: Rule, rule: Rule, tolerance: float) -> bool:
@@ -62,7 +61,7 @@ def _is_touching(previous: Rule, rule: Rule, tolerance: float) -> bool:
 
 
 def _merge_rules(rules: Sequence[Rule]) -> Rule:
-    lengths = [rule.end - rule.start + 1 for rule in rules]
+    lengths = [rule.length + 1 for rule in rules]
     position = statistics.fmean([rule.position for rule in rules], weights=lengths)
     return Rule(position, min(rule.start for rule in rules), max(rule.end for rule in rules))
 
@@ -105,7 +104,7 @@ def _compute_reach(
     starts = np.array([rule.start for rule in rules]).reshape(-1, 1)
     ends = np.array([rule.end for rule in rules]).reshape(-1, 1)
     positions = np.array([rule.position for rule in crossing_rules])
-    return (starts - tolerance <= positions) & (positions <= ends + tolerance)
+    return np.asarray((starts - tolerance <= positions) & (positions <= ends + tolerance))
 
 
 def _build_cell_boxes(rules: Rules, text_size: float) -> list[Box]:

@@ -2,21 +2,21 @@
 
 from bisect import bisect_left
 from collections import Counter, defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from typing import NamedTuple
 
-from app.extraction.rule_based.document import Box, Cell, Table, merge_boxes
+from app.extraction.rule_based.document import Box, Cell, Rules, Table, Word, merge_boxes
 from app.extraction.rule_based.readers.geometry.rule_grids import find_grids
 from app.extraction.rule_based.readers.geometry.text_rows import (
     compute_confidence,
     group_text_rows,
     join_words,
 )
-from app.extraction.rule_based.readers.page import Rules, Word
 
 MIN_ROW_COUNT = 2
 MIN_COLUMN_COUNT = 2
 MIN_UNRULED_ROW_COUNT = 4
+MIN_SINGLE_ROW_SIZE = 3
 
 WordsByCell = dict[Box, list[Word]]
 
@@ -33,8 +33,8 @@ def find_ruled_tables(
     tables = []
     remaining_words = list(words)
     for cell_boxes in sorted(find_grids(rules, text_size), key=len, reverse=True):
-        cells = _drop_unruled_rows(_assign_words(remaining_words, cell_boxes))
-        if _is_table(cells):
+        grid_cells = _drop_unruled_rows(_assign_words(remaining_words, cell_boxes))
+        for cells in filter(_is_table, _split_stacked_tables(grid_cells)):
             tables.append(RuledTable(_build_table(cells), merge_boxes(list(cells))))
             table_words = {word for cell_words in cells.values() for word in cell_words}
             remaining_words = [word for word in remaining_words if word not in table_words]
@@ -77,7 +77,26 @@ def _is_unruled_list(words: list[Word]) -> bool:
     return max(type_counts.values(), default=0) >= MIN_UNRULED_ROW_COUNT
 
 
+def _split_stacked_tables(cells: WordsByCell) -> list[WordsByCell]:
+    """Separate two tables that touch, at the row where no column continues."""
+    for top in sorted({box.top for box in cells}):
+        parts = [box for box in cells if box.top < top], [box for box in cells if box.top >= top]
+        upper_columns, lower_columns = ({(box.left, box.right) for box in part} for part in parts)
+        if upper_columns.isdisjoint(lower_columns) and all(map(_has_several_rows, parts)):
+            return [{box: cells[box] for box in part} for part in parts]
+    return [cells]
+
+
 def _is_table(cells: WordsByCell) -> bool:
+    """Accept several rows of cells, or one row of cells that each hold several lines."""
+    line_counts = (len(group_text_rows(words)) for words in cells.values())
+    return (
+        _has_several_rows(cells)
+        or sum(count >= MIN_SINGLE_ROW_SIZE for count in line_counts) >= MIN_SINGLE_ROW_SIZE
+    )
+
+
+def _has_several_rows(cells: Iterable[Box]) -> bool:
     cell_counts = Counter(box.top for box in cells).values()
     return sum(cell_count >= MIN_COLUMN_COUNT for cell_count in cell_counts) >= MIN_ROW_COUNT
 

@@ -1,15 +1,15 @@
 """Groups words into rows of text, and the words of a row into phrases."""
 
 import re
+import statistics
 import unicodedata
 from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
 from functools import cached_property
-from itertools import pairwise
+from itertools import pairwise, product
 from typing import TypeVar
 
-from app.extraction.rule_based.document import Box, merge_boxes
-from app.extraction.rule_based.readers.page import Word, compute_body_size
+from app.extraction.rule_based.document import Box, Word, merge_boxes
 from app.extraction.rule_based.tokens.token_types import Token
 from app.extraction.rule_based.tokens.tokenizer import remove_tokens, tokenize
 
@@ -72,7 +72,11 @@ def group_text_rows(words: Iterable[Word]) -> list[TextRow]:
             groups[-1].append(word)
         else:
             groups.append([word])
-    return [TextRow(tuple(sorted(group, key=lambda word: word.box.left))) for group in groups]
+    return [build_text_row(group) for group in groups]
+
+
+def build_text_row(words: Iterable[Word]) -> TextRow:
+    return TextRow(tuple(sorted(words, key=lambda word: word.box.left)))
 
 
 def list_words(rows: Iterable[TextRow]) -> list[Word]:
@@ -82,6 +86,25 @@ def list_words(rows: Iterable[TextRow]) -> list[Word]:
 def join_words(words: Iterable[Word]) -> str:
     """Return the text of `words`, with a line break between rows."""
     return "\n".join(row.text for row in group_text_rows(words))
+
+
+def compute_body_size(words: Iterable[Word]) -> float:
+    """Return the median line height over the characters of `words`, which must not be empty."""
+    return statistics.median(word.size for word in words for _ in word.text)
+
+
+def measure_gap(upper: TextRow, lower: TextRow) -> float:
+    """Return the vertical gap in line heights, which is negative for rows that overlap."""
+    return (lower.box.top - upper.box.bottom) / min(upper.size, lower.size)
+
+
+def list_stacked_phrases(upper: TextRow, lower: TextRow) -> list[tuple[TextRow, TextRow]]:
+    """Pair each phrase of `upper` with the phrases of `lower` directly below it."""
+    return [
+        (first, second)
+        for first, second in product(upper.phrases, lower.phrases)
+        if first.box.left < second.box.right and second.box.left < first.box.right
+    ]
 
 
 def compute_confidence(words: Iterable[Word]) -> float:

@@ -129,14 +129,14 @@ def _is_aligned(segments: FloatArray) -> bool:
 
 
 def _select_baselines(quads: Quads) -> FloatArray:
-    bottom_edges = quads[:, [3, 2]]
+    bottom_edges: FloatArray = quads[:, [3, 2]]
     heights = _compute_lengths(quads[:, [0, 3]])
     return bottom_edges[_compute_lengths(bottom_edges) >= MIN_BASELINE_ASPECT_RATIO * heights]
 
 
 def _detect_segments(pixels: Pixels) -> FloatArray:
     """Return the end points of straight edges, with shape (count, 2, 2)."""
-    side_length = max(pixels.shape[:2])
+    side_length: int = max(pixels.shape[:2])
     scale = SEGMENT_DETECTION_SIDE_LENGTH / side_length
     gray_pixels = scale_pixels(cv2.cvtColor(pixels, cv2.COLOR_BGR2GRAY), scale)
     end_points = cv2.createLineSegmentDetector().detect(gray_pixels)[0]

@@ -9,8 +9,7 @@ from collections.abc import Sequence
 import cv2
 import numpy as np
 
-from app.extraction.rule_based.document import Box
-from app.extraction.rule_based.readers.page import Rule, Rules
+from app.extraction.rule_based.document import Box, Rule, Rules
 from app.extraction.rule_based.readers.raster.arrays import Pixels, slice_box
 
 MIN_EDGE_CONTRAST = 8
@@ -50,7 +49,7 @@ def _detect_horizontal_rules(
 
     rules = []
     for contour in contours:
-        x_values, y_values = contour.reshape(-1, 2).T
+        x_values, y_values = contour.reshape(-1, 2).astype(np.intp).T
         if text_mask[y_values, x_values].mean() <= MAX_TEXT_COVERAGE:
             rules.append(Rule(float(y_values.mean()), int(x_values.min()), int(x_values.max())))
     return tuple(rules)

@@ -1,0 +1,146 @@
+"""Finds the header of days in a week view, and the column under each day."""
+
+import statistics
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, replace
+from itertools import pairwise
+
+from app.extraction.rule_based.document import Box, Rule, merge_boxes
+from app.extraction.rule_based.layouts.table_context import TableContext
+from app.extraction.rule_based.layouts.tables.day_labels import is_next_day
+from app.extraction.rule_based.layouts.tables.day_rows import (
+    is_date_label,
+    read_date_row,
+    read_weekday_row,
+)
+from app.extraction.rule_based.layouts.tables.field_values import read_day_number
+from app.extraction.rule_based.layouts.tables.matrix import MatrixCell
+from app.extraction.rule_based.readers.geometry.text_rows import TextRow, measure_gap
+from app.extraction.rule_based.tokens.weekdays import DAYS_PER_WEEK, ENGLISH_PREFIXES
+
+MIN_DAY_COUNT = 3
+
+# In line heights: the gap between a weekday and its date.
+MAX_DATE_GAP = 2.0
+
+
+@dataclass(frozen=True)
+class DayLabel:
+    """`box` is that of the name. `date` is a day number or a date printed above or below it."""
+
+    name: str
+    box: Box
+    date: str = ""
+
+
+@dataclass(frozen=True)
+class DayHeader:
+    labels: list[DayLabel]
+    box: Box
+
+    @property
+    def column_width(self) -> float:
+        return _measure_pitch(self.labels)
+
+
+def find_day_headers(rows: Sequence[TextRow]) -> Iterator[DayHeader]:
+    """Yield each row of days. One may belong to the month picker beside the week."""
+    for row in rows:
+        labels = _read_labels(row) if len(row.phrases) >= MIN_DAY_COUNT else []
+        if len(labels) >= MIN_DAY_COUNT:
+            yield _attach_dates(_add_missing_weekdays(labels), row, rows)
+
+
+def find_column_edges(header: DayHeader, axis_right: float, rules: Sequence[Rule]) -> list[float]:
+    """Return the left edge of each day, then the right edge of the last."""
+    boxes = [label.box for label in header.labels]
+    # Half a column for centered labels, and less for labels at the left of their columns.
+    label_offset = min(boxes[0].center_x - axis_right, header.column_width / 2)
+    edges = [axis_right]
+    for previous, box in pairwise(boxes):
+        borders = [
+            rule.position
+            for rule in rules
+            if previous.right < rule.position < box.left and rule.start < box.center_y < rule.end
+        ]
+        estimate = box.center_x - label_offset
+        edges.append(borders[0] if len(borders) == 1 else estimate)
+    return [*edges, max(edges[-1] + header.column_width, 2 * boxes[-1].center_x - edges[-1])]
+
+
+def _read_labels(row: TextRow) -> list[DayLabel]:
+    cells = [MatrixCell(phrase.text) for phrase in row.phrases]
+    dates = read_date_row(cells, TableContext())
+    weekdays = read_weekday_row(cells)
+    labels = []
+    for index, phrase in enumerate(row.phrases):
+        if index in dates:
+            labels.append(DayLabel(phrase.text, phrase.box))
+        elif index in weekdays:
+            name = ENGLISH_PREFIXES[weekdays[index].weekdays[0]].title()
+            labels.append(DayLabel(name, phrase.box))
+    return labels
+
+
+def _add_missing_weekdays(labels: list[DayLabel]) -> list[DayLabel]:
+    """Insert a weekday that was not recognized, where its neighbors are two columns apart."""
+    completed_labels = labels[:1]
+    pitch = _measure_pitch(labels)
+    for previous, label in pairwise(labels):
+        column_count = round((label.box.center_x - previous.box.center_x) / pitch)
+        if column_count == 2 and previous.name.lower() in ENGLISH_PREFIXES:
+            weekday = (ENGLISH_PREFIXES.index(previous.name.lower()) + 1) % DAYS_PER_WEEK
+            box = replace(
+                previous.box, left=previous.box.left + pitch, right=previous.box.right + pitch
+            )
+            if ENGLISH_PREFIXES[weekday] != label.name.lower():
+                completed_labels.append(DayLabel(ENGLISH_PREFIXES[weekday].title(), box))
+        completed_labels.append(label)
+    return completed_labels
+
+
+def _attach_dates(labels: list[DayLabel], name_row: TextRow, rows: Sequence[TextRow]) -> DayHeader:
+    date_phrases = [
+        phrase
+        for row in rows
+        if row is not name_row
+        and max(measure_gap(row, name_row), measure_gap(name_row, row)) < MAX_DATE_GAP
+        for phrase in row.phrases
+        if _is_date(MatrixCell(phrase.text))
+    ]
+    dates = [_find_stacked_phrase(label.box, date_phrases) for label in labels]
+    boxes = [label.box for label in labels]
+    date_boxes = [phrase.box for phrase in dates if phrase]
+    if len(date_boxes) * 2 <= len(labels):
+        return DayHeader(labels, merge_boxes(boxes))
+
+    texts = _fill_day_numbers([phrase.text if phrase else "" for phrase in dates])
+    dated_labels = [replace(label, date=text) for label, text in zip(labels, texts, strict=True)]
+    return DayHeader(dated_labels, merge_boxes(boxes + date_boxes))
+
+
+def _is_date(cell: MatrixCell) -> bool:
+    return read_day_number(cell) is not None or is_date_label(cell)
+
+
+def _find_stacked_phrase(box: Box, phrases: list[TextRow]) -> TextRow | None:
+    stacked = [item for item in phrases if item.box.left < box.right and box.left < item.box.right]
+    return min(stacked, key=lambda phrase: abs(phrase.box.center_y - box.center_y), default=None)
+
+
+def _fill_day_numbers(texts: list[str]) -> list[str]:
+    """Derive a missing number from its neighbor. OCR often misses the one in today's circle."""
+    filled_texts = []
+    for previous, text, following in zip(["", *texts], texts, [*texts[1:], ""], strict=False):
+        if not text and following.isdecimal() and int(following) > 1:
+            filled_texts.append(str(int(following) - 1))
+        elif not text and previous.isdecimal() and (following or not is_next_day(int(previous), 1)):
+            filled_texts.append(str(int(previous) + 1))
+        else:
+            filled_texts.append(text)
+    return filled_texts
+
+
+def _measure_pitch(labels: Sequence[DayLabel]) -> float:
+    centers = [label.box.center_x for label in labels]
+    return statistics.median_low(right - left for left, right in pairwise(centers))

@@ -1,0 +1,104 @@
+"""Assigns the blocks of a week view to grid rows, by an axis of hours or of class periods."""
+
+import math
+from bisect import bisect
+from collections.abc import Sequence
+
+from app.extraction.rule_based.document import Cell, merge_boxes
+from app.extraction.rule_based.layouts.tables.matrix import has_majority
+from app.extraction.rule_based.layouts.week_view.block_times import (
+    compute_block_minutes,
+    find_printed_time,
+    format_time_range,
+)
+from app.extraction.rule_based.layouts.week_view.blocks import Block
+from app.extraction.rule_based.layouts.week_view.hour_axis import HourAxis
+from app.extraction.rule_based.readers.geometry.text_rows import (
+    TextRow,
+    compute_confidence,
+    join_words,
+    list_words,
+    measure_gap,
+    split_between,
+)
+from app.extraction.rule_based.tokens.tokenizer import split_around_tokens
+
+# Row 0 of the grid holds the days, and column 0 the row labels.
+FIRST_BODY_INDEX = 1
+
+# The confidence of a time that is estimated from the position of text without a frame.
+ESTIMATED_TIME_CONFIDENCE = 0.5
+
+# In line heights.
+MAX_ALL_DAY_HEIGHT = 2.5
+MAX_LABEL_LINE_GAP = 1.0
+
+MIN_PERIOD_COUNT = 3
+MIN_OFF_GRID_RATIO = 0.2
+
+
+def build_hour_rows(blocks: Sequence[Block], axis: HourAxis) -> list[Cell]:
+    """Give each block a row. Return no cells for an ordinary table with a row for each hour."""
+    if not _is_positioned_by_time(blocks, axis):
+        return []
+    cells = []
+    sorted_blocks = sorted(blocks, key=lambda block: block.box.top)
+    for row_index, block in enumerate(sorted_blocks, start=FIRST_BODY_INDEX):
+        text = join_words(block.words)
+        confidence = compute_confidence(block.words)
+        if printed_time := find_printed_time(block):
+            parts = [part.strip(" ,\n") for part in split_around_tokens(text, [printed_time])]
+            text = "\n".join(filter(None, parts))
+        elif not block.frame:
+            confidence = ESTIMATED_TIME_CONFIDENCE
+        if printed_time or not _is_all_day(block, axis):
+            time_range = format_time_range(compute_block_minutes(block, axis))
+            cells.append(Cell(time_range, row_index, 0))
+            # With the time in the cell, the grid parser keeps consecutive equal titles apart.
+            text = f"{time_range}\n{text}"
+        cells.append(Cell(text, row_index, block.column_index, confidence=confidence))
+    return cells
+
+
+def build_period_rows(blocks: Sequence[Block], axis_rows: Sequence[TextRow]) -> list[Cell]:
+    """Span each block over the labels beside it. Return no cells unless the blocks float."""
+    labels = split_between(axis_rows, lambda *pair: measure_gap(*pair) > MAX_LABEL_LINE_GAP)
+    if len(labels) < MIN_PERIOD_COUNT or not has_majority(blocks, lambda block: block.is_floating):
+        return []
+    cells = [
+        Cell(join_words(list_words(label)), row_index, 0)
+        for row_index, label in enumerate(labels, start=FIRST_BODY_INDEX)
+    ]
+    centers = [merge_boxes([row.box for row in label]).center_y for label in labels]
+    for block in blocks:
+        start, end = bisect(centers, block.box.top), bisect(centers, block.box.bottom)
+        if start == end and block.is_floating:
+            return []
+        if start < end:
+            cell = Cell(
+                text=join_words(block.words),
+                row_index=FIRST_BODY_INDEX + start,
+                column_index=block.column_index,
+                row_span=end - start,
+                confidence=compute_confidence(block.words),
+            )
+            cells.append(cell)
+    return cells
+
+
+def _is_positioned_by_time(blocks: Sequence[Block], axis: HourAxis) -> bool:
+    if has_majority(blocks, lambda block: block.is_floating):
+        return True
+    if not has_majority(blocks, lambda block: block.frame):
+        return has_majority(blocks, find_printed_time)
+    label_minutes = {label.minutes for label in axis.labels}
+    starts = [compute_block_minutes(block, axis)[0] for block in blocks]
+    step = math.gcd(*(minutes - min(label_minutes) for minutes in label_minutes))
+    off_grid_count = sum((start - min(label_minutes)) % step != 0 for start in starts)
+    return off_grid_count >= MIN_OFF_GRID_RATIO * len(blocks)
+
+
+def _is_all_day(block: Block, axis: HourAxis) -> bool:
+    """Detect a one-line banner between the header and the first hour."""
+    is_one_line = block.box.height < MAX_ALL_DAY_HEIGHT * block.words[0].size
+    return is_one_line and axis.convert_position(block.box.center_y) < axis.labels[0].minutes
