@@ -11,7 +11,12 @@ from app.extraction.rule_based.readers.text_delimited_tables import (
     PunctuationFormat,
     TabFormat,
 )
-from app.extraction.rule_based.readers.text_markup import is_rule, read_line, remove_inline_markup
+from app.extraction.rule_based.readers.text_markup import (
+    is_rule,
+    read_line,
+    remove_comments,
+    remove_inline_markup,
+)
 from app.extraction.rule_based.readers.text_table_format import Rows, TableFormat, find_row_ranges
 from app.extraction.rule_based.readers.text_word_tables import WordFormat
 
@@ -28,7 +33,7 @@ _TABLE_FORMATS: tuple[TableFormat, ...] = (
 
 
 def read_text(text: str) -> Document:
-    lines = normalize_characters(text).split("\n")
+    lines = remove_comments(normalize_characters(text)).split("\n")
     return Document(tuple(_read_blocks(lines, _TABLE_FORMATS)))
 
 

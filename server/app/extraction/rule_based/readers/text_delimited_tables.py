@@ -100,11 +100,15 @@ def _is_header(row: list[str]) -> bool:
     )
 
 
+def _has_quoted_cell(line: str, delimiter: str) -> bool:
+    """A quotation mark alone in a cell is a ditto mark."""
+    return any(cell.startswith('"') and cell != '"' for cell in _strip_cells(line.split(delimiter)))
+
+
 def _count_record_lines(lines: list[str], index: int, delimiter: str) -> int:
     """Return the line count of a CSV record, whose quoted cells may contain line breaks."""
     first_line = lines[index]
-    has_quoted_cell = first_line.startswith('"') or f'{delimiter}"' in first_line
-    if has_quoted_cell:
+    if _has_quoted_cell(first_line, delimiter):
         record = ""
         for line_count, line in enumerate(lines[index : index + _MAX_QUOTED_ROW_LINE_COUNT], 1):
             record += line
@@ -120,7 +124,13 @@ def _split_records(lines: list[str], delimiter: str) -> Rows:
     while index < len(lines):
         end_index = index + max(_count_record_lines(lines, index, delimiter), 1)
         record_lines = [f"{line}\n" for line in lines[index:end_index] if not is_rule(line)]
-        records = csv.reader(record_lines, delimiter=delimiter, skipinitialspace=True)
+        is_quoted = _has_quoted_cell(lines[index], delimiter)
+        records = csv.reader(
+            record_lines,
+            delimiter=delimiter,
+            quoting=csv.QUOTE_MINIMAL if is_quoted else csv.QUOTE_NONE,
+            skipinitialspace=True,
+        )
         rows += [_strip_cells(record) for record in records]
         index = end_index
     return [row for row in rows if any(row)]

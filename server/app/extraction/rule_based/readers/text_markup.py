@@ -26,7 +26,8 @@ _LINE_PREFIX = re.compile(
     """,
     re.VERBOSE,
 )
-_LINE_BREAK_TAG = re.compile(r"<br\s?/?>", re.IGNORECASE)
+_LINE_BREAK_TAG = re.compile(r"</?(?:br|li)\s?/?>", re.IGNORECASE)
+_HTML_COMMENT = re.compile(r"<!--(?:(?!<!--).)*?-->", re.DOTALL)
 _HTML_ENTITY = re.compile(r"&#?\w{2,8};")
 
 # Each match is replaced by its `text` group. Bounded repetition keeps the cost linear.
@@ -35,9 +36,11 @@ _INLINE_MARKUP_PATTERNS = tuple(
     for pattern in (
         r"!\[[^\[\]]{0,300}\]\([^()]{0,500}\)(?P<text>)",
         r"\[(?P<text>[^\[\]]{0,300})\]\((?:[^()]|\([^()]{0,100}\)){0,500}\)",
+        r"\[(?P<text>[^\[\]]{1,300})\]\[[a-z][a-z0-9_-]{0,50}\]",
+        r"(?<!\S)~~[^\s~][^~]{0,300}~~(?P<text>)",
         r"`(?P<text>[^`<]{1,300}) <[^`>]{1,500}>`__?",
         r"<(?P<text>https?://[^\s<>]{1,500})>",
-        r"(?i)</?(?:a|b|i|u|p|em|strong|span|font|small|sup|sub|div|center)\b[^<>]{0,300}>(?P<text>)",
+        r"(?i)</?(?:a|b|i|u|p|em|strong|span|font|small|sup|sub|div|[uo]l)\b[^<>]{0,300}>(?P<text>)",
         r"(\*\*|__|``)(?P<text>[^\s*_].{0,300}?)\1",
         r"(?<![A-Za-z0-9*_\\])([*_`])(?P<text>[^\s*_`][^*_`]{0,300})(?<!\s)\1(?![A-Za-z0-9])",
         r"\\(?P<text>[*_`#|\[\]().+~-])",
@@ -51,8 +54,12 @@ def is_rule(text: str) -> bool:
     return len(stripped_text) >= _MIN_RULE_LENGTH and _RULE.fullmatch(stripped_text) is not None
 
 
+def remove_comments(text: str) -> str:
+    return _HTML_COMMENT.sub("", text)
+
+
 def remove_inline_markup(text: str) -> str:
-    """Remove links, emphasis and HTML tags. A `<br>` tag becomes a line break."""
+    """Remove links, emphasis, struck-out text and HTML tags. `<br>` becomes a line break."""
     for pattern in _INLINE_MARKUP_PATTERNS:
         text = pattern.sub(lambda match: match["text"], text)
     text = _HTML_ENTITY.sub(lambda match: html.unescape(match[0]).replace("\xa0", " "), text)

@@ -1,11 +1,14 @@
 """The interface of a plain-text table format, and the search for lines that may form a table."""
 
+import re
 from collections.abc import Iterator
 from typing import Protocol
 
 from app.extraction.rule_based.readers.text_markup import is_rule
 
 Rows = list[list[str]]
+
+_SEPARATOR = re.compile(r"[\t|]")
 
 
 class TableFormat(Protocol):
@@ -27,7 +30,9 @@ def find_row_ranges(lines: list[str], table_format: TableFormat) -> Iterator[tup
             index += 1
             continue
         line_count = table_format.count_row_lines(lines, index)
-        if start_index is not None and (line_count == 0 or _is_underlined_header(lines, index)):
+        if start_index is not None and (
+            line_count == 0 or _starts_table(lines, index, end_index - 1)
+        ):
             yield start_index, end_index
             start_index = None
         if line_count > 0:
@@ -38,6 +43,11 @@ def find_row_ranges(lines: list[str], table_format: TableFormat) -> Iterator[tup
         yield start_index, end_index
 
 
-def _is_underlined_header(lines: list[str], index: int) -> bool:
-    follows_blank_line = not lines[index - 1].strip()
-    return follows_blank_line and index + 1 < len(lines) and is_rule(lines[index + 1])
+def _starts_table(lines: list[str], index: int, previous_row_index: int) -> bool:
+    """After a blank line, detect a header: underlined, or all words in other columns."""
+    if lines[index - 1].strip():
+        return False
+    if index + 1 < len(lines) and is_rule(lines[index + 1]):
+        return True
+    separator_counts = {len(_SEPARATOR.findall(lines[i])) for i in (previous_row_index, index)}
+    return len(separator_counts) > 1 and not any(map(str.isdigit, lines[index]))

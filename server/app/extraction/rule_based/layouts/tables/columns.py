@@ -26,6 +26,7 @@ from app.extraction.rule_based.layouts.tables.matrix import (
 from app.extraction.rule_based.timing import Timing
 
 _SAMPLE_ROW_COUNT = 40
+_IDENTIFIER_PATTERN = re.compile(r"[A-Z]{2,6}[ -]?\d{3}\S*")
 _AMOUNT_PATTERN = re.compile(r"\d+\.\d+")
 # Values of these fields resemble times and dates: room 2.15, a duration of 1:30.
 _HEADER_ONLY_FIELDS = (Field.LOCATION, Field.DURATION, Field.NOTES, Field.INDEX, Field.CODE)
@@ -81,12 +82,21 @@ def _choose_field(header: MatrixCell, header_field: Field, cells: list[MatrixCel
             cell.month or read_field_timing(cell, header_field) != Timing() for cell in cells
         )
         return header_field if has_values else Field.NOTES
+    if header_field is Field.SUBJECT and has_majority(cells, _is_identifier):
+        return Field.CODE
     has_amounts = all(_AMOUNT_PATTERN.fullmatch(cell.label) for cell in cells)
     if header.text and has_amounts:
         return header_field
-    if has_majority(cells, lambda cell: cell.has_only_tokens):
+    is_meeting_pattern = has_majority(
+        cells, lambda cell: cell.timing.has_day and cell.timing.has_time
+    )
+    if is_meeting_pattern or has_majority(cells, lambda cell: cell.has_only_tokens):
         return _classify_content(cells) or header_field
     return header_field
+
+
+def _is_identifier(cell: MatrixCell) -> bool:
+    return _IDENTIFIER_PATTERN.fullmatch(cell.label) is not None
 
 
 def _classify_content(cells: list[MatrixCell]) -> Field | None:
@@ -102,20 +112,30 @@ def _classify_content(cells: list[MatrixCell]) -> Field | None:
 
 
 def _mark_range_ends(columns: list[Column]) -> list[Column]:
-    """Of two adjacent time or date columns, the second is the end unless it has its own header."""
     marked_columns = list(columns)
     filled_columns = [column for column in columns if column.sample_cells]
-    for previous, column in pairwise(filled_columns):
-        content_field = _classify_content(column.sample_cells)
-        has_own_header = bool(column.header.text) and column.header is not previous.header
-        if (
-            column.field in (Field.DATE, Field.TIME)
-            and previous.field in TIMING_FIELDS
-            and content_field is _classify_content(previous.sample_cells)
-            and not has_own_header
-        ):
+    has_titles = bool(select_columns(filled_columns, Field.UNKNOWN, *TITLE_FIELDS))
+    for previous_column, column in pairwise(filled_columns):
+        if _is_range_end(previous_column, column, has_titles=has_titles):
             marked_columns[column.index] = replace(column, field=Field.END)
     return marked_columns
+
+
+def _is_range_end(previous_column: Column, column: Column, *, has_titles: bool) -> bool:
+    """Detect the second of two adjacent date or time columns that no header calls "End"."""
+    if column.field not in (Field.DATE, Field.TIME) or previous_column.field not in TIMING_FIELDS:
+        return False
+    if _classify_column(column) is not _classify_column(previous_column):
+        return False
+    if column.header.text in ("", previous_column.header.text):
+        return True
+    has_ranges = any(cell.timing.end_time for cell in column.sample_cells)
+    is_other_zone = read_header_time_zone(column.header) is not None
+    return (
+        column.field is Field.TIME
+        and has_titles
+        and not (has_ranges or is_other_zone or column.is_named)
+    )
 
 
 def _demote_secondary_timings(columns: list[Column]) -> list[Column]:

@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 from functools import cache
-from itertools import pairwise
+from itertools import pairwise, takewhile
 
 from app.extraction.raw_schedule import CalendarDate
 from app.extraction.rule_based.layouts.table_context import TableContext
@@ -12,6 +12,7 @@ from app.extraction.rule_based.layouts.tables.day_labels import (
     read_day_counter,
 )
 from app.extraction.rule_based.layouts.tables.field_values import read_day_number
+from app.extraction.rule_based.layouts.tables.fields import TIMING_FIELDS, classify_header
 from app.extraction.rule_based.layouts.tables.matrix import MatrixCell, Row, list_filled_cells
 from app.extraction.rule_based.timing import Timing
 from app.extraction.rule_based.tokens.rule import compile_pattern
@@ -20,6 +21,7 @@ from app.extraction.rule_based.tokens.weekdays import (
     CHINESE_WEEK,
     DAYS_PER_WEEK,
     ENGLISH_PREFIXES,
+    parse_day_code,
 )
 
 # Maps column indexes to days. It is empty for a row that is not a header.
@@ -40,7 +42,9 @@ def read_weekday_row(row: Row) -> DayRow:
     for cell, next_cell in pairwise(cells):
         if next_cell.timing.weekdays == (1,) and _MISREAD_MONDAY_PATTERN.fullmatch(cell.label):
             days[cell] = Timing(weekdays=(0,))
-    return _build_day_row(row, max(days, _read_weekday_initials(cells), key=len))
+    return _build_day_row(
+        row, max(days, _read_weekday_initials(cells), _read_day_codes(row), key=len)
+    )
 
 
 def read_date_row(row: Row, context: TableContext) -> DayRow:
@@ -106,6 +110,16 @@ def _add_day(day: Timing) -> Timing:
         return Timing(weekdays=tuple((weekday + 1) % DAYS_PER_WEEK for weekday in day.weekdays))
     weekday = None if day.date.weekday is None else (day.date.weekday + 1) % DAYS_PER_WEEK
     return Timing(date=replace(day.date, day=day.date.day + 1, weekday=weekday))
+
+
+def _read_day_codes(row: Row) -> dict[MatrixCell, Timing]:
+    """Read a header whose cells after the corner are all day codes, in order: "M", "W", "F"."""
+    cells = list_filled_cells(row[1:])
+    codes = list(takewhile(bool, (parse_day_code(cell.label) for cell in cells)))
+    has_time_corner = not row[0].text or classify_header(row[0].label) in TIMING_FIELDS
+    if not has_time_corner or len(codes) < len(cells) or codes != sorted(set(codes)):
+        return {}
+    return {cell: Timing(weekdays=weekdays) for cell, weekdays in zip(cells, codes, strict=True)}
 
 
 def _read_weekday_initials(cells: list[MatrixCell]) -> dict[MatrixCell, Timing]:

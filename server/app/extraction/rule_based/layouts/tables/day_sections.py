@@ -18,9 +18,11 @@ from app.extraction.rule_based.layouts.tables.day_rows import (
     read_weekday_row,
 )
 from app.extraction.rule_based.layouts.tables.matrix import (
+    EMPTY_CELL,
     Matrix,
     MatrixCell,
     Row,
+    has_majority,
     join_cells,
     list_filled_cells,
 )
@@ -57,6 +59,7 @@ class DaySection:
 
 
 def find_day_sections(matrix: Matrix, context: TableContext) -> list[DaySection]:
+    matrix = _restore_corner(matrix)
     sections: list[DaySection] = []
     row_index = 0
     while row_index < len(matrix):
@@ -77,12 +80,23 @@ def get_covered_dates(first_day: Timing, last_day: Timing) -> tuple[RawDate, Raw
     return (first_day.date, last_day.date) if first_day.date and last_day.date else None
 
 
+def _restore_corner(matrix: Matrix) -> Matrix:
+    """Shift a header to the right if its empty first cell was lost when the text was copied."""
+    header, *rows = matrix
+    if header[-1].text or not (header[0].timing.has_day or header[0].label.isdecimal()):
+        return matrix
+    filled_count = len(list_filled_cells(header))
+    has_labels = has_majority(rows, lambda row: row[0].text and not row[0].timing.has_day)
+    is_shifted = filled_count == len(header) - 1 and has_labels
+    return [[EMPTY_CELL, *header[:-1]], *rows] if is_shifted else matrix
+
+
 def _read_header(
     matrix: Matrix, row_index: int, context: TableContext, *, has_previous_section: bool
 ) -> list[DayRow]:
     """Read one row of days, or a row of weekdays and a row of dates in either order."""
     row = matrix[row_index]
-    next_row = matrix[row_index + 1] if row_index + 1 < len(matrix) else ()
+    next_row = matrix[row_index + 1] if row_index + 1 < len(matrix) else [EMPTY_CELL]
     if weekdays := read_weekday_row(row):
         if _is_list_row(matrix, row_index, weekdays):
             return []

@@ -20,6 +20,7 @@ class Field(Enum):
     SUBJECT = auto()
     DESCRIPTION = auto()
     CATEGORY = auto()
+    SHIFT = auto()
     CODE = auto()
     HOME_TEAM = auto()
     AWAY_TEAM = auto()
@@ -44,7 +45,14 @@ TIMING_FIELDS = frozenset(
     }
 )
 # In order of preference as the source of an event's title.
-TITLE_FIELDS = (Field.TITLE, Field.SUBJECT, Field.DESCRIPTION, Field.CODE, Field.CATEGORY)
+TITLE_FIELDS = (
+    Field.TITLE,
+    Field.SUBJECT,
+    Field.DESCRIPTION,
+    Field.CODE,
+    Field.CATEGORY,
+    Field.SHIFT,
+)
 
 _MAX_HEADER_LENGTH = 40
 _ANNOTATION_PATTERN = re.compile(r"[(（\[].*|[:：.*]+$|^#+ ")
@@ -96,9 +104,10 @@ _PATTERN_SOURCES = {
     """,
     Field.CODE: r"\b(?:code|abbreviation)\b | ^course[ ](?:no|number|id|\#)$ | 代码|课程编?号",
     Field.CATEGORY: r"""
-        \b(?:type|category|format|component|shift|role|position|duty)\b
-        | 类型|类别|形式|性质|班次|岗位
+        \b(?:type|category|format|component|role|position)\b
+        | 类型|类别|形式|性质|岗位
     """,
+    Field.SHIFT: r"\b(?:shift|duty)\b | 班次",
     Field.TITLE: r"""
         \b(?:title|topics?|events?|theme)\b | (?:course|subject|module|class|exam|unit|paper)[ ]name
         | 名称|课程名|主题|题目|议题

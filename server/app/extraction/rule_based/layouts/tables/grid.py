@@ -37,6 +37,7 @@ from app.extraction.rule_based.timing import Timing, merge_timings
 from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.extraction.rule_based.tokens.token_types import DateToken
 
+_ALL_DAY_PATTERN = compile_pattern(r"(?:all[ -]day|全天)?")
 _MAX_BREAK_MINUTES = 30
 _MAX_AXIS_DEVIATION_MINUTES = 60
 # Matched without spaces, since a break is often lettered across the days: L, U, N, C, H.
@@ -92,7 +93,7 @@ def _read_day_entries(day: Day, slots: list[Slot], context: TableContext) -> lis
     for block in collect_blocks(day, slots):
         for cell_entry in read_entries(block.cell, token_types):
             entry = _apply_axes(cell_entry, block, day, slots, context)
-            if not _is_event(entry, is_timed=is_timed):
+            if not _is_event(entry, slots[block.first_slot_index], is_timed=is_timed):
                 continue
             content = (cell_entry.timing, _fold_description(cell_entry.description))
             index = entry_indexes.get((*content, block.first_slot_index - 1))
@@ -127,7 +128,12 @@ def _apply_axes(
     if timing.date is None:
         week_numbers = timing.week_numbers or first_slot.timing.week_numbers
         timing = resolve_weekdays(replace(timing, week_numbers=week_numbers), context)
-    description = _apply_slot_name(entry.description, first_slot.name, context)
+    description = _apply_slot_name(
+        entry.description,
+        first_slot.name,
+        context,
+        has_own_time=entry.timing.has_time and not slot_timing.has_time,
+    )
     return replace(entry, timing=timing, description=description)
 
 
@@ -144,10 +150,19 @@ def _merge_times(cell_timing: Timing, slot_timing: Timing) -> Timing:
     return merge_timings(cell_timing, slot_timing)
 
 
-def _apply_slot_name(description: Description, name: str, context: TableContext) -> Description:
+def _apply_slot_name(
+    description: Description, name: str, context: TableContext, *, has_own_time: bool
+) -> Description:
     """A row's name titles a cell that holds only a time; otherwise it is a room or a remark."""
     if is_day_part(name):
         name = ""
+    if (
+        name
+        and has_own_time
+        and description.location is None
+        and is_location(description.title or "")
+    ):
+        description = Description(None, description.title, description.notes)
     if description.title is None:
         row_description = split_description(name)
         location = description.location or row_description.location
@@ -157,11 +172,12 @@ def _apply_slot_name(description: Description, name: str, context: TableContext)
     return append_notes(description, name)
 
 
-def _is_event(entry: Entry, *, is_timed: bool) -> bool:
-    """Reject breaks, and remarks in the untimed rows of a weekly timetable."""
+def _is_event(entry: Entry, slot: Slot, *, is_timed: bool) -> bool:
+    """Reject breaks, and the remarks in rows that lie outside the time axis."""
     if entry.timing.has_time:
         return not _is_break(entry.description.title or "")
-    return not (is_timed and entry.timing.is_recurring)
+    is_all_day_row = is_day_part(slot.name) or _ALL_DAY_PATTERN.fullmatch(slot.name) is not None
+    return not is_timed or (is_all_day_row and not entry.timing.is_recurring)
 
 
 def _fold_description(description: Description) -> str:

@@ -16,6 +16,7 @@ Item = TypeVar("Item")
 _MAX_POSITION_COUNT = 25_000
 # Allows for a footnote mark or a recognition error beside a date or a time.
 _MAX_STRAY_BYTE_COUNT = 6
+_DITTO_MARKS = ('"', "〃", "↑", "^", "^^", "-do-", "ditto", "同上")
 
 
 @dataclass(frozen=True, eq=False)
@@ -72,6 +73,8 @@ def build_matrix(table: Table) -> Matrix:
     rows = [[EMPTY_CELL] * column_count for _ in range(row_count)]
     for cell in cells:
         matrix_cell = MatrixCell(cell.text.strip(), cell.confidence, tokenize_text)
+        if matrix_cell.text.lower() in _DITTO_MARKS and cell.row_index > 0:
+            matrix_cell = rows[cell.row_index - 1][cell.column_index]
         for row in rows[cell.row_index : cell.row_index + cell.row_span]:
             for column_index in range(cell.column_index, cell.column_index + cell.column_span):
                 row[column_index] = matrix_cell

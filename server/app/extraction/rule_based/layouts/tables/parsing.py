@@ -1,6 +1,8 @@
 """Recognizes the family of a table and hands it to that family's parser."""
 
-from app.extraction.raw_schedule import RawSchedule
+from dataclasses import replace
+
+from app.extraction.raw_schedule import RawEvent, RawSchedule, WeekdayDate
 from app.extraction.rule_based.document import Table
 from app.extraction.rule_based.layouts.table_context import TableContext
 from app.extraction.rule_based.layouts.tables.day_sections import find_day_sections
@@ -18,9 +20,16 @@ from app.extraction.rule_based.layouts.tables.row_groups import (
     find_column_groups,
     find_row_groups,
     has_field_column,
+    is_list_header,
 )
 from app.extraction.rule_based.layouts.tables.row_list import parse_row_list
 from app.extraction.rule_based.layouts.tables.time_axis import read_slots
+from app.extraction.rule_based.tokens.rule import compile_pattern
+
+# A table with such a title is the programme of one occasion, although it names only weekdays.
+_ONE_OFF_TITLE_PATTERN = compile_pattern(r"""
+    \b(?:keynote|banquet|(?:opening|closing)[ ](?:ceremon\w+|remarks|session))\b | [开闭]幕
+""")
 
 
 def parse_table(table: Table, context: TableContext) -> RawSchedule | None:
@@ -28,13 +37,27 @@ def parse_table(table: Table, context: TableContext) -> RawSchedule | None:
     matrix = build_matrix(table)
     if not matrix or len(matrix[0]) == 1:
         return None
-    return (
+    schedule = (
         _parse_event_columns(matrix, context)
         or parse_month_calendar(matrix, context)
         or _parse_day_columns(matrix, context)
         or _parse_day_rows(matrix, context)
         or parse_legend_table(matrix)
         or _parse_event_rows(matrix, context)
+    )
+    if schedule and any(_ONE_OFF_TITLE_PATTERN.search(e.title or "") for e in schedule.events):
+        return replace(schedule, events=tuple(map(_remove_weekly_repeat, schedule.events)))
+    return schedule
+
+
+def _remove_weekly_repeat(event: RawEvent) -> RawEvent:
+    if event.date or event.week_numbers or not event.recurrence:
+        return event
+    weekdays = event.recurrence.weekdays
+    return (
+        replace(event, date=WeekdayDate(weekdays[0]), recurrence=None)
+        if len(weekdays) == 1
+        else event
     )
 
 
@@ -43,8 +66,14 @@ def _parse_event_columns(matrix: Matrix, context: TableContext) -> RawSchedule |
 
 
 def _parse_day_columns(matrix: Matrix, context: TableContext) -> RawSchedule | None:
+    """A row of days makes a roster or a grid, unless it adjoins the header of a list."""
     sections = find_day_sections(matrix, context)
-    return parse_roster(sections, context) or parse_grid(sections, context)
+    if not sections:
+        return None
+    if roster := parse_roster(sections, context):
+        return roster
+    is_list = any(map(is_list_header, [matrix[0], *sections[0].rows[:1]]))
+    return None if is_list else parse_grid(sections, context)
 
 
 def _parse_day_rows(matrix: Matrix, context: TableContext) -> RawSchedule | None:

@@ -120,6 +120,9 @@ def _find_name_columns(section: DaySection) -> list[int]:
 def _list_people(section: DaySection) -> list[_PersonRows]:
     """A row without a name of its own belongs to the person above it."""
     name_indexes = _find_name_columns(section)
+    if not name_indexes:
+        is_own_row = len(section.rows) == 1 and section.days[0].timing.date is not None
+        return [_PersonRows("", section.days, section.rows)] if is_own_row else []
     people: list[_PersonRows] = []
     current_rows: list[Row] = []
     previous_cells: list[MatrixCell] = []
@@ -152,7 +155,7 @@ def _is_roster(section: DaySection, people: list[_PersonRows], context: TableCon
         return False
     if _ROSTER_HEADING_PATTERN.search(context.heading or ""):
         return has_majority(cells, lambda cell: is_shift_code(cell) or read_working_hours(cell))
-    return len(people) > 1 and has_majority(
+    return (len(people) > 1 or not people[0].name) and has_majority(
         cells, lambda cell: is_shift_code(cell) or _has_shift_length(cell)
     )
 

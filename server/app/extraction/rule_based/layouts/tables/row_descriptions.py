@@ -3,8 +3,9 @@
 from dataclasses import replace
 
 from app.extraction.rule_based.description import Description, split_description
+from app.extraction.rule_based.fields.cleaning import clean_field
 from app.extraction.rule_based.fields.event_words import COURSE_CODE
-from app.extraction.rule_based.fields.locations import is_location
+from app.extraction.rule_based.fields.locations import is_location, is_placeholder
 from app.extraction.rule_based.layouts.tables.columns import Column, select_columns
 from app.extraction.rule_based.layouts.tables.entries import (
     Entry,
@@ -16,6 +17,7 @@ from app.extraction.rule_based.layouts.tables.entries import (
 )
 from app.extraction.rule_based.layouts.tables.fields import TIMING_FIELDS, TITLE_FIELDS, Field
 from app.extraction.rule_based.layouts.tables.matrix import MatrixCell, Row, list_filled_cells
+from app.extraction.rule_based.layouts.tables.shifts import is_shift_code, read_shift_entries
 from app.extraction.rule_based.timing import Timing
 from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.extraction.rule_based.tokens.tokenizer import FIELD_SEPARATOR
@@ -36,7 +38,11 @@ def read_row_entries(row: Row, columns: list[Column], token_types: TokenTypes) -
         entries = [Entry(Timing(), Description(_join_teams(row, team_columns)))]
     else:
         title_columns = _choose_title_columns(row, columns, text_columns)
-        entries = read_entries(_join_title_cells(row, title_columns), token_types)
+        title_cell = _join_title_cells(row, title_columns)
+        is_shift = select_columns(title_columns, Field.SHIFT) and is_shift_code(title_cell)
+        entries = (
+            read_shift_entries(title_cell) if is_shift else read_entries(title_cell, token_types)
+        )
 
     title_cells = {row[column.index] for column in title_columns}
     details = read_details(row, [c for c in columns if row[c.index] not in title_cells])
@@ -52,7 +58,15 @@ def read_details(row: Row, columns: list[Column]) -> Description:
             locations.append(text)
         else:
             notes.append(f"{column.header.label}: {text}" if column.header.text else text)
-    return Description(None, " ".join(locations) or None, "\n".join(notes) or None)
+    location = " ".join(locations) or _find_location_beside_time(row, columns)
+    return Description(None, location, "\n".join(notes) or None)
+
+
+def _find_location_beside_time(row: Row, columns: list[Column]) -> str | None:
+    """Read the room of a cell such as "Mon Wed 9:30-10:45, Olin 155"."""
+    timing_columns = select_columns(columns, *TIMING_FIELDS)
+    remainders = (clean_field(row[column.index].remainder) for column in timing_columns)
+    return next(filter(is_location, remainders), None)
 
 
 def _list_text_columns(row: Row, columns: list[Column]) -> list[Column]:
@@ -72,16 +86,22 @@ def _list_text_columns(row: Row, columns: list[Column]) -> list[Column]:
 def _choose_title_columns(
     row: Row, columns: list[Column], text_columns: list[Column]
 ) -> list[Column]:
-    worded_columns = [c for c in text_columns if has_letters(row[c.index].text)]
+    worded_columns = [column for column in text_columns if _is_wording(row[column.index])]
     for field in TITLE_FIELDS:
         if title_columns := select_columns(worded_columns, field):
             return _prepend_course_code(row, worded_columns, title_columns[0])
-    if select_columns(columns, *TITLE_FIELDS):
-        return []
+    if title_columns := select_columns(columns, *TITLE_FIELDS):
+        # A talk without a title yet is known by its speaker.
+        is_dated_row = select_columns(columns, *TIMING_FIELDS)[0].index < title_columns[0].index
+        return select_columns(worded_columns, Field.PERSON)[:1] if is_dated_row else []
     unknown_columns = select_columns(worded_columns, Field.UNKNOWN)
     if unknown_columns and not unknown_columns[0].header.text:
         return select_columns(columns[unknown_columns[0].index :], Field.UNKNOWN)
     return (unknown_columns or select_columns(worded_columns, Field.PERSON, Field.NOTES))[:1]
+
+
+def _is_wording(cell: MatrixCell) -> bool:
+    return has_letters(cell.label) and not is_placeholder(cell.label)
 
 
 def _prepend_course_code(row: Row, columns: list[Column], title_column: Column) -> list[Column]:

@@ -3,7 +3,12 @@
 from dataclasses import dataclass, replace
 from itertools import chain, pairwise
 
-from app.extraction.rule_based.layouts.tables.fields import TIMING_FIELDS, Field, classify_header
+from app.extraction.rule_based.layouts.tables.fields import (
+    TIMING_FIELDS,
+    TITLE_FIELDS,
+    Field,
+    classify_header,
+)
 from app.extraction.rule_based.layouts.tables.matrix import (
     EMPTY_CELL,
     Matrix,
@@ -13,6 +18,9 @@ from app.extraction.rule_based.layouts.tables.matrix import (
     list_filled_cells,
     transpose_matrix,
 )
+from app.extraction.rule_based.tokens.rule import compile_pattern
+
+_FIELD_NAME_PATTERN = compile_pattern(r"\S+(?:[ ](?:time|date|name):?)?")
 
 
 @dataclass(frozen=True)
@@ -35,10 +43,18 @@ def find_row_groups(matrix: Matrix, previous_matrix: Matrix) -> list[RowGroup]:
 
 def has_field_column(matrix: Matrix) -> bool:
     """Detect a table of one event a column, whose first column names the fields."""
-    labels = [line for cell in list_filled_cells(row[0] for row in matrix) for line in _split(cell)]
+    cells = list_filled_cells(row[0] for row in matrix)
+    labels = [line for cell in cells for line in _split_lines(cell)]
     fields = [_classify_label(label) for label in labels]
     is_labelled = has_majority(fields, lambda field: field is not Field.UNKNOWN)
     return is_labelled and len(set(fields)) > 1 and not TIMING_FIELDS.isdisjoint(fields[1:])
+
+
+def is_list_header(row: Row) -> bool:
+    """Return whether `row` names a title field as well as a timing field."""
+    return _is_named_header(row) and any(
+        classify_header(cell.label) in TITLE_FIELDS for cell in row
+    )
 
 
 def find_column_groups(matrix: Matrix) -> list[RowGroup]:
@@ -56,21 +72,23 @@ def find_column_groups(matrix: Matrix) -> list[RowGroup]:
     return groups
 
 
-def _split(cell: MatrixCell) -> list[MatrixCell]:
+def _split_lines(cell: MatrixCell) -> list[MatrixCell]:
     return [replace(cell, text=line.strip()) for line in cell.text.split("\n")]
 
 
 def _split_row_lines(row: Row) -> Matrix:
     """Give each line of a label a row. Shorter cells are aligned with the label's last line."""
-    line_count = len(_split(row[0]))
+    line_count = len(_split_lines(row[0]))
     if line_count == 1:
         return [row]
     padding = [EMPTY_CELL] * line_count
-    return transpose_matrix([[*padding, *_split(cell)][-line_count:] for cell in row])
+    return transpose_matrix([[*padding, *_split_lines(cell)][-line_count:] for cell in row])
 
 
 def _classify_label(cell: MatrixCell) -> Field:
-    return Field.UNKNOWN if _has_timing(cell) else classify_header(cell.label)
+    """Accept "Day" and "Start time", but not the titles "Labor Day" and "Classes begin"."""
+    is_field_name = _FIELD_NAME_PATTERN.fullmatch(cell.label) and not _has_timing(cell)
+    return classify_header(cell.label) if is_field_name else Field.UNKNOWN
 
 
 def _has_timing(cell: MatrixCell) -> bool:
@@ -78,13 +96,9 @@ def _has_timing(cell: MatrixCell) -> bool:
 
 
 def _is_named_header(row: Row) -> bool:
-    """Require the name of a timing field, or a day beside the names of other fields."""
+    """Require the names of a timing field and of another field, and no value."""
     cells = list_filled_cells(row)
-    if len(cells) <= 1 or any(cell.timing.has_time or cell.label.isdecimal() for cell in cells):
-        return False
-    if any(map(_has_timing, cells[1:])):
-        return False
-    if _has_timing(cells[0]):
+    if len(cells) <= 1 or any(cell.label.isdecimal() or _has_timing(cell) for cell in cells):
         return False
     fields = [classify_header(cell.label) for cell in cells]
     is_labelled = sum(field is not Field.UNKNOWN for field in fields) > 1

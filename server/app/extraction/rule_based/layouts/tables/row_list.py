@@ -31,7 +31,11 @@ from app.extraction.rule_based.layouts.tables.row_descriptions import (
     read_row_entries,
 )
 from app.extraction.rule_based.layouts.tables.row_groups import RowGroup
-from app.extraction.rule_based.layouts.tables.row_timings import TimingCursor, read_row_timings
+from app.extraction.rule_based.layouts.tables.row_timings import (
+    TimingCursor,
+    has_illegible_timing,
+    read_row_timings,
+)
 from app.extraction.rule_based.timing import Timing, merge_timings
 from app.extraction.rule_based.tokens.named_dates import YEAR
 
@@ -89,6 +93,9 @@ class _RowReader:
         for timing in read_row_timings(row, self.columns):
             if timing.has_day or timing.has_time or self._is_parallel_event(row):
                 self._add_entries(row, timing)
+            elif self._is_untimed_event(row):
+                self.cursor.time = Timing()
+                self._add_entries(row, timing)
             else:
                 self._continue_previous_entry(row)
 
@@ -104,6 +111,13 @@ class _RowReader:
         cells = list_filled_cells(row)
         return len(cells) > 1 and not any(cell.text[0].islower() for cell in cells)
 
+    def _is_untimed_event(self, row: Row) -> bool:
+        """Detect an event of the current day whose time is a word: "Evening", "TBA"."""
+        time_columns = select_columns(self.columns, Field.TIME, Field.START)
+        has_time_text = any(row[column.index].text for column in time_columns)
+        has_day = self.cursor.day is not None or self.cursor.context.day_timing.has_day
+        return has_day and has_time_text and len(list_filled_cells(row)) > 1
+
     def _has_timing_text(self, row: Row) -> bool:
         return any(row[c.index].text for c in select_columns(self.columns, *TIMING_FIELDS))
 
@@ -111,7 +125,8 @@ class _RowReader:
         timing = self.cursor.complete_timing(row_timing)
         has_tracks = bool(select_columns(self.columns, Field.TRACK))
         token_types = TIME_TOKEN_TYPES if has_tracks or not timing.has_time else ()
-        confidence = min(cell.confidence for cell in row)
+        is_illegible = has_illegible_timing(row, self.columns, row_timing)
+        confidence = 0 if is_illegible else min(cell.confidence for cell in row)
         entries = read_row_entries(row, self.columns, token_types)
         for entry in entries or self._read_untitled_row(row, timing):
             description = entry.description

@@ -1,18 +1,21 @@
 """Reads when each row's event happens, carrying days and times down to rows that omit them."""
 
+import re
 from dataclasses import dataclass, field, replace
 from functools import reduce
 from itertools import islice, product
 
 from app.extraction.raw_schedule import CalendarDate, RawDate
 from app.extraction.rule_based.layouts.table_context import TableContext
-from app.extraction.rule_based.layouts.tables.columns import Column
+from app.extraction.rule_based.layouts.tables.columns import Column, select_columns
 from app.extraction.rule_based.layouts.tables.day_labels import (
     apply_caption,
     attach_weekday,
     read_day_counter,
+    resolve_in_week,
     resolve_weekdays,
 )
+from app.extraction.rule_based.layouts.tables.entries import is_vacant
 from app.extraction.rule_based.layouts.tables.field_values import (
     read_duration_minutes,
     read_field_timing,
@@ -25,6 +28,7 @@ from app.extraction.rule_based.layouts.tables.time_sequences import TimeSequence
 from app.extraction.rule_based.timing import Timing, merge_timings
 
 _MAX_TIMINGS_PER_ROW = 20
+_CLOCK_DIGITS_PATTERN = re.compile(r"^\W*\d+[:.]\d")
 
 
 def read_row_timings(row: Row, columns: list[Column]) -> list[Timing]:
@@ -39,6 +43,20 @@ def read_row_timings(row: Row, columns: list[Column]) -> list[Timing]:
     for column in columns:
         timings = [_apply_column(timing, column, row[column.index]) for timing in timings]
     return timings
+
+
+def has_illegible_timing(row: Row, columns: list[Column], timing: Timing) -> bool:
+    """Detect a day that could not be read, or digits left over beside a time."""
+    for column in select_columns(columns, *TIMING_FIELDS):
+        cell = row[column.index]
+        is_day_column = column.field in (Field.DATE, Field.WEEKDAY)
+        if is_day_column and not (timing.has_day or cell.tokens or is_vacant(cell.label)):
+            return True
+        if cell.timing.start_time and _CLOCK_DIGITS_PATTERN.search(cell.remainder):
+            return True
+        if column.field is Field.TIME and not timing.has_time and re.search(r"\d", cell.remainder):
+            return True
+    return False
 
 
 def _apply_column(timing: Timing, column: Column, cell: MatrixCell) -> Timing:
@@ -83,6 +101,8 @@ class TimingCursor:
 
     def complete_timing(self, timing: Timing) -> Timing:
         """Fill what the row omits from the rows above it or from the heading."""
+        if self.day and not timing.is_recurring and not self.day.end_date:
+            timing = resolve_in_week(timing, self.day.date)
         if timing.has_day:
             self.start_day(timing)
         if timing.has_time:
@@ -92,7 +112,8 @@ class TimingCursor:
             timing = merge_timings(timing, self.time)
 
         if self.day is None:
-            return merge_timings(timing, _select_day(self.context.day_timing))
+            timing = merge_timings(timing, _select_day(self.context.day_timing))
+            return resolve_weekdays(timing, self.context)
         timing = merge_timings(timing, self.day)
         if timing.date is None:
             return resolve_weekdays(timing, self.context)

@@ -14,9 +14,11 @@ from app.extraction.rule_based.layouts.tables.matrix import MatrixCell, Row, lis
 from app.extraction.rule_based.layouts.tables.time_sequences import (
     TimeSequence,
     add_minutes,
+    adjust_times,
     count_minutes,
 )
 from app.extraction.rule_based.timing import Timing, merge_timings
+from app.extraction.rule_based.tokens.clock import NOON_HOUR
 from app.extraction.rule_based.tokens.numbers import SMALL_NUMBER, parse_number_list
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
@@ -29,7 +31,10 @@ _PERIOD_LABEL_PATTERN = compile_pattern(rf"""
     (?:(?:p|pd|per|lesson|block|hour|slot)\.?[ ]?)?
     (?P<numbers>{SMALL_NUMBER}(?:[ ]?[-–~,、][ ]?{SMALL_NUMBER}){{0,3}}) (?:st|nd|rd|th)?
 """)
-_DAY_PART_PATTERN = compile_pattern(r"morning|forenoon|afternoon|evening|[ap]\.?m\.?|[上下]午|晚上")
+_PM_DAY_PART_PATTERN = compile_pattern(r"afternoon|evening|p\.?m\.?|下午|晚上")
+_DAY_PART_PATTERN = compile_pattern(
+    rf"morning|forenoon|a\.?m\.?|上午|{_PM_DAY_PART_PATTERN.pattern}"
+)
 
 
 @dataclass(frozen=True)
@@ -93,6 +98,10 @@ def _read_slot(row: Row, labels: Row, fields: list[Field]) -> Slot:
             timing = merge_timings(timing, Timing(slot_codes=period_codes))
         elif name:
             names.append(name)
+    is_pm = any(map(_PM_DAY_PART_PATTERN.fullmatch, names))
+    if is_pm and timing.start_time:
+        is_am_hour = timing.start_time.hour < NOON_HOUR
+        timing = adjust_times(timing, adds_half_day=is_am_hour, is_ambiguous=False)
     return Slot(timing, " ".join(names), [row])
 
 

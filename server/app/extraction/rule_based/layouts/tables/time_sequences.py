@@ -7,7 +7,7 @@ from app.extraction.rule_based.timing import Timing
 from app.extraction.rule_based.tokens.clock import HOURS_PER_DAY, MINUTES_PER_HOUR, NOON_HOUR
 
 _HALF_DAY_MINUTES = NOON_HOUR * MINUTES_PER_HOUR
-_MAX_EVENING_GAP_MINUTES = 150
+_MAX_EVENING_GAP_MINUTES = 180
 
 
 @dataclass
