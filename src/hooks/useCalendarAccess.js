@@ -26,6 +26,6 @@ export function useRequestCalendarAccess() {
 
   return async function requestAccess() {
     await requestPermissionOnce(calendar);
-    await queryClient.prefetchQuery(buildQueryOptions(calendar));
+    await queryClient.query(buildQueryOptions(calendar));
   };
 }

@@ -10,6 +10,7 @@ function getVariantColors({ colors, tones }, variant) {
   const colorsByVariant = {
     primary: { backgroundColor: colors.accent, color: 'onAccent' },
     secondary: { backgroundColor: colors.card, color: 'text' },
+    raised: { backgroundColor: colors.background, color: 'text' },
     tinted: { backgroundColor: tones.accent.background, color: 'accent' },
     destructive: { backgroundColor: colors.error, color: 'onError' },
     plain: { backgroundColor: 'transparent', color: 'accent' },

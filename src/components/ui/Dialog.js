@@ -1,39 +1,29 @@
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePresentedSheet } from '../../hooks/usePresentedSheet';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { SheetContent } from './SheetContent';
 
 export function Dialog({ title, message, actions, cancelLabel, onClose }) {
   const { t } = useTranslation();
-  const sheetRef = useRef(null);
-  const chosenValueRef = useRef(null);
-
-  useEffect(() => {
-    sheetRef.current.present();
-  }, []);
-
-  function closeWithValue(value) {
-    chosenValueRef.current = value;
-    sheetRef.current.dismiss();
-  }
+  const { sheetProps, closeSheet } = usePresentedSheet(onClose);
 
   const footer = (
     <>
       {actions.map(({ value, ...buttonProps }) => (
-        <Button key={buttonProps.label} onPress={() => closeWithValue(value)} {...buttonProps} />
+        <Button key={buttonProps.label} onPress={() => closeSheet(value)} {...buttonProps} />
       ))}
       <Button
         variant="secondary"
         label={cancelLabel ?? t('common.cancel')}
-        onPress={() => closeWithValue(null)}
+        onPress={() => closeSheet()}
       />
     </>
   );
 
   return (
-    <Sheet ref={sheetRef} onDismiss={() => onClose(chosenValueRef.current)}>
+    <Sheet {...sheetProps}>
       <SheetContent title={title} message={message} footer={footer} />
     </Sheet>
   );

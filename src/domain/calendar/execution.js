@@ -56,19 +56,17 @@ async function executeStep(step, dependencies) {
 
 /** Runs `steps` sequentially. A failure does not stop the others; `error` is the first. */
 export async function executeSteps(steps, dependencies) {
+  const completedDraftIds = [];
   const errors = [];
   for (const step of steps) {
     try {
       await executeStep(step, dependencies);
+      completedDraftIds.push(step.draftId);
     } catch (error) {
       errors.push(error);
     }
   }
-  return {
-    completedCount: steps.length - errors.length,
-    failedCount: errors.length,
-    error: errors[0] ?? null,
-  };
+  return { completedDraftIds, failedCount: errors.length, error: errors[0] ?? null };
 }
 
 /** Throws if a step failed. A failure of the calendar itself gets `errorCode` and the count. */

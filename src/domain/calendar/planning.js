@@ -77,6 +77,20 @@ function rewriteCalendarCopy(draft, writes, calendarId) {
   return { writes, deletedEventIds: listEventIds(replacedRecords) };
 }
 
+// Copies made by adding a draft again share their written events, and are updated together. Any
+// other calendar is one that the draft is moving out of.
+function updateCalendarCopies(draft, writes, calendarId) {
+  const savedRecords = draft.state === 'saved' ? draft.deviceEvents : [];
+  const copyCalendarIds = [...groupBy(savedRecords, (record) => record.writtenEventIndex).values()]
+    .map((records) => records.map((record) => record.calendarId))
+    .filter((calendarIds) => calendarIds.includes(calendarId))
+    .flat();
+  const expectedWrites = [...new Set([...copyCalendarIds, calendarId])].flatMap((id) =>
+    writes.map((write) => ({ ...write, calendarId: id })),
+  );
+  return diffWrites(draft, expectedWrites);
+}
+
 export function isSavedAndUnchanged(draft) {
   return draft.state === 'saved' && !draft.isChangedSinceSave;
 }
@@ -86,7 +100,7 @@ export function planSave(draft, target) {
   const expectedWrites = listExpectedWrites(draft, target);
   const operations = isSavedAndUnchanged(draft)
     ? rewriteCalendarCopy(draft, expectedWrites, target.calendarId)
-    : diffWrites(draft, expectedWrites);
+    : updateCalendarCopies(draft, expectedWrites, target.calendarId);
   const outcome = { state: 'saved', isChangedSinceSave: false, sequence: draft.sequence };
   return { draftId: draft.id, ...operations, outcome };
 }

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useTranslation } from 'react-i18next';
+
+import { listUnboundedDrafts } from '../../domain/blockers';
+import { Banner } from '../ui/Banner';
+
+export function UnboundedSeriesNotice({ capture, onBeforeNavigate }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const drafts = listUnboundedDrafts(capture);
+
+  async function openEndEditor() {
+    await onBeforeNavigate();
+    if (drafts.some((draft) => draft.followsTermEnd)) {
+      navigation.navigate('Term', { captureId: capture.id });
+    } else {
+      navigation.navigate('EditEvent', { captureId: capture.id, draftId: drafts[0].id });
+    }
+  }
+
+  if (drafts.length === 0) {
+    return null;
+  }
+  return (
+    <Banner
+      icon={Repeat}
+      tone="accent"
+      message={t('calendar.picker.unbounded.message', { count: drafts.length })}
+      action={{ label: t('calendar.picker.unbounded.action'), onPress: openEndEditor }}
+    />
+  );
+}
