@@ -3,6 +3,7 @@ import * as Calendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 
 import { AppError } from '../domain/errors';
+import { createSerialQueue } from '../domain/serialQueue';
 import {
   buildEventDetails,
   buildQueryRange,
@@ -10,7 +11,6 @@ import {
   parseListedEvent,
 } from './calendarEvents';
 import { locale } from './locale';
-import { createSerialQueue } from './serialQueue';
 
 // The Android module shares a date parser that is not thread-safe.
 const enqueueOperation = createSerialQueue();

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { AppError } from '../domain/errors';
-import { encodeUprightJpeg } from './imageEncoder';
+import { encodeUprightImage, selectSaveFormat } from './imageEncoder';
 import { runStorageWrite } from './storageErrors';
 
 // The path of the document directory changes with each iOS update, so records hold only names.
@@ -61,9 +61,10 @@ export const files = {
 
   async importImage(uri) {
     const original = getExistingFile(uri);
-    return storeSource('jpg', async (destination) => {
-      const jpeg = new File(await encodeUprightJpeg(original.uri));
-      await jpeg.move(destination);
+    const format = selectSaveFormat(original);
+    return storeSource(format, async (destination) => {
+      const encodedFile = new File(await encodeUprightImage(original.uri, format));
+      await encodedFile.move(destination);
     });
   },
 

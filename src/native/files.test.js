@@ -1,12 +1,13 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 
 import { files } from './files';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'uuid' }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
 }));
 
 const PICKED_URI = 'file:///mock/cache/picked';
@@ -68,10 +69,18 @@ describe('importPdf', () => {
 describe('importImage', () => {
   it('stores the re-encoded JPEG, not the original', async () => {
     const { image } = mockDecodedImage(1170, 2532);
-    expect(await files.importImage(PICKED_URI)).toBe('uuid.jpg');
+    expect(await files.importImage(PICKED_URI)).toBe('uuid.jpeg');
     expect(ImageManipulator.manipulate).toHaveBeenCalledWith(PICKED_URI);
     expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.85 });
-    expect(await new File(files.getSourceUri('uuid.jpg')).text()).toBe('jpeg');
+    expect(await new File(files.getSourceUri('uuid.jpeg')).text()).toBe('jpeg');
+  });
+
+  it('keeps the alpha channel of a PNG on Android by encoding it as WebP', async () => {
+    const { image } = mockDecodedImage(1170, 2532);
+    const pngUri = await files.writeCacheFile('picked', 'iVBORw0KGgo=', 'base64');
+    await files.importImage(pngUri);
+    const expectedFormat = Platform.select({ ios: 'jpeg', android: 'webp' });
+    expect(image.saveAsync).toHaveBeenCalledWith({ format: expectedFormat, compress: 0.85 });
   });
 
   it.each([

@@ -1,3 +1,4 @@
+import { createSerialQueue } from '../domain/serialQueue';
 import { migrateStorage } from './migrations';
 
 /**
@@ -5,14 +6,8 @@ import { migrateStorage } from './migrations';
  * and none runs before the migrations have succeeded.
  */
 export function createDatabase(storage) {
-  let lastOperation = Promise.resolve();
+  const enqueueOperation = createSerialQueue();
   let isMigrated = false;
-
-  function enqueueOperation(operation) {
-    const result = lastOperation.then(operation);
-    lastOperation = Promise.allSettled([result]);
-    return result;
-  }
 
   function runOperation(operation) {
     return enqueueOperation(async () => {

@@ -1,9 +1,10 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { Image } from 'expo-image';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import appIcon from '../../../assets/icon.png';
 import { useTheme } from '../../context/ThemeContext';
 import { radii, spacing } from '../../theme/metrics';
 import { IconTile } from '../ui/IconTile';
@@ -15,7 +16,13 @@ function ShareTarget({ icon, label, isHighlighted = false }) {
   return (
     <View style={styles.target}>
       <View style={styles.targetIcon}>
-        {isHighlighted ? <TapHighlight icon={icon} /> : <IconTile icon={icon} size="medium" />}
+        {isHighlighted ? (
+          <TapHighlight>
+            <Image source={appIcon} style={styles.appIcon} />
+          </TapHighlight>
+        ) : (
+          <IconTile icon={icon} size="medium" />
+        )}
       </View>
       <Text
         variant="badge"
@@ -39,7 +46,7 @@ export function ShareSheetIllustration({ sourceApp }) {
         <View style={[{ backgroundColor: colors.divider }, styles.handle]} />
         <View style={styles.targets}>
           <ShareTarget icon={MessageCircle} label={t('guide.messagesApp')} />
-          <ShareTarget icon={CalendarCheck} label={t('common.appName')} isHighlighted />
+          <ShareTarget label={t('common.appName')} isHighlighted />
           <ShareTarget icon={Mail} label={t('guide.sourceApps.mail')} />
         </View>
       </View>
@@ -56,6 +63,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
   },
   handle: { alignSelf: 'center', width: spacing.xxl, height: spacing.xs, borderRadius: radii.full },
+  appIcon: { width: 52, height: 52, borderRadius: radii.card },
   targets: { flexDirection: 'row' },
   target: { flex: 1, alignItems: 'center', gap: spacing.xs },
   targetIcon: { height: 64, justifyContent: 'center' },

@@ -8,20 +8,22 @@ import { Text } from '../ui/Text';
 const RING_WIDTH = 3;
 const RING_GAP = 3;
 
-/** A drawn button with a ring around it, which marks what to tap in an illustration. */
-export function TapHighlight({ icon, label }) {
+/** A ring that marks what to tap in an illustration: `children`, or else a drawn button. */
+export function TapHighlight({ icon, label, children }) {
   const { colors } = useTheme();
 
   return (
     <View style={[{ borderColor: colors.accent }, styles.ring]}>
-      <View style={[{ backgroundColor: colors.accent }, styles.button, !label && styles.square]}>
-        {icon && <Icon icon={icon} size={label ? 'sm' : 'lg'} color="onAccent" />}
-        {label && (
-          <Text variant="secondary" weight="semibold" color="onAccent" allowFontScaling={false}>
-            {label}
-          </Text>
-        )}
-      </View>
+      {children ?? (
+        <View style={[{ backgroundColor: colors.accent }, styles.button, !label && styles.square]}>
+          {icon && <Icon icon={icon} size={label ? 'sm' : 'lg'} color="onAccent" />}
+          {label && (
+            <Text variant="secondary" weight="semibold" color="onAccent" allowFontScaling={false}>
+              {label}
+            </Text>
+          )}
+        </View>
+      )}
     </View>
   );
 }
