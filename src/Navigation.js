@@ -5,7 +5,9 @@ import { useTheme } from './context/ThemeContext';
 import { ExtractingScreen } from './screens/ExtractingScreen';
 import { GuideScreen } from './screens/GuideScreen';
 import { HomeScreen } from './screens/HomeScreen';
+import { ImageViewerScreen } from './screens/ImageViewerScreen';
 import { InboxScreen } from './screens/InboxScreen';
+import { ParticipantScreen } from './screens/ParticipantScreen';
 import { PasteTextScreen } from './screens/PasteTextScreen';
 import { ReviewScreen } from './screens/ReviewScreen';
 import { SearchScreen } from './screens/SearchScreen';
@@ -19,7 +21,10 @@ const RootStack = createNativeStackNavigator({
     Extracting: ExtractingScreen,
     Guide: GuideScreen,
     Home: HomeScreen,
+    // On iOS, a swipe back from outside the edge would interrupt panning the image.
+    ImageViewer: { screen: ImageViewerScreen, options: { fullScreenGestureEnabled: false } },
     Inbox: InboxScreen,
+    Participant: ParticipantScreen,
     PasteText: PasteTextScreen,
     Review: ReviewScreen,
     Search: SearchScreen,

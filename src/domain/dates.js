@@ -5,7 +5,8 @@
 
 export const MS_PER_MINUTE = 60_000;
 export const MINUTES_PER_HOUR = 60;
-export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+export const HOURS_PER_DAY = 24;
+export const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
 export const DAYS_PER_WEEK = 7;
 export const MIDNIGHT = '00:00';
 
@@ -56,6 +57,14 @@ export function countDaysBetween(start, end) {
 
 export function countMinutesBetween(startWallClock, endWallClock) {
   return (parseUtcWallClock(endWallClock) - parseUtcWallClock(startWallClock)) / MS_PER_MINUTE;
+}
+
+export function getYear(date) {
+  return new Date(parseUtcDate(date)).getUTCFullYear();
+}
+
+export function getDayOfMonth(date) {
+  return new Date(parseUtcDate(date)).getUTCDate();
 }
 
 /** Monday is 0 and Sunday is 6. */

@@ -7,6 +7,7 @@ import {
   DAYS_PER_WEEK,
   getDatePart,
   getWeekStartDate,
+  HOURS_PER_DAY,
   isWeekend,
   joinDateAndTime,
   listDatesInRange,
@@ -19,9 +20,9 @@ import {
 import { listOccurrenceDates } from './schedule/occurrences';
 import { convertWallClock, MAX_ZONE_DAY_DIFFERENCE } from './timeZones';
 
-const HOURS_PER_DAY = 24;
 const DEFAULT_START_HOUR = 9;
 const MIN_HOUR_COUNT = 6;
+const MIN_BLOCK_MINUTES = 15;
 
 function createOccurrence(draft, occurrenceDate, timeZone) {
   const { start, end } = moveToDate(draft, occurrenceDate);
@@ -42,11 +43,17 @@ function listOccurrenceWeeks({ draft, start, end }) {
   return listDatesInRange({ startDate, endDate }, DAYS_PER_WEEK);
 }
 
-/** Lists the Monday of each week with an occurrence. An unbounded series adds its first weeks. */
+/**
+ * Lists the Monday of each week with an occurrence, or else that of the capture date. An unbounded
+ * series adds its first weeks.
+ */
 export function listWeekStartDates(capture) {
   const occurrences = capture.drafts.flatMap((draft) =>
     listOccurrenceDates(draft).map((date) => createOccurrence(draft, date, capture.timeZone)),
   );
+  if (occurrences.length === 0) {
+    return [getWeekStartDate(capture.captureDate)];
+  }
   return [...new Set(occurrences.flatMap(listOccurrenceWeeks))].sort();
 }
 
@@ -68,6 +75,13 @@ function clipToDay({ draft, occurrenceDate, start, end }, date) {
     startMinute: Math.max(0, countMinutesBetween(midnight, start)),
     endMinute: Math.min(MINUTES_PER_DAY, countMinutesBetween(midnight, end)),
   };
+}
+
+// A block needs the height of one line of text. It grows upwards only at the end of the day.
+function extendShortBlock(block) {
+  const startMinute = Math.min(block.startMinute, MINUTES_PER_DAY - MIN_BLOCK_MINUTES);
+  const endMinute = Math.max(block.endMinute, startMinute + MIN_BLOCK_MINUTES);
+  return { ...block, startMinute, endMinute };
 }
 
 // A block that starts when another ends does not overlap it.
@@ -97,17 +111,18 @@ function assignColumns(overlappingBlocks) {
 }
 
 function buildDayLayout(occurrences, date) {
-  const allDayDrafts = occurrences
+  const allDayBlocks = occurrences
     .filter(({ draft, start, end }) => draft.allDay && start <= date && date <= end)
-    .map((occurrence) => occurrence.draft);
+    .map(({ draft, occurrenceDate }) => ({ draft, occurrenceDate }));
   const sortedBlocks = occurrences
     .filter((occurrence) => !occurrence.draft.allDay)
     .map((occurrence) => clipToDay(occurrence, date))
     .filter((block) => block.startMinute < block.endMinute)
+    .map(extendShortBlock)
     .sort((first, second) => first.startMinute - second.startMinute);
   return {
     date,
-    allDayDrafts: [...new Set(allDayDrafts)],
+    allDayBlocks,
     blocks: groupOverlappingBlocks(sortedBlocks).flatMap(assignColumns),
   };
 }
@@ -129,7 +144,7 @@ export function buildWeekLayout(capture, weekStartDate) {
     buildDayLayout(occurrences, addDays(weekStartDate, index)),
   );
   const hasWeekendEvents = days.some(
-    (day) => isWeekend(day.date) && day.allDayDrafts.length + day.blocks.length > 0,
+    (day) => isWeekend(day.date) && day.allDayBlocks.length + day.blocks.length > 0,
   );
   return {
     days: hasWeekendEvents ? days : days.filter((day) => !isWeekend(day.date)),

@@ -67,7 +67,7 @@ describe('buildWeekLayout', () => {
       buildUntimedEvent({ date: '2027-01-01', endDate: '2027-01-12' }),
     ]);
 
-    expect(days.map((day) => day.allDayDrafts.length)).toEqual([1, 1, 0, 0, 0]);
+    expect(days.map((day) => day.allDayBlocks.length)).toEqual([1, 1, 0, 0, 0]);
   });
 
   it('converts an event with its own zone to the zone of the capture', () => {

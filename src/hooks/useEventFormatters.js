@@ -73,7 +73,7 @@ function createTimeFormatters(locale, t) {
     return t('review.event.deviceTime', { time });
   }
 
-  return { formatEventTime, formatEventDateTime, formatDeviceTime };
+  return { formatSlots, formatEventTime, formatEventDateTime, formatDeviceTime };
 }
 
 function createRepeatFormatters(locale, t) {

@@ -19,4 +19,5 @@ export const textStyles = {
   body: { fontSize: 16, lineHeight: 22, fontFamily: fontFamilies.regular },
   secondary: { fontSize: 14, lineHeight: 20, fontFamily: fontFamilies.regular },
   badge: { fontSize: 12, lineHeight: 16, fontFamily: fontFamilies.semibold },
+  caption: { fontSize: 11, lineHeight: 14, fontFamily: fontFamilies.regular, letterSpacing: -0.2 },
 };

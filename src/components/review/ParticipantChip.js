@@ -17,6 +17,7 @@ export function ParticipantChip({ capture }) {
     <Chip
       icon={UserRound}
       label={name}
+      tone={capture.participantName === null ? 'warning' : undefined}
       accessibilityLabel={t('common.labelledValue', {
         label: t('review.participant.title'),
         value: name,

@@ -1,3 +1,4 @@
+import { getYear } from '../dates';
 import { updateDraft, updateDrafts } from './updates';
 
 const INFORMATIONAL_WARNINGS = ['end_time_defaulted'];
@@ -27,6 +28,12 @@ export function listCaptureWarnings(capture) {
   return CAPTURE_WIDE_WARNINGS.filter((warning) =>
     capture.drafts.some((draft) => draft.warnings.includes(warning)),
   );
+}
+
+/** Lists, in ascending order, the years that were assumed for dates printed without one. */
+export function listInferredYears(capture) {
+  const drafts = capture.drafts.filter((draft) => draft.warnings.includes('year_inferred'));
+  return [...new Set(drafts.map((draft) => getYear(draft.start)))].sort();
 }
 
 export function countDraftsToCheck(capture) {

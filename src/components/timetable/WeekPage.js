@@ -1,0 +1,19 @@
+import { memo } from 'react';
+
+import { buildWeekLayout } from '../../domain/weekGrid';
+import { useEventTones } from '../../hooks/useEventTones';
+import { AllDayRow } from './AllDayRow';
+import { HourGrid } from './HourGrid';
+
+// Memoised, so that changing the current week during a swipe re-renders no page.
+export const WeekPage = memo(function WeekPage({ capture, weekStartDate }) {
+  const getEventTone = useEventTones(capture.drafts);
+  const layout = buildWeekLayout(capture, weekStartDate);
+
+  return (
+    <>
+      <AllDayRow days={layout.days} getEventTone={getEventTone} />
+      <HourGrid layout={layout} getEventTone={getEventTone} />
+    </>
+  );
+});
