@@ -10,6 +10,7 @@ import { InboxScreen } from './screens/InboxScreen';
 import { ParticipantScreen } from './screens/ParticipantScreen';
 import { PasteTextScreen } from './screens/PasteTextScreen';
 import { ReviewScreen } from './screens/ReviewScreen';
+import { RevisionScreen } from './screens/RevisionScreen';
 import { SearchScreen } from './screens/SearchScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
 
@@ -27,6 +28,7 @@ const RootStack = createNativeStackNavigator({
     Participant: ParticipantScreen,
     PasteText: PasteTextScreen,
     Review: ReviewScreen,
+    Revision: RevisionScreen,
     Search: SearchScreen,
     Settings: SettingsScreen,
   },

@@ -10,6 +10,9 @@ import { EmptyResult } from '../components/review/EmptyResult';
 import { ParticipantPicker } from '../components/review/ParticipantPicker';
 import { SelectAllButton } from '../components/review/SelectAllButton';
 import { SourceCard } from '../components/review/SourceCard';
+import { RevisionNotice } from '../components/revision/RevisionNotice';
+import { ReviewActions } from '../components/saving/ReviewActions';
+import { SavedNotice } from '../components/saving/SavedNotice';
 import { Timetable } from '../components/timetable/Timetable';
 import { Screen } from '../components/ui/Screen';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
@@ -35,6 +38,8 @@ function DraftReview({ capture }) {
     <View style={styles.header}>
       <SourceCard capture={capture} />
       {viewControl}
+      <RevisionNotice capture={capture} />
+      <SavedNotice capture={capture} />
       <CaptureNotices capture={capture} />
     </View>
   );
@@ -50,6 +55,7 @@ function DraftReview({ capture }) {
     <Screen
       title={t('review.title')}
       headerRight={<SelectAllButton capture={capture} />}
+      footer={<ReviewActions capture={capture} />}
       hasFooterDivider
     >
       {viewName === 'list' ? (

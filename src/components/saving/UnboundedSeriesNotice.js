@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { listUnboundedDrafts } from '../../domain/blockers';
 import { Banner } from '../ui/Banner';
 
+/** Inside a sheet, `onBeforeNavigate` dismisses it. */
 export function UnboundedSeriesNotice({ capture, onBeforeNavigate }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const drafts = listUnboundedDrafts(capture);
 
   async function openEndEditor() {
-    await onBeforeNavigate();
+    await onBeforeNavigate?.();
     if (drafts.some((draft) => draft.followsTermEnd)) {
       navigation.navigate('Term', { captureId: capture.id });
     } else {
@@ -26,8 +27,8 @@ export function UnboundedSeriesNotice({ capture, onBeforeNavigate }) {
     <Banner
       icon={Repeat}
       tone="accent"
-      message={t('calendar.picker.unbounded.message', { count: drafts.length })}
-      action={{ label: t('calendar.picker.unbounded.action'), onPress: openEndEditor }}
+      message={t('review.notices.unbounded', { count: drafts.length })}
+      action={{ label: t('review.notices.setEnd'), onPress: openEndEditor }}
     />
   );
 }

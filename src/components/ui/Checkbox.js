@@ -7,7 +7,8 @@ import { radii } from '../../theme/metrics';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export function Checkbox({ label, isChecked, onChange }) {
+/** `children` follow the check mark, and are part of its touch target. */
+export function Checkbox({ label, isChecked, onChange, children }) {
   const { haptics } = useServices();
   const { colors } = useTheme();
   const circleColors = isChecked
@@ -24,18 +25,22 @@ export function Checkbox({ label, isChecked, onChange }) {
       role="checkbox"
       label={label}
       aria-checked={isChecked}
-      style={styles.target}
+      style={styles.row}
       onPress={handlePress}
     >
-      <View style={[circleColors, styles.circle]}>
-        {isChecked && <Icon icon={Check} size="sm" color="onAccent" strokeWidth={3} />}
+      <View style={styles.target}>
+        <View style={[circleColors, styles.circle]}>
+          {isChecked && <Icon icon={Check} size="sm" color="onAccent" strokeWidth={3} />}
+        </View>
       </View>
+      {children}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { width: 48, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  row: { flexDirection: 'row', alignSelf: 'stretch' },
+  target: { width: 48, alignItems: 'center', justifyContent: 'center' },
   circle: {
     width: 24,
     height: 24,

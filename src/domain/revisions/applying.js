@@ -69,13 +69,17 @@ function findTargetCalendarId(draft, earlier) {
   return findSavedCalendarId(draft.selected ? [...earlier.drafts, draft] : [draft]);
 }
 
-function planRevisionSaves(earlier, capture, calendar) {
+async function saveRevisedDrafts(earlier, capture, dependencies) {
+  const { calendar } = dependencies;
   const { reminderMinutes } = capture;
-  return capture.drafts.flatMap((draft) => {
-    const calendarId = findTargetCalendarId(draft, earlier);
-    const isWritable = calendarId !== null && getSaveBlockerCode(draft, capture, calendar) === null;
-    return isWritable ? [planSave(draft, { calendar, calendarId, reminderMinutes })] : [];
-  });
+  const targets = capture.drafts
+    .map((draft) => ({ draft, calendarId: findTargetCalendarId(draft, earlier) }))
+    .filter(({ calendarId }) => calendarId !== null);
+  const steps = targets
+    .filter(({ draft }) => getSaveBlockerCode(draft, capture, calendar) === null)
+    .map(({ draft, calendarId }) => planSave(draft, { calendar, calendarId, reminderMinutes }));
+  const result = await executeSteps(steps, dependencies);
+  return { ...result, blockedCount: targets.length - steps.length };
 }
 
 /**
@@ -95,7 +99,7 @@ export async function applyRevision(earlier, revision, dependencies) {
   const removalResult = await removeFromCalendar(removedDraftIds, dependencies);
   assertStepsCompleted(removalResult, 'calendar_removal_failed');
   const capture = await dependencies.updateCapture((stored) => applyChanges(stored, revision));
-  return executeSteps(planRevisionSaves(earlier, capture, dependencies.calendar), dependencies);
+  return saveRevisedDrafts(earlier, capture, dependencies);
 }
 
 /** Returns `capture` with the source of `sourceCapture`. */

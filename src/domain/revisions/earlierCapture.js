@@ -43,12 +43,16 @@ function hasExtractedDrafts(capture) {
   return capture.extractedEvents?.length > 0 && capture.drafts.length > 0;
 }
 
+export function canReviseEarlierCapture(capture) {
+  return hasExtractedDrafts(capture) && !capture.drafts.some(isInDeviceCalendar);
+}
+
 /**
  * Returns the latest saved or exported one of `captures` that `capture` may be a new version of.
  * Returns null if there is none, or if `capture` itself is already in the device calendar.
  */
 export function findEarlierCapture(capture, captures) {
-  if (!hasExtractedDrafts(capture) || capture.drafts.some(isInDeviceCalendar)) {
+  if (!canReviseEarlierCapture(capture)) {
     return null;
   }
   const candidates = captures

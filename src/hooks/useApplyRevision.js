@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../context/ServicesContext';
+import { useStore } from '../context/StoreContext';
+import { useShowToast } from '../context/ToastContext';
+import { isInDeviceCalendar } from '../domain/drafts/updates';
+import { applyRevision, replaceSource } from '../domain/revisions/applying';
+import { isFileKind } from '../domain/sources';
+import { useCalendarOperation } from './useCalendarOperation';
+import { useExclusiveAction } from './useExclusiveAction';
+
+/**
+ * Returns `[applyChanges(changes), isApplying]`. `earlier` takes the changes and the source of
+ * `revised`, which is then deleted, and Review opens on `earlier`.
+ */
+export function useApplyRevision({ earlier, revised, today }) {
+  const { t } = useTranslation();
+  const { createUuid, files, haptics } = useServices();
+  const navigation = useNavigation();
+  const store = useStore();
+  const showToast = useShowToast();
+  const runCalendarOperation = useCalendarOperation();
+
+  function showResult(changeCount, { failedCount, blockedCount }) {
+    const unsavedCount = failedCount + blockedCount;
+    if (unsavedCount > 0) {
+      showToast({ message: t('revision.result.unsaved', { count: unsavedCount }), isError: true });
+      return;
+    }
+    const changedResultName = earlier.drafts.some(isInDeviceCalendar) ? 'saved' : 'exported';
+    const resultName = changeCount === 0 ? 'merged' : changedResultName;
+    haptics.playSuccess();
+    showToast({ message: t(`revision.result.${resultName}`, { count: changeCount }) });
+  }
+
+  return useExclusiveAction(async (changes) => {
+    const result = await runCalendarOperation(earlier.id, (dependencies) =>
+      applyRevision(earlier, { revised, changes, today, createUuid }, dependencies),
+    );
+    await store.captures.updateRecord(earlier.id, (stored) => replaceSource(stored, revised));
+    navigation.popTo('Review', { captureId: earlier.id });
+    await store.captures.deleteRecord(revised.id);
+    if (isFileKind(earlier.sourceKind) && earlier.sourceUri !== revised.sourceUri) {
+      await files.deleteSource(earlier.sourceUri);
+    }
+    showResult(changes.length, result);
+  });
+}
