@@ -58,11 +58,14 @@ def fill_missing_years(
     for run in _merge_overlapping_runs(_split_ascending_runs(spans)):
         source_year = printed_year or nearest_year
         if source_year is None:
-            run_dates = _assign_years(run, _find_future_base_year(run, capture_date))
-            filled_dates += [value.add_warning(WarningCode.YEAR_INFERRED) for value in run_dates]
+            base_year = _find_future_base_year(run, capture_date)
         else:
-            filled_dates += _assign_years(run, _find_base_year(run, source_year, capture_date))
+            base_year = _find_base_year(run, source_year, capture_date)
+        run_dates = _assign_years(run, base_year)
         run_years = [span.start.year for span in run.spans if span.start.year]
+        if not run_years and base_year != source_year:
+            run_dates = [value.add_warning(WarningCode.YEAR_INFERRED) for value in run_dates]
+        filled_dates += run_dates
         nearest_year = run_years[-1] if run_years else nearest_year
     return filled_dates
 

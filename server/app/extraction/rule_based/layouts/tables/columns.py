@@ -26,8 +26,10 @@ from app.extraction.rule_based.layouts.tables.matrix import (
 from app.extraction.rule_based.timing import Timing
 
 _SAMPLE_ROW_COUNT = 40
+_VERSUS_PATTERN = re.compile(r"vs?\.?|[-–]", re.IGNORECASE)
 _IDENTIFIER_PATTERN = re.compile(r"[A-Z]{2,6}[ -]?\d{3}\S*")
-_AMOUNT_PATTERN = re.compile(r"\d+\.\d+")
+# Credits, prices and section codes, which the grammar may read as times: "4.00", "6H30".
+_QUANTITY_PATTERN = re.compile(r"\d+[.A-Z]\d+")
 # Values of these fields resemble times and dates: room 2.15, a duration of 1:30.
 _HEADER_ONLY_FIELDS = (Field.LOCATION, Field.DURATION, Field.NOTES, Field.INDEX, Field.CODE)
 
@@ -52,7 +54,9 @@ def identify_columns(header: Row, rows: Matrix) -> list[Column]:
         header_field = classify_header(header_cell.label)
         field = _choose_field(header_cell, header_field, sample_cells)
         columns.append(Column(index, header_cell, field, field is header_field, sample_cells))
-    return _mark_tracks(_demote_secondary_timings(_mark_range_ends(columns)), sample_rows)
+    columns = _demote_secondary_timings(_mark_range_ends(columns))
+    columns = _mark_tracks(_mark_teams(columns, sample_rows), sample_rows)
+    return _mark_unlabelled_location(columns)
 
 
 def select_columns(columns: list[Column], *fields: Field) -> list[Column]:
@@ -84,8 +88,7 @@ def _choose_field(header: MatrixCell, header_field: Field, cells: list[MatrixCel
         return header_field if has_values else Field.NOTES
     if header_field is Field.SUBJECT and has_majority(cells, _is_identifier):
         return Field.CODE
-    has_amounts = all(_AMOUNT_PATTERN.fullmatch(cell.label) for cell in cells)
-    if header.text and has_amounts:
+    if header.text and all(_QUANTITY_PATTERN.fullmatch(cell.label) for cell in cells):
         return header_field
     is_meeting_pattern = has_majority(
         cells, lambda cell: cell.timing.has_day and cell.timing.has_time
@@ -158,6 +161,39 @@ def _classify_column(column: Column) -> Field:
     if column.field in (Field.START, Field.END, Field.TIME, Field.WEEKDAY, Field.WEEKS):
         return _classify_content(column.sample_cells) or column.field
     return column.field
+
+
+def _mark_teams(columns: list[Column], sample_rows: Matrix) -> list[Column]:
+    """The teams of a fixture are on both sides of a column of "vs"."""
+    marked_columns = list(columns)
+    for home_column, column, away_column in zip(columns, columns[1:], columns[2:], strict=False):
+        labels = [row[column.index].label for row in sample_rows]
+        if (
+            has_majority(labels, _VERSUS_PATTERN.fullmatch)
+            and away_column.field is Field.UNKNOWN
+            and home_column.field not in TIMING_FIELDS
+        ):
+            marked_columns[home_column.index : away_column.index + 1] = [
+                replace(home_column, field=Field.HOME_TEAM),
+                replace(column, field=Field.INDEX),
+                replace(away_column, field=Field.AWAY_TEAM),
+            ]
+    return marked_columns
+
+
+def _mark_unlabelled_location(columns: list[Column]) -> list[Column]:
+    """Find the location by content, among columns other than the one that holds the titles."""
+    candidates = [c for c in select_columns(columns, Field.UNKNOWN) if c.sample_cells]
+    if not select_columns(columns, *TITLE_FIELDS, Field.HOME_TEAM):
+        candidates = candidates[1:]
+    if select_columns(columns, Field.LOCATION):
+        return columns
+    for candidate in candidates:
+        if not candidate.header.text and has_majority(
+            candidate.sample_cells, lambda cell: is_location(cell.label)
+        ):
+            return [replace(c, field=Field.LOCATION) if c is candidate else c for c in columns]
+    return columns
 
 
 def _mark_tracks(columns: list[Column], sample_rows: Matrix) -> list[Column]:

@@ -29,7 +29,8 @@ from app.schemas import WarningCode
 TokenTypes = tuple[type[Token], ...]
 
 TIME_TOKEN_TYPES: TokenTypes = (TimeToken, TimeZoneToken)
-TERM_TOKEN_TYPES: TokenTypes = (WeekNumbersToken, WeekParityToken, PeriodToken)
+DATED_TOKEN_TYPES: TokenTypes = (*TIME_TOKEN_TYPES, DateToken)
+TERM_TOKEN_TYPES: TokenTypes = (*TIME_TOKEN_TYPES, WeekNumbersToken, WeekParityToken, PeriodToken)
 
 _VACANCY_PATTERN = compile_pattern(r"free(?:[ ]period)? | n/?a | nil | none | empty | x+ | 空")
 _ENTRY_SEPARATOR_PATTERN = re.compile(r"\n\s*\n|[-_=]{4,}")

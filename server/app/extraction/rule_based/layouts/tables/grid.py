@@ -18,6 +18,7 @@ from app.extraction.rule_based.layouts.tables.day_sections import (
     get_covered_dates,
 )
 from app.extraction.rule_based.layouts.tables.entries import (
+    DATED_TOKEN_TYPES,
     TERM_TOKEN_TYPES,
     TIME_TOKEN_TYPES,
     Entry,
@@ -35,7 +36,6 @@ from app.extraction.rule_based.layouts.tables.time_sequences import (
 )
 from app.extraction.rule_based.timing import Timing, merge_timings
 from app.extraction.rule_based.tokens.rule import compile_pattern
-from app.extraction.rule_based.tokens.token_types import DateToken
 
 _ALL_DAY_PATTERN = compile_pattern(r"(?:all[ -]day|全天)?")
 _MAX_BREAK_MINUTES = 30
@@ -110,7 +110,7 @@ def _choose_token_types(day: Day, *, is_timed: bool) -> TokenTypes:
     """In a weekly timetable, a date in a cell is a remark ("from 3 March") and not the day."""
     if day.timing.date is not None:
         return TIME_TOKEN_TYPES
-    return (*TIME_TOKEN_TYPES, *TERM_TOKEN_TYPES) if is_timed else (*TIME_TOKEN_TYPES, DateToken)
+    return TERM_TOKEN_TYPES if is_timed else DATED_TOKEN_TYPES
 
 
 def _apply_axes(

@@ -11,7 +11,13 @@ from app.extraction.rule_based.layouts.tables.day_labels import (
     is_next_day,
 )
 from app.extraction.rule_based.layouts.tables.day_rows import read_weekday_row
-from app.extraction.rule_based.layouts.tables.entries import TIME_TOKEN_TYPES, Entry, read_entries
+from app.extraction.rule_based.layouts.tables.entries import (
+    DATED_TOKEN_TYPES,
+    TIME_TOKEN_TYPES,
+    Entry,
+    read_entries,
+)
+from app.extraction.rule_based.layouts.tables.field_values import read_day_number
 from app.extraction.rule_based.layouts.tables.matrix import (
     Matrix,
     MatrixCell,
@@ -21,7 +27,7 @@ from app.extraction.rule_based.layouts.tables.matrix import (
     list_filled_cells,
 )
 from app.extraction.rule_based.layouts.tables.shifts import is_shift_code, read_shift_entries
-from app.extraction.rule_based.tokens.named_dates import DAY, MONTH_NAME
+from app.extraction.rule_based.tokens.named_dates import DAY, MAX_DAY, MONTH_NAME
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
 _MIN_DAY_COUNT = 10
@@ -46,6 +52,20 @@ def parse_month_calendar(matrix: Matrix, context: TableContext) -> RawSchedule |
             days = _collect_days(matrix[row_index + 1 :], weekdays)
             return _build_schedule(days, context) if _is_calendar(days) else None
     return None
+
+
+def parse_year_planner(matrix: Matrix) -> RawSchedule | None:
+    """Read a term or year of bare day numbers, whose only events are its dated remarks."""
+    cells = list_filled_cells(cell for row in matrix for cell in row)
+    remark_cells = [cell for cell in cells if read_day_number(cell) is None]
+    day_numbers = set(map(read_day_number, cells))
+    if len(remark_cells) * 2 > len(cells) or len(day_numbers) < MAX_DAY:
+        return None
+    if any(cell.timing.date and not cell.remainder for cell in remark_cells):
+        return None
+    entries = [entry for cell in remark_cells for entry in read_entries(cell, DATED_TOKEN_TYPES)]
+    remarks = [entry for entry in entries if entry.timing.date and entry.description.title]
+    return RawSchedule(events=tuple(entry.to_event() for entry in remarks))
 
 
 def _collect_days(rows: Matrix, weekdays: dict[int, int]) -> list[_CalendarDay]:

@@ -14,7 +14,10 @@ from app.extraction.rule_based.layouts.tables.matrix import (
     has_majority,
     transpose_matrix,
 )
-from app.extraction.rule_based.layouts.tables.month_calendar import parse_month_calendar
+from app.extraction.rule_based.layouts.tables.month_calendar import (
+    parse_month_calendar,
+    parse_year_planner,
+)
 from app.extraction.rule_based.layouts.tables.roster import parse_roster
 from app.extraction.rule_based.layouts.tables.row_groups import (
     find_column_groups,
@@ -40,6 +43,7 @@ def parse_table(table: Table, context: TableContext) -> RawSchedule | None:
     schedule = (
         _parse_event_columns(matrix, context)
         or parse_month_calendar(matrix, context)
+        or parse_year_planner(matrix)
         or _parse_day_columns(matrix, context)
         or _parse_day_rows(matrix, context)
         or parse_legend_table(matrix)

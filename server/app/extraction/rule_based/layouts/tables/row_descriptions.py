@@ -24,7 +24,6 @@ from app.extraction.rule_based.tokens.tokenizer import FIELD_SEPARATOR
 
 _NON_TEXT_FIELDS = TIMING_FIELDS | {Field.DURATION, Field.INDEX}
 _COURSE_CODE_PATTERN = compile_pattern(COURSE_CODE)
-_VERSUS_CELL_PATTERN = compile_pattern(r"\t(vs?\.?|[-–@]|at)\t")
 _VERSUS_PREFIX_PATTERN = compile_pattern(r"(?:vs?\.?|at)[ ]|@")
 
 
@@ -118,8 +117,7 @@ def _join_title_cells(row: Row, title_columns: list[Column]) -> MatrixCell:
     if len(cells) <= 1:
         return cells[0] if cells else MatrixCell("")
     separator = FIELD_SEPARATOR if title_columns[0].field is Field.UNKNOWN else " "
-    text = separator.join(cell.text for cell in cells)
-    return replace(cells[0], text=_VERSUS_CELL_PATTERN.sub(r" \1 ", text))
+    return replace(cells[0], text=separator.join(cell.text for cell in cells))
 
 
 def _join_teams(row: Row, team_columns: list[Column]) -> str:

@@ -3,6 +3,8 @@
 from dataclasses import dataclass, replace
 from itertools import chain, pairwise
 
+from app.extraction.rule_based.layouts.tables.day_rows import is_weekday_label
+from app.extraction.rule_based.layouts.tables.field_values import read_day_number
 from app.extraction.rule_based.layouts.tables.fields import (
     TIMING_FIELDS,
     TITLE_FIELDS,
@@ -15,6 +17,7 @@ from app.extraction.rule_based.layouts.tables.matrix import (
     MatrixCell,
     Row,
     has_majority,
+    join_cells,
     list_filled_cells,
     transpose_matrix,
 )
@@ -34,6 +37,7 @@ class RowGroup:
 
 def find_row_groups(matrix: Matrix, previous_matrix: Matrix) -> list[RowGroup]:
     """`previous_matrix` supplies the header of a table that continues from the previous page."""
+    matrix = _join_stacked_dates(matrix)
     header_index = _find_first_header(matrix)
     if header_index is None:
         return _split_at_headers([_find_continued_header(matrix, previous_matrix), *matrix], 0)
@@ -70,6 +74,17 @@ def find_column_groups(matrix: Matrix) -> list[RowGroup]:
         header, *rows = transpose_matrix(list(block.values()))
         groups.append(RowGroup(header, rows, _find_day_cell(header)))
     return groups
+
+
+def _join_stacked_dates(matrix: Matrix) -> Matrix:
+    """Join the two rows of a date that shows its weekday above its number, as apps do."""
+    rows = [matrix[0]]
+    for row in matrix[1:]:
+        if is_weekday_label(rows[-1][0]) and read_day_number(row[0]) and len(row) == 2:
+            rows[-1] = [join_cells(cells) for cells in zip(rows[-1], row, strict=True)]
+        else:
+            rows.append(row)
+    return rows
 
 
 def _split_lines(cell: MatrixCell) -> list[MatrixCell]:
@@ -112,7 +127,7 @@ def _find_first_header(matrix: Matrix) -> int | None:
         cells = list_filled_cells(row)
         if _is_named_header(row):
             return row_index
-        if len(cells) <= 1:
+        if len(cells) <= 1 or any(map(_is_named_header, matrix[row_index + 1 : row_index + 2])):
             continue
         if any(cell.timing.has_time for cell in cells):
             break

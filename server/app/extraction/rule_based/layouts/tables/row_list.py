@@ -43,7 +43,8 @@ from app.extraction.rule_based.tokens.named_dates import YEAR
 def parse_row_list(groups: list[RowGroup], context: TableContext) -> RawSchedule | None:
     cursor = TimingCursor(context)
     entries = [entry for group in groups for entry in _read_group(group, cursor)]
-    if not entries:
+    has_header = any(list_filled_cells(group.header) for group in groups)
+    if not entries or not (has_header or any(entry.timing.has_day for entry in entries)):
         return None
     header_year = re.search(YEAR, " ".join(cell.remainder for cell in groups[0].header))
     return RawSchedule(
