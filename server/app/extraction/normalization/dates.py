@@ -6,6 +6,7 @@ from datetime import date, timedelta
 from app.extraction.normalization.date_order import apply_date_order, detect_date_order
 from app.extraction.normalization.months import fill_missing_months
 from app.extraction.normalization.partial_dates import (
+    DAYS_PER_WEEK,
     MONTHS_PER_YEAR,
     WEEKDAYS,
     PartialDate,
@@ -53,8 +54,10 @@ class DateResolver:
         }
         starts = [span.start for span in partial_spans.values()]
         starts = fill_missing_months(starts, self.capture_date)
-        ends = [span.end for span in partial_spans.values()]
-        month_spans = [PartialSpan(start, end) for start, end in zip(starts, ends, strict=True)]
+        month_spans = [
+            replace(span, start=start)
+            for span, start in zip(partial_spans.values(), starts, strict=True)
+        ]
         starts = fill_missing_years(month_spans, self._printed_year, self.capture_date)
 
         resolved_dates = [self._resolve_relative_date(start) for start, _ in spans]
@@ -86,7 +89,9 @@ class DateResolver:
         start, end = (self._create_partial_date(_get_printed_date(value)) for value in span)
         if start is None:
             return None
-        return PartialSpan(_inherit_from_end(start, end) if end else start, end)
+        starts_week = isinstance(span[0], WeekdayDate | RelativeDate)
+        default_length = DAYS_PER_WEEK - 1 if starts_week else 0
+        return PartialSpan(_inherit_from_end(start, end) if end else start, end, default_length)
 
     def _resolve_relative_date(self, value: RawDate | None) -> ResolvedDate | None:
         match value:

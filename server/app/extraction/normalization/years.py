@@ -19,15 +19,19 @@ _LEAP_DAY_ORDINAL = compute_ordinal(month=2, day=29)
 
 @dataclass(frozen=True)
 class PartialSpan:
-    """A start date that has a month, and the last day of its event or series."""
+    """A start date that has a month, and the last day of its event or series.
+
+    `default_length` is the day count from `start` to the last day where `end` is None.
+    """
 
     start: PartialDate
     end: PartialDate | None
+    default_length: int
 
     @property
     def length(self) -> int:
         if self.end is None:
-            return 0
+            return self.default_length
         if self.end.month is None:
             return max(self.end.day - self.start.day, 0)
         return (self.end.ordinal - self.start.ordinal) % ORDINALS_PER_YEAR

@@ -133,7 +133,8 @@ def _build_days(header_rows: Matrix, day_rows: list[DayRow]) -> list[Day]:
         timing = resolve_in_week(attach_weekday(timing), corner_date)
 
         is_adjacent = bool(days) and days[-1].column_indexes.stop == column_index
-        if is_adjacent and (timing == days[-1].timing or not list_filled_cells(cells)):
+        is_unlabelled = not timing.has_day and not list_filled_cells(cells)
+        if is_adjacent and (is_unlabelled or timing == days[-1].timing):
             days[-1] = Day(days[-1].timing, range(days[-1].column_indexes.start, column_index + 1))
         elif timing.has_day:
             days.append(Day(timing, range(column_index, column_index + 1)))
