@@ -17,6 +17,8 @@ from app.extraction.rule_based.tokens.rule import HAN, compile_pattern
 from app.extraction.rule_based.tokens.tokenizer import ADDRESS_PATTERN, FIELD_SEPARATOR
 
 MIN_WORD_COUNT_BEFORE_SPEAKER = 3
+# Text beyond this length goes to the notes unread, which bounds the cost of one description.
+MAX_SPLIT_LENGTH = 600
 
 COLUMN_BOUNDARY_PATTERN = compile_pattern(r"[|｜•◇]|[ ]·[ ]|(?=📍)|(?<=[ ])(?=@)")
 PART_BOUNDARY_PATTERN = compile_pattern(rf"""(
@@ -25,9 +27,11 @@ PART_BOUNDARY_PATTERN = compile_pattern(rf"""(
     | [ ](?=(?:with[ ]|by[ ])?(?:dr|prof|mrs?|ms)\b)(?<!with[ ])(?<!by[ ])
 )""")
 LOCATION_PREPOSITION_PATTERN = compile_pattern(
-    r"(?:^|[ ])(?:(?P<definite>at[ ]|@[ ]?)|(?:in|on|via)[ ])(?:the[ ])?|^在"
+    r"(?:^|[ ])(?:(?P<definite>at[ ]|@(?!(?-i:[a-z])[\w.]*$)[ ]?)|(?:in|on|via)[ ])(?:the[ ])?|^在"
 )
-SENTENCE_END_PATTERN = re.compile(r"(?<=[a-z]{3})(?<!Prof)(?<!Chap)\. (?=[A-Z])|。")
+SENTENCE_END_PATTERN = re.compile(
+    r"(?<=[a-z]{3})(?<!Prof)(?<!Chap)\. (?=[A-Z])|。|，(?=其中|共\d|请)"
+)
 REMARK_PATTERN = compile_pattern(r"\d:\d|^.{30}")
 COUNTER_PATTERN = compile_pattern(r"[(\#]?\d{1,2}[.)]?")
 TITLE_PREFIX_PATTERN = compile_pattern(r"[a-z]{2,9}[ -]?\#?\d{1,4}[a-z]?")
@@ -52,6 +56,7 @@ def split_description(text: str) -> Description:
 
     The first unlabelled field is the title even if it resembles a room, as "CS 101" and "Gym" do.
     """
+    text, overflow = text[:MAX_SPLIT_LENGTH], text[MAX_SPLIT_LENGTH:].strip()
     parts = _Parts()
     lines = [_read_fields(line, parts) for line in ADDRESS_PATTERN.sub("", text).split("\n")]
     fields = [(value, index == 0) for line in lines for index, value in enumerate(line)]
@@ -64,11 +69,11 @@ def split_description(text: str) -> Description:
             _add_detail(value, parts)
 
     title_parts = _split_title(join_wrapped_texts(parts.titles))
-    notes = [*title_parts.notes, *parts.notes, *ADDRESS_PATTERN.findall(text)]
+    notes = [*title_parts.notes, *parts.notes, *ADDRESS_PATTERN.findall(text), overflow]
     return Description(
         title=clean_field("".join(title_parts.titles)) or None,
         location=", ".join(title_parts.locations + parts.locations) or None,
-        notes="\n".join(notes) or None,
+        notes="\n".join(filter(None, notes)) or None,
     )
 
 

@@ -10,8 +10,10 @@ from app.extraction.rule_based.document import Document
 from app.extraction.rule_based.layouts.lines.event_list import parse_event_list, parse_titled_events
 from app.extraction.rule_based.layouts.lines.flyer import parse_flyer
 from app.extraction.rule_based.layouts.sections import Section, split_sections
+from app.extraction.rule_based.layouts.week_view.grid import convert_week_views
 from app.extraction.rule_based.segments.segment import Segment
 from app.extraction.rule_based.stated_values.heading_dates import find_year
+from app.extraction.rule_based.stated_values.legend import apply_shift_codes
 from app.extraction.rule_based.stated_values.shared_details import (
     apply_class_time,
     apply_venue,
@@ -25,14 +27,16 @@ Value = TypeVar("Value")
 
 def parse_document(document: Document, participant_name: str | None) -> RawSchedule:
     """Transcribe `document`. `participant_name` selects the row or column of a roster."""
-    sections = split_sections(document, participant_name)
+    sections = split_sections(convert_week_views(document), participant_name)
     segments = [segment for section in sections for segment in section.segments]
     tables = [section.table_schedule for section in sections if section.table_schedule]
+    slot_definitions = [item for section in sections for item in section.slot_definitions]
     title = find_document_title(segments)
     term = find_term(segments)
 
     events = list(_parse_sections(_remove_term_statements(sections), title))
     events = apply_venue(apply_class_time(events, segments), segments)
+    events = apply_shift_codes(events, slot_definitions)
     return RawSchedule(
         events=tuple(events),
         title=title,
@@ -41,7 +45,7 @@ def parse_document(document: Document, participant_name: str | None) -> RawSched
         term_start_date=term.start_date or _get_first(table.term_start_date for table in tables),
         term_end_date=term.end_date or _get_first(table.term_end_date for table in tables),
         covered_dates=_join_covered_dates(tables),
-        slot_definitions=tuple(item for section in sections for item in section.slot_definitions),
+        slot_definitions=tuple(slot_definitions),
         participant_names=tuple(name for table in tables for name in table.participant_names),
         is_truncated=document.is_truncated or any(table.is_truncated for table in tables),
     )

@@ -55,6 +55,9 @@ class Timing:
         return bool(self.start_time or self.slot_codes)
 
 
+EMPTY_TIMING = Timing()
+
+
 def collect_timing(tokens: Iterable[Token]) -> Timing:
     """Combine tokens that describe one event. The first token of each type wins."""
     values: dict[str, Any] = {}

@@ -15,21 +15,22 @@ EVENT_NOUN = r"""\b(?:
 )s?\b"""
 CHINESE_EVENT_NOUN = r"""(?:
     会议 | 讲座 | 报告 | 活动 | 考试 | 测验 | 比赛 | [大决初]赛 | 培训 | 典礼 | 仪式 | 沙龙 | 论坛 | 面试 | 答辩
-    | 聚餐 | 体检 | 演出 | 彩排 | 团建 | 放假 | [春秋]游 | [上补]课 | [开例班年晚大聚长动讨谈讲享乐聘员审结周组]会
-)(?![室厅])"""
+    | 门诊 | 聚餐 | 体检 | 演出 | 彩排 | 团建 | 放假 | [春秋]游 | [上补]课 | [开例班年晚大聚长动讨谈讲享乐聘员审结周组]会
+)(?![室厅楼])"""
 COURSE_CODE = (
     r"(?!week|room|hall|unit|day|year)(?-i:[A-Z]{2,5})[ -]?(?!20[1-3]\d)\d{2,4}[a-z]{0,2}\b"
 )
 
 EVENT_NOUN_PATTERN = compile_pattern(rf"{EVENT_NOUN}|{CHINESE_EVENT_NOUN}")
 COURSE_HEADING_PATTERN = compile_pattern(rf"""
-    {COURSE_CODE}(?:[ -]\d{{1,3}})?[\s:–—-]++[a-z]{{3}}
+    {COURSE_CODE}(?:[ -][a-z]?\d\w{{0,2}})?[\s:–—-]++[a-z]{{3}}
     | [a-z][^\d]{{2,60}} (?: [-–][ ]{COURSE_CODE}[ ][-–][ ]\w{{1,4}} | \({COURSE_CODE}\) )$
 """)
 GENERIC_HEADING_PATTERN = compile_pattern(r"""
     (?:(?:my|your|our|the|full|weekly|daily|upcoming|important|key|event|class|course|work)[ ]){0,3}
     (?: schedule | timetable | agenda | program(?:me)? | calendar | itinerary | events | dates | notice
-        | announcement | reminder | invitation | details | week | plans? | fixtures )
+        | announcement | reminder | invitation | details | week | plans? | fixtures | times )
+    | notice[ ]to[ ].{1,30} | .{0,20}confirmation
     | (?:hi|hello|hey|dear)\b.{0,30} | save[ ]the[ ]date | you(?:['’]re|[ ]are)[ ]invited(?:[ ]to)?
     | (?:please[ ])?join[ ]us(?:[ ]for)?
     | (?:重要|会议|活动|讲座|温馨)?(?:通知|公告|提示|提醒|预告|日程|议程|安排|日程安排) | 课程?表 | 邀请函

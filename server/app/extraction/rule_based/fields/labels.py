@@ -17,6 +17,8 @@ class Role(StrEnum):
     METADATA = auto()
 
 
+TIMING_ROLES = (Role.START, Role.END, Role.WHEN, Role.METADATA)
+
 QUALIFIER = r"(?:(?:event|class|course|meeting|exam|appointment|talk|session|seminar)[ ]){0,2}"
 CHINESE_QUALIFIER = r"(?:活动|会议|讲座|报告|上课|授课|考试|比赛|培训|演出|课程|举办|直播|面试|答辩|宣讲|就诊|预约)?"
 LABELS_BY_ROLE = {
@@ -24,11 +26,11 @@ LABELS_BY_ROLE = {
         {QUALIFIER}(?:title|topic|subject) | what | (?:event|course|module|class|activity)(?:[ ]name)?
         | {CHINESE_QUALIFIER}(?:主\s*题|题\s*目|标题|名称|科目) | 课程 | 活动 | 事项
     """,
-    Role.START: r"(?:starts?|begins?)(?:[ ](?:date|time))? | 开始(?:时间|日期)?",
-    Role.END: r"(?:ends?|finish)(?:[ ](?:date|time))? | 结束(?:时间|日期)?",
+    Role.START: r"(?:starts?|begins?|departs)(?:[ ](?:date|time))? | from | 开始(?:时间|日期)?",
+    Role.END: r"(?:ends?|finish(?:es)?|arrives)(?:[ ](?:date|time))? | to | 结束(?:时间|日期)?",
     Role.WHEN: rf"""
         {QUALIFIER}(?:(?:date|day)s?(?:[ ]?(?:and|&|/)[ ]?times?)?|times?) | when
-        | {CHINESE_QUALIFIER}(?:时\s*间|日\s*期)(?:地点|安排)?
+        | {CHINESE_QUALIFIER}(?:时\s*间|日\s*期)(?:地点)?
     """,
     Role.LOCATION: rf"""
         {QUALIFIER}(?:location|venue|place|room|classroom|address|building) | where
@@ -41,7 +43,7 @@ LABELS_BY_ROLE = {
     """,
     Role.NOTE: r"notes? | details | description | cost | price | fee | bring | contact | 备注 | 说明 | 注",
     Role.METADATA: r"""
-        from | to | cc | sent | status | (?:last[ ])?(?:updated|modified|revised)(?:[ ]on)?
+        sent | status | (?:last[ ])?(?:updated|modified|revised)(?:[ ]on)?
         | (?:date[ ])?(?:posted|published|printed|issued|created|generated)(?:[ ]on)?
         | (?:发布|发送|更新|打印|制表|发文)(?:时间|日期)
     """,
@@ -66,6 +68,12 @@ def split_label(text: str) -> tuple[Role | None, str]:
 def is_bare_label(text: str) -> bool:
     """Return whether `text` is a label, with or without its colon, and nothing else."""
     return LEADING_LABEL_PATTERN.fullmatch(f"{text}:") is not None
+
+
+def read_timing_label(text: str) -> Role | None:
+    """Return the role of `text` if it is only a label for a date or time: "Ends", "Posted on"."""
+    role, value = split_label(f"{text.strip().removesuffix(' at')}:")
+    return role if role in TIMING_ROLES and not value else None
 
 
 def split_at_labels(text: str) -> list[str]:

@@ -11,7 +11,7 @@ NUMBERED_ROOM = r"""\b
     \.?(?:[ ]\#?|\#|(?=\d)) (?:[a-z]{0,3}[.-]?\d[\w./-]*+|[a-z]\b(?![ ][a-z]))
 """
 ROOM_CODE = r"(?:[a-z]{1,6}\d?[.-]?\d{1,4}(?:[.-]\d{1,4})?[a-z]?|\d{1,2}[a-z]-?\d{2,4})"
-BUILDING_AND_NUMBER = r"(?-i:[A-Z][A-Z0-9]{1,7}(?:[ ][A-Z])?[ ][A-Z]?\d{1,4}[A-Z]?)"
+BUILDING_AND_NUMBER = r"(?-i:[A-Z][A-Z0-9]{1,7}(?:[ ][A-Z])?[ ][A-Z]?\d{1,4}(?:[.-]\d{1,4})?[A-Z]?)"
 VENUE_NOUN = r"""(?:
     (?:class|board|ball|show|tap)?room | hall | cent(?:er|re) | library | auditorium | gym(?:nasium)?
     | (?:amphi)?theat(?:er|re) | stadium | arena | park | fields? | grounds? | courts? | pitch | pool
@@ -37,7 +37,7 @@ CHINESE_ROOM = rf"(?:{CHINESE_VENUE}|[教区栋座院阶综])[ ]?[(（]?[东西�
 # A field is a location if one of its comma-separated parts matches.
 LOCATION_PATTERN = compile_pattern(rf"""
     (?:^|[,/][ ]?) (?:
-        (?:[^\s,]++[ ]){{0,4}} (?:{VENUE_NOUN}|{NUMBERED_ROOM}) (?:[ ][a-z]?\d[\w.-]*+|[ ][a-z])?
+        (?:[^\s,-]++[ -]){{0,4}} (?:{VENUE_NOUN}|{NUMBERED_ROOM}) (?:[ ][a-z]?\d[\w.-]*+|[ ][a-z])?
         | {NUMBERED_ROOM} (?:[ ][^\s,]++){{1,3}}
         | {ONLINE_SERVICE} (?:[ ](?:meeting|call|webinar|only))? [\d :：-]*+
     ) [ ]? (?:$|[,(/])
@@ -53,7 +53,7 @@ TRAILING_LOCATION_PATTERN = compile_pattern(rf"""
     )$
 """)
 ACTIVITY_PATTERN = compile_pattern(
-    r"\b(?:to|at|in|on|for|with|vs?|visit|tour|meet|clean|escape|group|open)\b|^room$|参观|前往|[闭开]馆"
+    r"\b(?:to|at|in|on|for|with|vs?|visit|tour|meet|clean|escape|group|open|no|hours)\b|^room$|参观|前往|[闭开]馆"
 )
 PLACEHOLDER_PATTERN = compile_pattern(r"tb[acd]|n/a|none|staff|to[ ]be[ ]\w+|无|待定")
 

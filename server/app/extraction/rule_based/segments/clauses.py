@@ -17,7 +17,7 @@ SENTENCE_PUNCTUATION = tuple(".!,:。！，：")
 
 SENTENCE_END_PATTERN = compile_pattern(r"""
     [.!?] (?<!\.\.)(?<!\bdr\.)(?<!\bm[rs]\.)(?<!\bmrs\.)(?<!\bprof\.)(?<!\bst\.)(?<!\bvs\.)(?<!\brm\.)(?<![ ][a-z]\.)
-    [ ]++(?-i:(?=[A-Z])) | [。！？]
+    \s++(?-i:(?=[A-Z])) | [。！？]
 """)
 # In order of strength.
 CLAUSE_END_PATTERNS = (

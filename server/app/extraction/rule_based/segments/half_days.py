@@ -9,21 +9,18 @@ from app.extraction.rule_based.tokens.rule import compile_pattern
 
 MAX_PROGRAMME_GAP_MINUTES = 210
 
-AM_WORD_PATTERN = compile_pattern(r"\b(?:morning|breakfast|sunrise|wake)\b|早[餐饭操读]|起床")
+AM_WORD_PATTERN = compile_pattern(r"\b(?:morning|breakfast|sunrise|wake)\b|上午|早[餐饭操读]|起床")
 PM_WORD_PATTERN = compile_pattern(
-    r"\b(?:afternoon|evening|tonight|night(?![ ]shift)|dinner|supper|drinks)\b|晚[餐饭会宴自]"
+    r"\b(?:afternoon|evening|tonight|night(?![ ]shift)|dinner|supper|drinks)\b|下午|晚[上餐饭会宴自]"
 )
 
 
-def apply_half_day_words(timing: Timing, text: str) -> Timing:
+def apply_half_day_words(timings: list[Timing], text: str) -> list[Timing]:
     """Read "dinner at 7" as 19:00 and "breakfast at 6" as 06:00."""
-    if timing.start_time is None or not timing.is_half_day_assumed:
-        return timing
+    if not any(timing.is_half_day_assumed for timing in timings):
+        return timings
     is_am, is_pm = bool(AM_WORD_PATTERN.search(text)), bool(PM_WORD_PATTERN.search(text))
-    if is_am == is_pm or timing.start_time.hour == NOON_HOUR:
-        return timing
-    hour_shift = 0 if is_pm == (timing.start_time.hour > NOON_HOUR) else NOON_HOUR
-    return replace(_shift_timing(timing, hour_shift, is_ambiguous=False), is_half_day_assumed=False)
+    return timings if is_am == is_pm else [_set_half_day(timing, is_pm) for timing in timings]
 
 
 def apply_previous_time(timing: Timing, previous: Timing) -> Timing:
@@ -34,11 +31,20 @@ def apply_previous_time(timing: Timing, previous: Timing) -> Timing:
     ):
         return timing
     if _follows_closely(previous.start_time, timing.start_time):
-        return _shift_timing(timing, 0, is_ambiguous=previous.start_time.is_ambiguous)
+        is_confirmed = timing.start_time.is_ambiguous and not previous.start_time.is_ambiguous
+        return _shift_timing(timing, 0, is_ambiguous=False) if is_confirmed else timing
     evening_time = _shift_time(timing.start_time, NOON_HOUR, is_ambiguous=True)
-    if previous.is_half_day_assumed and _follows_closely(previous.start_time, evening_time):
+    if _follows_closely(previous.start_time, evening_time):
         return _shift_timing(timing, NOON_HOUR, is_ambiguous=True)
     return timing
+
+
+def _set_half_day(timing: Timing, is_pm: bool) -> Timing:
+    start_time = timing.start_time
+    if start_time is None or start_time.hour == NOON_HOUR or not timing.is_half_day_assumed:
+        return timing
+    hour_shift = 0 if is_pm == (start_time.hour > NOON_HOUR) else NOON_HOUR
+    return replace(_shift_timing(timing, hour_shift, is_ambiguous=False), is_half_day_assumed=False)
 
 
 def _follows_closely(previous: RawTime, time: RawTime) -> bool:

@@ -2,7 +2,7 @@
 
 import re
 
-from app.extraction.rule_based.description import Description
+from app.extraction.rule_based.description import MAX_SPLIT_LENGTH, Description
 from app.extraction.rule_based.fields.cleaning import clean_field, remove_trailing_connector
 from app.extraction.rule_based.fields.event_words import (
     CHINESE_EVENT_NOUN,
@@ -13,6 +13,7 @@ from app.extraction.rule_based.fields.locations import is_location
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
 MIN_SENTENCE_WORD_COUNT = 4
+MAX_ITEM_WORD_COUNT = 15
 
 PRONOUN = r"(?:i|we|you|he|she|they|it|this|that|there|who|which|everyone|let)"
 VERB = r"""(?:
@@ -34,11 +35,11 @@ CHINESE_PHRASE = r"[^\t，。；！？,;!?：:]"
 CHINESE_VERB = r"(?:举办|举行|召开|开展|进行|组织|参加)"
 
 PROSE_PATTERN = compile_pattern(r"""
-    \b(?: (?-i:we|^We|^You|^Our|^I[ '’]|your?|us|our|is|are|was|were|will|has|have|must)
+    \b(?: (?-i:we|^We|^You|^Our|^I[ '’]|your?|us|our|is|are|was|were|will|has|have|must|should)
         | (?-i:WE|YOUR?|IS|ARE|WILL) | please | let['’]?s | don['’]?t | it['’]s | remember )\b
 """)
 CHINESE_PROSE_PATTERN = compile_pattern(
-    rf"[将定拟]于|将在|，.{{20}}.*。|我[们有要]|咱们|大家|请(?!假)(?<![申邀]请)|您|记得|别忘|{CHINESE_VERB}.*[，。]|于.*{CHINESE_VERB}"
+    rf"[将定拟]于|将在|，.{{20,80}}。|我[们有要]|咱们|大家|请(?!假)(?<![申邀]请)|您|记得|别忘|{CHINESE_VERB}.{{0,40}}[，。]|于.{{0,50}}{CHINESE_VERB}"
 )
 # Text about the past, or about something that will not happen.
 NON_EVENT_PATTERN = compile_pattern(r"""
@@ -47,6 +48,11 @@ NON_EVENT_PATTERN = compile_pattern(r"""
     | 昨[天日晚] | 上周 | (?:成立|生|毕业)于 | 曾[任在于获] | 取消 | (?:举[办行]|召开)了
 """)
 
+TASK = r"""
+    \b(?:(?:required|need|have|remember|forget|sure)[ ]to|must(?![ ]be)|please)[ ]
+    (?!note|join|come|arrive) (?P<title>[^\s,.;!?]++(?:[ ](?!to\b|by\b)[^\s,.;!?]++){0,9})
+"""
+DEADLINE_PATTERN = compile_pattern(rf"{TASK}[^\t]{{0,80}}\b(?:by|before)[ ]\t")
 THEME_PATTERN = compile_pattern(
     rf"题[为是][:：]?[ ]?(?P<title>{CHINESE_PHRASE}{{2,60}}?)(?:(?<=[”》])|[，。；,]|$)"
 )
@@ -62,8 +68,7 @@ TITLE_PATTERNS = tuple(
             (?P<title>{NOUN_PHRASE}{COMPLEMENT}?)
             (?<![ ]been)[ ](?:(?P<due>(?:is|are)[ ]due)|{VERB})\b""",
         rf"(?<![\w'’-])(?P<title>(?:{CONTENT_WORD}[ ]){{0,3}}{EVENT_NOUN}{COMPLEMENT}?)",
-        r"""\b(?:(?:required|need|have|remember|forget|sure)[ ]to|must(?![ ]be)|please)[ ]
-            (?!note|join|come|arrive)(?P<title>[^\s,.;!?]++(?:[ ](?!to\b)[^\s,.;!?]++){0,9})""",
+        TASK,
         rf"{CHINESE_VERB}+(?:一[次场个])?(?P<title>(?!的|{CHINESE_VERB}){CHINESE_PHRASE}{{2,40}})",
         rf"(?:^|[，：])(?!我|[现兹拟将定]|学[校院]|公司)(?P<title>{CHINESE_PHRASE}{{2,40}}?)[ ]?(?:[将定拟]*于|[将定]在|安排在|改到|推迟[到至])",
         rf"(?:[\t，：的有楼室馆厅\d]|开(?!会|学))(?P<title>[^\t，。：的有楼室馆厅开在\d]{{0,8}}{CHINESE_EVENT_NOUN})",
@@ -77,14 +82,17 @@ LOCATION_PATTERN = compile_pattern(rf"""
 CHINESE_LOCATION_PATTERN = compile_pattern(rf"""
     (?:(?P<definite>地点[在为是：:]|位于)|在|于(?!\t)|到|前往)[ ]?
     (?P<name>(?:(?!在){CHINESE_PHRASE}){{2,30}}?)
-    (?:(?P<verb>{CHINESE_VERB}|集合|见|开(?![发放])|上课|考试|聚餐|面试|就诊|办理|领取|有)|[\t，。；！,]|$)
+    (?:(?P<verb>{CHINESE_VERB}|集合|见|开(?![发放])|上课|考试|聚餐|面试|就诊|取号|签到|报到|办理|领取|有)|[\t，。；！,]|$)
 """)
 
 
 def is_prose(text: str) -> bool:
-    if CHINESE_PROSE_PATTERN.search(text):
+    word_count = len(text.split())
+    if CHINESE_PROSE_PATTERN.search(text) or (
+        word_count > MAX_ITEM_WORD_COUNT and text.endswith(".")
+    ):
         return True
-    return text.count(" ") + 1 >= MIN_SENTENCE_WORD_COUNT and bool(PROSE_PATTERN.search(text))
+    return word_count >= MIN_SENTENCE_WORD_COUNT and bool(PROSE_PATTERN.search(text))
 
 
 def describes_no_event(sentence: str) -> bool:
@@ -93,12 +101,13 @@ def describes_no_event(sentence: str) -> bool:
 
 def describe_sentence(sentence: str) -> Description:
     """Read `sentence`, from which `remove_tokens` has cut the tokens."""
+    sentence = sentence[:MAX_SPLIT_LENGTH]
     return Description(_find_title(sentence), _find_location(sentence))
 
 
 def _find_title(sentence: str) -> str | None:
-    if theme := THEME_PATTERN.search(sentence):
-        return _read_title(theme)
+    if definite_match := THEME_PATTERN.search(sentence) or DEADLINE_PATTERN.search(sentence):
+        return _read_title(definite_match)
     titles = [
         _read_title(match) for pattern in TITLE_PATTERNS if (match := pattern.search(sentence))
     ]

@@ -7,15 +7,17 @@ from app.extraction.rule_based.description import Description, read_location, sp
 from app.extraction.rule_based.document import Line
 from app.extraction.rule_based.fields.cleaning import clean_field, has_content
 from app.extraction.rule_based.fields.event_words import is_course_heading, is_generic_heading
-from app.extraction.rule_based.fields.labels import Role, split_label
+from app.extraction.rule_based.fields.labels import Role, read_timing_label, split_label
 from app.extraction.rule_based.fields.locations import is_placeholder
 from app.extraction.rule_based.fields.people import is_person
 from app.extraction.rule_based.segments.clauses import Clause, split_clauses
+from app.extraction.rule_based.segments.date_badges import join_date_badges
 from app.extraction.rule_based.segments.month_headings import prefix_month_names
 from app.extraction.rule_based.segments.prose import describe_sentence, describes_no_event
+from app.extraction.rule_based.segments.timestamps import remove_timestamps
 from app.extraction.rule_based.segments.token_groups import collect_group_timings, group_tokens
 from app.extraction.rule_based.segments.wrapping import join_wrapped_lines
-from app.extraction.rule_based.timing import Timing
+from app.extraction.rule_based.timing import EMPTY_TIMING, Timing
 from app.extraction.rule_based.tokens.rule import HAN, LETTER, compile_pattern
 from app.extraction.rule_based.tokens.token_types import MonthToken, Token
 from app.extraction.rule_based.tokens.tokenizer import FIELD_SEPARATOR, remove_tokens
@@ -23,14 +25,10 @@ from app.extraction.rule_based.tokens.tokenizer import FIELD_SEPARATOR, remove_t
 MIN_HEADING_PROMINENCE = 1.1
 # Text sizes measured on a page vary by about a fifth within one font size.
 MIN_MEASURED_HEADING_PROMINENCE = 1.25
-EMPTY_TIMING = Timing()
 
 WORD_PATTERN = compile_pattern(rf"{LETTER}|{HAN}|[^\x00-\u036f\u2000-\u2bff]")
-CHAT_PREFIX_PATTERN = compile_pattern(r"""
-    ^\[[\d/.,: -]{10,22}(?:[ap]m)?\][ ][^:]{1,30}:[ ] | ^on[ ].{10,120}[ ]wrote:$
-""")
 FILLER_PATTERN = compile_pattern(r"""
-    day[ ]?\w{1,5}(?<!off) | 第.天 | all[ -]day | 全天 | [上下]午 | morning | afternoon | evening
+    day[ ]?\w{1,5}(?<!off) | 第.天 | all[ -]day | 全天 | [上下]午 | 晚上 | morning | afternoon | evening
     | [\d.]+[ ]?(?:hours?|hrs?|h|min(?:ute)?s?) | week
 """)
 
@@ -103,27 +101,36 @@ class Segment:
         if location is None or (self.timings and split_description(text).location):
             return None
         may_be_title = self.timings or self.line.starts_paragraph or self.is_heading
-        return Description(location if may_be_title else None, location)
+        return Description(text if may_be_title and location == text else None, location)
 
 
 def build_segments(lines: list[Line]) -> list[Segment]:
+    for prepare_lines in (
+        remove_timestamps,
+        join_date_badges,
+        join_wrapped_lines,
+        prefix_month_names,
+    ):
+        lines = prepare_lines(lines)
     return [
         _build_segment(clause, line, starts_line=index == 0)
-        for line in prefix_month_names(join_wrapped_lines(lines))
-        for index, clause in enumerate(split_clauses(CHAT_PREFIX_PATTERN.sub("", line.text)))
+        for line in lines
+        for index, clause in enumerate(split_clauses(line.text))
     ]
 
 
 def _build_segment(clause: Clause, line: Line, *, starts_line: bool) -> Segment:
     text = clause.text.strip()
-    role, _ = split_label(text)
     groups = group_tokens(clause.text, clause.tokens)
     tokens = [token for group in groups for token in group]
     remainder = remove_tokens(clause.text, tokens).strip(" ")
+    role = split_label(text)[0] or (read_timing_label(remainder) if tokens else None)
     is_sentence = role is None and clause.is_prose
     is_ignored = role is Role.METADATA or (is_sentence and describes_no_event(remainder))
+    if text != line.text:
+        line = replace(line, text=text, starts_paragraph=line.starts_paragraph and starts_line)
     return Segment(
-        line=replace(line, text=text, starts_paragraph=line.starts_paragraph and starts_line),
+        line=line,
         role=role,
         tokens=tokens,
         timings=[] if is_ignored else collect_group_timings(clause.text, groups),

@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from app.extraction.raw_schedule import RelativeDate
 from app.extraction.rule_based.segments.half_days import apply_half_day_words
-from app.extraction.rule_based.timing import Timing, collect_timing, merge_timings
+from app.extraction.rule_based.timing import EMPTY_TIMING, Timing, collect_timing, merge_timings
 from app.extraction.rule_based.tokens.merging import RESCHEDULING_PATTERN
 from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.extraction.rule_based.tokens.token_types import (
@@ -54,13 +54,16 @@ def group_tokens(text: str, tokens: list[Token]) -> list[list[Token]]:
 def collect_group_timings(text: str, groups: list[list[Token]]) -> list[Timing]:
     """Return a timing for each group. In "3 and 10 March, 7pm" the groups share the time."""
     timings = [_collect_group_timing(group) for group in groups]
+    if timings and timings[0].time_zone:
+        # "9am PT / 12pm ET" is one time.
+        timings = [timing for timing in timings if timing.time_zone in (None, timings[0].time_zone)]
     for index in range(1, len(timings)):
         timings[index] = _complete_timing(timings[index], timings[index - 1])
     if len(timings) > 1 and RESCHEDULING_PATTERN.search(text):
         return timings[-1:]
     for index in reversed(range(len(timings) - 1)):
         timings[index] = _complete_timing(timings[index], timings[index + 1])
-    return [apply_half_day_words(timing, text) for timing in timings if timing != Timing()]
+    return apply_half_day_words([timing for timing in timings if timing != EMPTY_TIMING], text)
 
 
 def _collect_group_timing(group: list[Token]) -> Timing:

@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from app.extraction.rule_based.description import join_wrapped_texts
 from app.extraction.rule_based.document import Line
-from app.extraction.rule_based.fields.labels import is_bare_label, split_label
+from app.extraction.rule_based.fields.labels import is_bare_label, read_timing_label, split_label
 from app.extraction.rule_based.segments.prose import is_prose
 from app.extraction.rule_based.tokens.named_dates import DAY, MONTH_NAME
 from app.extraction.rule_based.tokens.rule import compile_pattern
@@ -21,8 +21,10 @@ OPEN_END_PATTERN = compile_pattern(r"""
 """)
 SENTENCE_END_PATTERN = compile_pattern(r"[.!?:。！？：；]$")
 RANGE_END_PATTERN = compile_pattern(r"(?:to|until|[-–—~至])[ ]?\d")
-ITEM_START_PATTERN = compile_pattern(rf"\d|{WEEKDAY}|{MONTH_NAME}|.{{1,20}}[:：]")
-# A calendar icon stacks its parts: "Mon" / "6", "MAR" / "14".
+TIMING_START_PATTERN = compile_pattern(rf"\d|{WEEKDAY}|{MONTH_NAME}|[上下]午|晚上")
+LABEL_START_PATTERN = compile_pattern(r"\D{1,20}[:：]")
+BEFORE_TIMING_PATTERN = compile_pattern(rf"(?:,|[ ]on|于|{MONTH_NAME}|{WEEKDAY})$")
+# A flyer may print each part of a date on its own line.
 STACKED_DATE_PATTERN = compile_pattern(rf"""
     {WEEKDAY},?[ ]{DAY} | (?:{WEEKDAY},?[ ])? (?: {MONTH_NAME}[ ]{DAY} | {DAY}[ ]{MONTH_NAME} )
 """)
@@ -49,11 +51,17 @@ def _join_texts(first: Line, second: Line) -> str | None:
     """Return the joined text, or None if `second` does not continue `first`."""
     if len(first.text) > MAX_JOINED_LENGTH or split_label(f"{second.text}:")[0]:
         return None
-    if is_bare_label(first.text):
+    if _is_label_of(first.text, second.text):
         return f"{first.text.rstrip(':：')}: {second.text}"
     if STACKED_DATE_PATTERN.fullmatch(f"{first.text} {second.text}") or _is_wrapped(first, second):
         return join_wrapped_texts([first.text, second.text])
     return None
+
+
+def _is_label_of(text: str, next_text: str) -> bool:
+    if not is_bare_label(text):
+        return False
+    return read_timing_label(text) is None or TIMING_START_PATTERN.match(next_text) is not None
 
 
 def _is_wrapped(first: Line, second: Line) -> bool:
@@ -62,13 +70,14 @@ def _is_wrapped(first: Line, second: Line) -> bool:
     has_open_bracket = first.text.count("(") > first.text.count(")") and ")" in second.text
     if has_open_bracket or RANGE_END_PATTERN.match(second.text):
         return True
-    if OPEN_END_PATTERN.search(first.text[-MIN_WRAPPED_LINE_SIZE:]):
+    line_end = first.text[-MIN_WRAPPED_LINE_SIZE:]
+    if OPEN_END_PATTERN.search(line_end):
         return True
     size = len(first.text.encode(errors="replace"))
     if size < MIN_WRAPPED_LINE_SIZE or SENTENCE_END_PATTERN.match(first.text[-1]):
         return False
-    if ITEM_START_PATTERN.match(second.text):
-        return first.text.endswith((",", " on", "于")) and is_prose(first.text)
+    if TIMING_START_PATTERN.match(second.text) or LABEL_START_PATTERN.match(second.text):
+        return bool(BEFORE_TIMING_PATTERN.search(line_end)) and is_prose(first.text)
     if second.text[:1].islower() and not first.text.islower():
         return True
     return size >= MIN_FULL_LINE_SIZE and not first.text[-1].isdigit() and is_prose(first.text)

@@ -1,10 +1,11 @@
-"""Applies what headings say of dates ("Fall 2025", "March", "Day 2") to the segments below."""
+"""Applies what headings say of dates ("Fall 2025", "Day 2", "Evening") to the segments below."""
 
 from dataclasses import dataclass, replace
 from itertools import zip_longest
 
 from app.extraction.raw_schedule import CalendarDate, NumericDate, RawDate, RelativeDate
 from app.extraction.rule_based.fields.labels import Role
+from app.extraction.rule_based.segments.half_days import apply_half_day_words
 from app.extraction.rule_based.segments.segment import Segment
 from app.extraction.rule_based.tokens.named_dates import YEAR
 from app.extraction.rule_based.tokens.numbers import SMALL_NUMBER, parse_number
@@ -23,6 +24,9 @@ UNRELATED_YEAR_PATTERN = compile_pattern(r"""
 SEASON_PATTERN = compile_pattern(
     r"\b(?:(?P<first_half>spring|winter)|summer|fall|autumn|term|semester)\b"
 )
+HALF_DAY_HEADING_PATTERN = compile_pattern(
+    r"\s*(?:(?:morning|afternoon|evening)(?:[ ]session)?|[上下]午|晚上)[:：]?"
+)
 DAY_NUMBER_PATTERN = compile_pattern(rf"(?:day[ ]?|第(?=.天))(?P<number>{SMALL_NUMBER})")
 
 
@@ -33,6 +37,7 @@ class HeadingDates:
     month: int | None = None
     year: int | None = None
     is_first_half_year: bool = False
+    half_day_heading: str = ""
     first_date: CalendarDate | NumericDate | None = None
 
     def complete_segments(self, segments: list[Segment]) -> list[Segment]:
@@ -43,7 +48,7 @@ class HeadingDates:
                 segment = self._complete_dates(segment)
             elif not segment.timing.has_day and not (next_segment and next_segment.timing.has_day):
                 segment = self._convert_day_number(segment, completed_segments[-1:])
-            completed_segments.append(segment)
+            completed_segments.append(self._apply_half_day(segment))
         return completed_segments
 
     def _read_heading(self, segment: Segment) -> None:
@@ -54,6 +59,16 @@ class HeadingDates:
             self.month = month.month if month else None
             self.year = year
             self.is_first_half_year = bool(season and season["first_half"])
+
+    def _apply_half_day(self, segment: Segment) -> Segment:
+        heading = HALF_DAY_HEADING_PATTERN.fullmatch(segment.remainder)
+        if heading or segment.timing.has_day:
+            self.half_day_heading = heading[0] if heading else ""
+        if not self.half_day_heading:
+            return segment
+        return replace(
+            segment, timings=apply_half_day_words(segment.timings, self.half_day_heading)
+        )
 
     def _complete_dates(self, segment: Segment) -> Segment:
         dates = [self._complete_date(timing.date) for timing in segment.timings]

@@ -1,8 +1,9 @@
 """Reads a legend of period or shift times: 第1节 08:00-08:45, "N = Night 19:00-07:00"."""
 
+from dataclasses import replace
 from itertools import groupby
 
-from app.extraction.raw_schedule import SlotDefinition
+from app.extraction.raw_schedule import RawEvent, SlotDefinition
 from app.extraction.rule_based.fields.cleaning import clean_field
 from app.extraction.rule_based.segments.segment import Segment
 from app.extraction.rule_based.tokens.rule import compile_pattern
@@ -11,6 +12,7 @@ LEGEND_LABEL = r"(?:(?:key|legend|codes|shifts|(?:shift|period)[ ](?:times|codes
 SHIFT_NAME = (
     r"(?:(?:long[ ])?day|night|early|late|morning|afternoon|evening|mid|twilight)s?(?:[ ]shift)?"
 )
+SHIFT_CODE_PATTERN = compile_pattern(rf"{SHIFT_NAME}|[den]|ld?|[早中晚白夜]班")
 LEGEND_TEXT_PATTERN = compile_pattern(rf"""
     {LEGEND_LABEL}?
     (?: p?(?P<number>\d\d?) | (?P<code>{SHIFT_NAME}|[a-z]{{1,2}}\d?|[早中晚白夜]班?) (?:[ =:(–-]+{SHIFT_NAME}\)?)? )?
@@ -29,6 +31,18 @@ def extract_legend(segments: list[Segment]) -> tuple[list[SlotDefinition], list[
         else:
             other_segments += run
     return definitions, other_segments
+
+
+def apply_shift_codes(events: list[RawEvent], definitions: list[SlotDefinition]) -> list[RawEvent]:
+    """Mark "11 Jan N" as a shift, so that it does not become an all-day event."""
+    defined_codes = {item.code.lower() for item in definitions if not item.code.isdigit()}
+    marked_events = []
+    for event in events:
+        title = event.title or ""
+        is_code = title.lower() in defined_codes or SHIFT_CODE_PATTERN.fullmatch(title)
+        is_shift = is_code and not (event.start_time or event.slot_codes)
+        marked_events.append(replace(event, slot_codes=(title,)) if is_shift else event)
+    return marked_events
 
 
 def _read_definitions(segment: Segment) -> list[SlotDefinition]:

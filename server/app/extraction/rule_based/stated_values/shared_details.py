@@ -6,13 +6,13 @@ from itertools import takewhile
 from app.extraction.raw_schedule import RawEvent
 from app.extraction.rule_based.fields.labels import Role
 from app.extraction.rule_based.segments.segment import Segment
-from app.extraction.rule_based.timing import Timing
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
 # Fewer dated rows than this are exams and deadlines rather than a list of the class meetings.
 MIN_CLASS_MEETING_COUNT = 4
 
 CLASS_TIME_PATTERN = compile_pattern(r"\b(?:class(?:es)?|lectures?|meets?|meetings?|times?)\b|时间")
+ALL_EVENTS_PATTERN = compile_pattern(r"^(?:(?:all|each)[ ]|times?:|(?:上课)?时间[:：])")
 NOT_A_MEETING_PATTERN = compile_pattern(
     r"\b(?:no[ ](?:class|lecture)|holiday|break|recess|final[ ]exam|deadline)|^[^,;(]*\bdue$|放假|停课"
 )
@@ -40,24 +40,26 @@ def apply_venue(events: list[RawEvent], segments: list[Segment]) -> list[RawEven
 
 def apply_class_time(events: list[RawEvent], segments: list[Segment]) -> list[RawEvent]:
     """Give the dated rows of a syllabus its class time, in place of the weekly series."""
-    class_times = [
-        timing for segment in segments if _states_class_time(segment) for timing in segment.timings
-    ]
-    is_unique = len({(timing.start_time, timing.end_time) for timing in class_times}) == 1
-    if not is_unique or sum(map(_is_class_meeting, events)) < MIN_CLASS_MEETING_COUNT:
+    statements = list(filter(_states_class_time, segments))
+    times = {(item.start_time, item.end_time) for segment in statements for item in segment.timings}
+    if len(times) != 1:
         return events
-    class_time = class_times[0]
+    statement = statements[0]
+    min_meeting_count = MIN_CLASS_MEETING_COUNT if statement.timing.weekdays else 1
+    if sum(map(_is_class_meeting, events)) < min_meeting_count:
+        return events
     return [
-        _add_class_time(event, class_time)
+        _add_class_time(event, statement) if _is_class_meeting(event) else event
         for event in events
-        if not (event.recurrence and event.start_time == class_time.start_time)
+        if event.date or event.start_time != statement.timing.start_time
     ]
 
 
 def _states_class_time(segment: Segment) -> bool:
-    timing = segment.timing
-    is_weekly_time = bool(timing.weekdays and timing.start_time) and timing.date is None
-    return is_weekly_time and CLASS_TIME_PATTERN.search(segment.remainder) is not None
+    if segment.timing.start_time is None or segment.timing.date:
+        return False
+    pattern = CLASS_TIME_PATTERN if segment.timing.weekdays else ALL_EVENTS_PATTERN
+    return pattern.search(segment.remainder) is not None
 
 
 def _is_class_meeting(event: RawEvent) -> bool:
@@ -66,7 +68,11 @@ def _is_class_meeting(event: RawEvent) -> bool:
     return not NOT_A_MEETING_PATTERN.search(event.title or "")
 
 
-def _add_class_time(event: RawEvent, class_time: Timing) -> RawEvent:
-    if not _is_class_meeting(event):
-        return event
-    return replace(event, start_time=class_time.start_time, end_time=class_time.end_time)
+def _add_class_time(event: RawEvent, statement: Segment) -> RawEvent:
+    return replace(
+        event,
+        start_time=statement.timing.start_time,
+        end_time=statement.timing.end_time,
+        time_zone=event.time_zone or statement.timing.time_zone,
+        location=event.location or statement.description.location,
+    )

@@ -14,9 +14,16 @@ MAX_OPENING_LINE_COUNT = 3
 MAX_OPENING_TITLE_LENGTH = 100
 # A logo or an initial is often the largest text, so shorter texts count for less.
 FULL_WEIGHT_SIZE = 12
+# So does the name of a series or an institution, printed above the event's own title.
+SERIES_NAME_WEIGHT = 0.65
+MAX_NOISE_LENGTH = 3
+MIN_SHORT_TEXT_CONFIDENCE = 0.95
 
 NOTICE_TITLE_PATTERN = compile_pattern(
     r".*?关于(?:举办|举行|召开|开展|组织)?(?P<title>.{2,}?)的?(?:通知|公告)"
+)
+SERIES_NAME_PATTERN = compile_pattern(
+    r"\b(?:series|university|department)\b|系列|讲坛|(?:大学|学院)$"
 )
 PRESENTER_PATTERN = compile_pattern(
     r"\b(?:presents?|(?:presented|hosted|sponsored)[ ]by|invites?)\b"
@@ -54,23 +61,32 @@ def find_opening_title(segments: list[Segment]) -> str | None:
 
 
 def _is_display_text(segment: Segment) -> bool:
-    if not segment.is_heading or segment.role or segment.timing.has_day or segment.timing.has_time:
+    timing = segment.timing
+    if not segment.is_heading or segment.role or timing.date or timing.has_time:
         return False
     text = clean_field(segment.remainder)
-    return bool(text) and not is_generic_heading(text) and not PRESENTER_PATTERN.search(text)
+    # A drawing is often recognised as a few characters.
+    is_noise = len(text) <= MAX_NOISE_LENGTH and segment.line.confidence < MIN_SHORT_TEXT_CONFIDENCE
+    return len(text) > 1 and not (
+        is_noise or is_generic_heading(text) or PRESENTER_PATTERN.search(text)
+    )
 
 
 def _continues_block(block: list[Segment], segment: Segment) -> bool:
     """Only text on a page wraps; two Markdown headings in a row are two headings."""
     if segment.line.box is None or len(block) >= MAX_TITLE_LINE_COUNT:
         return False
-    return have_similar_prominence(block[0].line, segment.line)
+    is_one_word = len(block) == 1 and block[0].line.text.isascii() and " " not in block[0].line.text
+    return have_similar_prominence(block[-1].line, segment.line) or (
+        is_one_word and not segment.is_prose
+    )
 
 
 def _weigh_block(block: list[Segment]) -> float:
-    size = len(_join_block(block).encode(errors="replace"))
-    prominence = max(segment.line.prominence for segment in block)
-    return prominence * math.sqrt(min(size / FULL_WEIGHT_SIZE, 1))
+    text = _join_block(block)
+    length_weight = math.sqrt(min(len(text.encode(errors="replace")) / FULL_WEIGHT_SIZE, 1))
+    series_weight = SERIES_NAME_WEIGHT if SERIES_NAME_PATTERN.search(text) else 1
+    return max(segment.line.prominence for segment in block) * length_weight * series_weight
 
 
 def _join_block(block: list[Segment]) -> str:

@@ -34,6 +34,7 @@ class ClockReading:
     hour: int
     minute: int
     is_definite: bool
+    is_24_hour_format: bool = False
 
 
 def parse_clock_reading(text: str) -> ClockReading | None:
@@ -45,7 +46,7 @@ def parse_clock_reading(text: str) -> ClockReading | None:
     if hour > HOURS_PER_DAY or minute >= MINUTES_PER_HOUR:
         return None
     if hour > NOON_HOUR:
-        return ClockReading(hour % HOURS_PER_DAY, minute, is_definite=True)
+        return ClockReading(hour % HOURS_PER_DAY, minute, is_definite=True, is_24_hour_format=True)
     is_pm = _read_is_pm(text, hour % NOON_HOUR)
     if is_pm is None:
         return ClockReading(hour, minute, is_definite=hour_text[0] in "0零")
@@ -61,6 +62,8 @@ def resolve_time(reading: ClockReading) -> RawTime:
 
 def resolve_time_range(start: ClockReading, end: ClockReading) -> tuple[RawTime, RawTime]:
     """Give an indefinite end of the range the half of the day that makes the range shortest."""
+    if end.is_24_hour_format:
+        start = replace(start, is_definite=True)
     if end.is_definite and not start.is_definite:
         end_time = resolve_time(end)
         start_time = min(_list_candidates(start), key=lambda time: count_minutes(time, end_time))

@@ -39,9 +39,10 @@ def merge_tokens(text: str, tokens: list[Token]) -> list[Token]:
     merged_days: list[Token] = []
     for token in tokens:
         day = _merge_same_day(text, merged_days[-1], token) if merged_days else None
-        if day:
-            merged_days.pop()
-        merged_days.append(day or token)
+        if day and not _ends_with_plain_range(text, merged_days):
+            merged_days[-1] = day
+        else:
+            merged_days.append(token)
     if tokens and RESCHEDULING_PATTERN.search(text):
         # "Moved from 3 March to 5 March" and "moved from 2pm to 4pm" are not ranges.
         return [_keep_new_time(text, token) for token in merged_days]
@@ -52,6 +53,16 @@ def merge_tokens(text: str, tokens: list[Token]) -> list[Token]:
         merged[-2:] = _merge_date_range(text, merged[-2:])
         merged[-4:] = _merge_date_time_range(text, merged[-4:])
     return [_convert_until_date(text, token) for token in merged]
+
+
+def _ends_with_plain_range(text: str, tokens: list[Token]) -> bool:
+    """A weekday after a range that names none ("1 Mar - 30 Apr Tue") states a series."""
+    match _merge_date_range(text, tokens[-2:])[-1]:
+        case DateToken(date=CalendarDate(weekday=None) | NumericDate(weekday=None)) as token:
+            return token.end_date is not None and not text[
+                token.end : token.end + 2
+            ].strip().startswith("(")
+    return False
 
 
 def _keep_new_time(text: str, token: Token) -> Token:
@@ -72,17 +83,16 @@ def _merge_same_day(text: str, first: Token, second: Token) -> DateToken | None:
     if not isinstance(printed, DateToken) or isinstance(printed.date, WeekdayDate | RelativeDate):
         return None
     is_parenthesized = "(" in text[first.end : second.start] and text.startswith(")", second.end)
-    merged = replace(printed, start=first.start, end=second.end + is_parenthesized)
-    # A weekday after a range ("1 Mar - 30 Apr Tue") states a series.
+    span = (first.start, second.end + is_parenthesized)
     accepts_weekday = printed.date.weekday is None and (printed is second or not printed.end_date)
     match other:
         case DateToken(date=RelativeDate()):
-            return merged
+            return DateToken(*span, printed.date, printed.end_date)
         case (
             DateToken(date=WeekdayDate(weekday=weekday))
             | WeekdayToken(weekdays=[weekday], is_recurring=False)
         ) if accepts_weekday:
-            return replace(merged, date=replace(printed.date, weekday=weekday))
+            return DateToken(*span, replace(printed.date, weekday=weekday), printed.end_date)
     return None
 
 

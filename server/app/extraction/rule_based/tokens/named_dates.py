@@ -138,11 +138,12 @@ def _build_month(match: re.Match[str]) -> list[MonthToken]:
     return [MonthToken(*match.span(), month, parse_year(match["year"]))]
 
 
+MONTH_TRIGGER = re.compile("|".join(MONTH_PREFIXES))
 NAMED_DATE_RULES = (
-    Rule(HYPHENATED_PATTERN, _build_dates),
-    Rule(MONTH_FIRST_PATTERN, _build_month_first_dates),
-    Rule(DAY_FIRST_PATTERN, _build_day_first_dates),
-    Rule(CHINESE_DATE_PATTERN, _build_dates),
-    Rule(ENGLISH_MONTH_PATTERN, _build_month),
-    Rule(CHINESE_MONTH_PATTERN, _build_month),
+    Rule(HYPHENATED_PATTERN, _build_dates, re.compile(r"\d[-/][a-z]")),
+    Rule(MONTH_FIRST_PATTERN, _build_month_first_dates, MONTH_TRIGGER),
+    Rule(DAY_FIRST_PATTERN, _build_day_first_dates, MONTH_TRIGGER),
+    Rule(CHINESE_DATE_PATTERN, _build_dates, re.compile(r"月")),
+    Rule(ENGLISH_MONTH_PATTERN, _build_month, MONTH_TRIGGER),
+    Rule(CHINESE_MONTH_PATTERN, _build_month, re.compile(r"月")),
 )

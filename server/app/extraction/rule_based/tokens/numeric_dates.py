@@ -54,7 +54,7 @@ DAY_OF_MONTH_PATTERN = compile_pattern(rf"""
     (?<={WEEKDAY_MASK}) [.,]?{SPACE}(?:the\s)? ({DAY_NUMBER})(?:{ORDINAL_SUFFIX}(?!\s(?:floor|grade|period))|[日号])?
         {NUMBER_END}{WORD_END}(?!{HAN}|[-,]\d)
     | ^{SPACE} ({DAY_NUMBER})(?:{ORDINAL_SUFFIX})? (?=[\s,(]{{1,3}}{WEEKDAY_MASK})
-    | \bthe\s ({DAY_NUMBER}){ORDINAL_SUFFIX} (?!\s(?!at\b|from\b|in\b|for\b|to\b|and\b)[a-z])
+    | (?:(?<=\bon\s)|(?<=\bby\s)|(?<=\bto\s)|(?<=from\s)|(?<=til\s)) the\s ({DAY_NUMBER}){ORDINAL_SUFFIX} (?!\s(?!at\b|from\b|in\b|for\b|to\b|and\b)[a-z])
     | {NUMBER_START} ({DAY_NUMBER}) (?:日(?!{HAN})|[日号](?=[\s,(]{{0,2}}[{WEEKDAY_MASK}{TIME_MASK}]))
 """)
 
@@ -82,10 +82,14 @@ def _build_day_of_month(match: re.Match[str]) -> list[DateToken]:
     return [DateToken(*match.span(), CalendarDate(int(day)))]
 
 
-YEAR_FIRST_RULE = Rule(YEAR_FIRST_PATTERN, _build_year_first_date)
+YEAR_FIRST_RULE = Rule(YEAR_FIRST_PATTERN, _build_year_first_date, re.compile(r"\d\d\d\d[-/.]"))
 NUMERIC_DATE_RULES = (
-    Rule(SLASHED_PATTERN, _build_numeric_date),
-    Rule(DOTTED_PATTERN, _build_numeric_date),
-    Rule(BEFORE_CHINESE_WEEKDAY_PATTERN, _build_year_first_date),
+    Rule(SLASHED_PATTERN, _build_numeric_date, re.compile(r"/\d")),
+    Rule(DOTTED_PATTERN, _build_numeric_date, re.compile(r"[.-]\d\d?[.-]")),
+    Rule(
+        BEFORE_CHINESE_WEEKDAY_PATTERN,
+        _build_year_first_date,
+        re.compile(r"[.-]\d\d?[ (]{0,2}[日号周週星礼上中下晚]"),
+    ),
 )
-DAY_OF_MONTH_RULE = Rule(DAY_OF_MONTH_PATTERN, _build_day_of_month)
+DAY_OF_MONTH_RULE = Rule(DAY_OF_MONTH_PATTERN, _build_day_of_month, re.compile(r"\d"))

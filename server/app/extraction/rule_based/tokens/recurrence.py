@@ -56,7 +56,9 @@ def _build_frequency(match: re.Match[str]) -> list[FrequencyToken]:
 
 
 RECURRENCE_RULES = (
-    Rule(UNSUPPORTED_PATTERN, _build_unsupported),
-    Rule(FORTNIGHTLY_PATTERN, _build_fortnightly),
-    Rule(FREQUENCY_PATTERN, _build_frequency),
+    Rule(
+        UNSUPPORTED_PATTERN, _build_unsupported, re.compile(r"every|month|year|annual|quarter|每")
+    ),
+    Rule(FORTNIGHTLY_PATTERN, _build_fortnightly, re.compile(r"every|week|fortnight|alternat|隔")),
+    Rule(FREQUENCY_PATTERN, _build_frequency, re.compile(r"every|each|ly|每")),
 )

@@ -43,8 +43,8 @@ def _build_relative_weekday(match: re.Match[str]) -> list[DateToken]:
 
 
 RELATIVE_DATE_RULES = (
-    Rule(RELATIVE_DAY_PATTERN, _build_relative_day),
-    Rule(ENGLISH_WEEKDAY_PATTERN, _build_relative_weekday),
-    Rule(WEEK_AFTER_WEEKDAY_PATTERN, _build_relative_weekday),
-    Rule(WEEK_BEFORE_WEEKDAY_PATTERN, _build_relative_weekday),
+    Rule(RELATIVE_DAY_PATTERN, _build_relative_day, re.compile(r"to[dnm]|tmr|this|[今明后]")),
+    Rule(ENGLISH_WEEKDAY_PATTERN, _build_relative_weekday, re.compile(r"this|next|coming")),
+    Rule(WEEK_AFTER_WEEKDAY_PATTERN, _build_relative_weekday, re.compile(r"week")),
+    Rule(WEEK_BEFORE_WEEKDAY_PATTERN, _build_relative_weekday, re.compile(r"week|[下本这]")),
 )

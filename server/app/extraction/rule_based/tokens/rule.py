@@ -31,10 +31,15 @@ CONTEXT_LENGTH = 24
 
 @dataclass(frozen=True)
 class Rule:
-    """`build_tokens` returns no tokens to reject a match, which later rules may then claim."""
+    """`build_tokens` returns no tokens to reject a match, which later rules may then claim.
+
+    `trigger` is a fast pattern that finds a part of every match in lower-case text. The tokenizer
+    skips the rule if the trigger is absent.
+    """
 
     pattern: re.Pattern[str]
     build_tokens: Callable[[re.Match[str]], Sequence[Token]]
+    trigger: re.Pattern[str]
 
 
 def compile_pattern(pattern: str) -> re.Pattern[str]:

@@ -38,7 +38,7 @@ WEEK_GROUP = rf"""
 WEEK_GROUP_PATTERN = compile_pattern(WEEK_GROUP)
 # 共16周 and 两周 are durations.
 CHINESE_WEEKS_PATTERN = compile_pattern(rf"""
-    (?:(?=第)|(?=\d){NUMBER_START}(?<![共期续每前])(?<!\d[-,])) {WEEK_GROUP} (?:[,、][ ]?{WEEK_GROUP}){{0,9}}
+    (?:(?=第)|(?=\d){NUMBER_START}(?<![共期续每前])(?<!\d-)(?<!\b\d,)(?<!\b\d\d,)) {WEEK_GROUP} (?:[,、][ ]?{WEEK_GROUP}){{0,9}}
 """)
 LABELLED_WEEKS_PATTERN = compile_pattern(rf"""
     (?:\b(?:(?:odd|even)[ ])?(?:weeks?|wks?\.?)|周次) :?[ ]? {ENGLISH_NUMBER_LIST}
@@ -95,8 +95,8 @@ def _build_periods(match: re.Match[str]) -> list[PeriodToken]:
 
 
 WEEK_RULES = (
-    Rule(CHINESE_WEEKS_PATTERN, _build_week_numbers),
-    Rule(LABELLED_WEEKS_PATTERN, _build_week_numbers),
-    Rule(WEEK_PARITY_PATTERN, _build_week_parity),
+    Rule(CHINESE_WEEKS_PATTERN, _build_week_numbers, re.compile(r"[周单双]")),
+    Rule(LABELLED_WEEKS_PATTERN, _build_week_numbers, re.compile(r"week|wk|周次")),
+    Rule(WEEK_PARITY_PATTERN, _build_week_parity, re.compile(r"week|[单双]周")),
 )
-PERIOD_RULE = Rule(PERIODS_PATTERN, _build_periods)
+PERIOD_RULE = Rule(PERIODS_PATTERN, _build_periods, re.compile(r"节|period"))

@@ -14,8 +14,10 @@ from app.extraction.rule_based.tokens.rule import (
 from app.extraction.rule_based.tokens.token_types import TimeZoneToken
 
 IANA_NAMES = available_timezones()
-# CST and IST are left out: each is in common use for several unrelated zones.
+# CST and IST each name several zones. The normalizer flags a name that is not an IANA name.
 ALIASES_BY_ZONE = {
+    "CST": "cst",
+    "IST": "ist",
     "UTC": "utc gmt",
     "America/New_York": "et est edt eastern 美东 美国东部 纽约",
     "America/Chicago": "ct cdt central",
@@ -53,7 +55,7 @@ ZONE_CUE_PATTERN = compile_pattern(
 )
 # "10:00 Central Park" and "3pm PT session" name no zone.
 NAME_CONTINUATION_PATTERN = compile_pattern(r"\.?[ ](?!(?:on|at|in|via|for|to|and|with)\b)[a-z]")
-ABBREVIATION_PATTERN = compile_pattern(r"utc|[a-z]{2,3}t|et")
+ABBREVIATION_PATTERN = compile_pattern(r"utc|et|[a-z]{2,3}t")
 
 
 def _build_iana_name(match: re.Match[str]) -> list[TimeZoneToken]:
@@ -66,7 +68,7 @@ def _build_offset(match: re.Match[str]) -> list[TimeZoneToken]:
         return [TimeZoneToken(*match.span(), "Asia/Kolkata")]
     # The sign of an Etc/GMT name is the inverse of its UTC offset.
     name = f"Etc/GMT{-hours:+d}" if hours else "UTC"
-    return [TimeZoneToken(*match.span(), name)] if name in IANA_NAMES and not minutes else []
+    return [TimeZoneToken(*match.span(), match[0] if minutes else name)]
 
 
 def _is_zone_alias(match: re.Match[str]) -> bool:
@@ -87,7 +89,7 @@ def _build_alias(match: re.Match[str]) -> list[TimeZoneToken]:
 
 
 EXPLICIT_ZONE_RULES = (
-    Rule(IANA_NAME_PATTERN, _build_iana_name),
-    Rule(OFFSET_PATTERN, _build_offset),
+    Rule(IANA_NAME_PATTERN, _build_iana_name, re.compile(r"/[a-z]")),
+    Rule(OFFSET_PATTERN, _build_offset, re.compile(r"utc|gmt")),
 )
-ZONE_ALIAS_RULE = Rule(ALIAS_PATTERN, _build_alias)
+ZONE_ALIAS_RULE = Rule(ALIAS_PATTERN, _build_alias, re.compile("|".join(ZONE_BY_ALIAS)))

@@ -3,6 +3,7 @@
 import re
 from dataclasses import replace
 
+from app.extraction.raw_schedule import RawTime
 from app.extraction.rule_based.tokens.clock import (
     NOON_HOUR,
     parse_clock_reading,
@@ -25,6 +26,9 @@ from app.extraction.rule_based.tokens.rule import (
 )
 from app.extraction.rule_based.tokens.token_types import TimeToken
 
+MAX_LISTED_HOUR_COUNT = 4
+END_OF_DAY = RawTime(23, 59)
+
 DAY_MASK = rf"[{DATE_MASK}{WEEKDAY_MASK}]"
 DAY_PART = r"(?:[上中下]午|早[上晨]?|[凌清]晨|傍晚|晚[上间]?|夜[里间])"
 MERIDIEM = rf"""(?:(?:
@@ -33,7 +37,7 @@ MERIDIEM = rf"""(?:(?:
 ){WORD_END})"""
 HOUR_UNIT = rf"[ ]?(?:hrs|hours|h){WORD_END}"
 CHINESE_CLOCK = rf"""
-    {SMALL_NUMBER} [ ]? (?:[点點]钟?|时(?![间期代]))
+    (?<![下第这]) {SMALL_NUMBER} [ ]? (?:[点點](?!要求|建议|意见|说明)钟?|时(?![间期代]))
     (?: 半 | 整 | [一三]刻 | [ ]?{SMALL_NUMBER}[ ]?分 | [0-5]\d(?!\d) | (?=.?十){CHINESE_NUMBER} )?
 """
 CLOCK = rf"""(?:
@@ -46,10 +50,10 @@ CLOCK = rf"""(?:
     )
     | (?:noon|midday|midnight){WORD_END}
 )"""
-CLOCK_START = rf"(?:{NUMBER_START}|(?=[^\x00-\x7f]))"
+CLOCK_START = rf"(?:(?=[\dnm]){NUMBER_START}|(?=[次上中下早凌清傍晚夜零一二两三四五六七八九十]))"
 
 # "1: 08:00" is a label and a time, and "Lab 1 - 14:00-15:00" a number and a range.
-NOT_A_LABEL = rf"(?!\d\d?:[ ]\d\d?[:.]\d|\d\d?[ ]-[ ]\d\d?(?::\d\d)?{MERIDIEM}?{RANGE_SEPARATOR}\d)"
+NOT_A_LABEL = rf"(?!\d\d?:[ ]\d\d?[:.]\d|(?<=[a-z][ ])\d\d?:[ ]1[0-2]|\d\d?[ ]-[ ]\d\d?(?::\d\d)?{MERIDIEM}?{RANGE_SEPARATOR}\d)"
 TIME_RANGE_PATTERN = compile_pattern(rf"""
     (?P<between>\bbetween\s)? {CLOCK_START} {NOT_A_LABEL} (?P<start>{CLOCK})
     (?(between) (?:\sand\s|{RANGE_SEPARATOR}) | {RANGE_SEPARATOR} ) (?P<end>{CLOCK})
@@ -75,11 +79,13 @@ TIME_CUE_BEFORE_PATTERN = compile_pattern(
 )
 TIME_CUE_AFTER_PATTERN = compile_pattern(rf",?[ ](?:on[ ])?{DAY_MASK}")
 HOUR_CUE_BEFORE_PATTERN = compile_pattern(r"(?:\b(?:at|around)[ ]|@[ ]?)$")
+CAPITALIZED_WORD_AFTER_PATTERN = compile_pattern(r":?[ ](?-i:[A-Z])")
+ITEM_END_PATTERN = compile_pattern(r"[,;]|$")
 LINE_START_PATTERN = compile_pattern(r"^\W*$")
 # A bare number before these words is a quantity or a street number: "9-12 years", "at 12 Elm St".
 UNIT_AFTER_PATTERN = compile_pattern(r"""
     [ ]?(?: (?:years?|yrs?|people|players|students|hours?|hrs?|min(?:ute)?s?|days?|weeks?|months?
-                |pages|points|dollars|euros|pounds|km|miles|each|per)\b | [%元人岁个名天号楼] | -\d )
+                |percent|pages|points|dollars|euros|pounds|km|miles|each|per)\b | [%元人岁个名天号楼] | -\d )
 """)
 NOUN_AFTER_PATTERN = compile_pattern(r"""
     [ ](?!(?:at|in|on|for|with|to|and|or|if|so|then|but|sharp|ish|by|near|outside|please|instead)\b)
@@ -102,12 +108,21 @@ def _is_time_range(match: re.Match[str]) -> bool:
     if _is_quantity(match):
         return False
     is_dotted = any(DOTTED_TIME_PATTERN.fullmatch(text) for text in (start_text, end_text))
-    return is_dotted or _has_time_cue(match)
+    return is_dotted or _has_time_cue(match) or _is_listed_hours(match)
+
+
+def _is_listed_hours(match: re.Match[str]) -> bool:
+    """Detect the bare ranges of "9-10 Maths" and "Monday: Maths 9-10, Art 10-11"."""
+    if not (match["start"].isdigit() and match["end"].isdigit()):
+        return False
+    if not 0 < (int(match["end"]) - int(match["start"])) % NOON_HOUR <= MAX_LISTED_HOUR_COUNT:
+        return False
+    if match.start() == 0:
+        return is_followed_by(match, CAPITALIZED_WORD_AFTER_PATTERN)
+    return match.string.startswith(WEEKDAY_MASK) and is_followed_by(match, ITEM_END_PATTERN)
 
 
 def _is_single_time(match: re.Match[str]) -> bool:
-    if match[0].lower() == "midnight":
-        return _has_time_cue(match)
     if EXPLICIT_TIME_PATTERN.search(match[0]):
         return True
     if _is_quantity(match):
@@ -137,6 +152,9 @@ def _build_unchecked_time_range(match: re.Match[str]) -> list[TimeToken]:
 
 
 def _build_single_time(match: re.Match[str]) -> list[TimeToken]:
+    if match[0].lower() == "midnight":
+        # "Friday at midnight" is the end of Friday, which 00:00 would move to its start.
+        return [TimeToken(*match.span(), END_OF_DAY)] if _has_time_cue(match) else []
     return _build_unchecked_time(match) if _is_single_time(match) else []
 
 
@@ -150,9 +168,10 @@ def _build_unchecked_time(match: re.Match[str]) -> list[TimeToken]:
     return [TimeToken(*match.span(), time, is_half_day_assumed=not reading.is_definite)]
 
 
+TIME_TRIGGER = re.compile(r"[\d点點时]|noon|mid")
 TIME_RULES = (
-    Rule(MILITARY_RANGE_PATTERN, _build_unchecked_time_range),
-    Rule(TIME_RANGE_PATTERN, _build_time_range),
-    Rule(MILITARY_TIME_PATTERN, _build_unchecked_time),
-    Rule(SINGLE_TIME_PATTERN, _build_single_time),
+    Rule(MILITARY_RANGE_PATTERN, _build_unchecked_time_range, re.compile(r"\d\d\d[05]")),
+    Rule(TIME_RANGE_PATTERN, _build_time_range, TIME_TRIGGER),
+    Rule(MILITARY_TIME_PATTERN, _build_unchecked_time, re.compile(r"\d\d\d[05]")),
+    Rule(SINGLE_TIME_PATTERN, _build_single_time, TIME_TRIGGER),
 )

@@ -62,7 +62,7 @@ class TimeToken(Token):
 
 @dataclass(frozen=True)
 class TimeZoneToken(Token):
-    """A stated zone, as its IANA name: "ET", "UTC+8", 北京时间."""
+    """A stated zone, as its IANA name where it has exactly one: "ET", "UTC+8", 北京时间."""
 
     time_zone: str
 

@@ -40,9 +40,9 @@ LABELLED_NUMBER_PATTERN = compile_pattern(r"""
     )s?\.? )
     [ ]? \d++ (?:[./-]\d++){0,3}+ (?!:\d|[ ]?[ap]m\b)
     | \b(?:room|hall|lab|group|section|block|building|team|studio|court|day|session|lecture|round)
-    [ ] (?: [a-z]\b(?![/,]?[ ]?(?:w|th?|r|f)\b) | \d\d?(?=[ ]-[ ]|:[ ]) )
+    [ ] (?: [a-h]\b | \d\d?(?=[ ]-[ ]|:[ ]) )
     | (?<=章)第?.节
-    | \b(?:good|black|ash|palm|easter|cyber|shrove|maundy|giving|mothering)[ ][a-z]{3,6}day\b
+    | \b(?:happy|good|black|ash|palm|easter|cyber|shrove|maundy|giving|mothering)[ ][a-z]{3,6}day\b
 """)
 
 # A month name or a four-digit year outranks a label: "Lab 3 March" holds a date, "Room 3/4" none.
@@ -64,6 +64,7 @@ CONTEXTUAL_RULES = (
 def tokenize(text: str) -> list[Token]:
     """Return the date, time and recurrence tokens of `text`, in order and without overlap."""
     folded_text = text.translate(PUNCTUATION_FOLDING)
+    lower_case_text = folded_text.lower()
     masked_text = folded_text
     tokens: list[Token] = []
     for excluded_pattern, rules in (
@@ -72,7 +73,9 @@ def tokenize(text: str) -> list[Token]:
     ):
         masked_text = excluded_pattern.sub(lambda match: OTHER_MASK * len(match[0]), masked_text)
         for rule in rules:
-            if rule_tokens := _apply_rule(rule, masked_text):
+            if rule.trigger.search(lower_case_text) and (
+                rule_tokens := _apply_rule(rule, masked_text)
+            ):
                 masked_text = _mask_tokens(masked_text, rule_tokens)
                 tokens.extend(rule_tokens)
     return merge_tokens(folded_text, sorted(tokens, key=lambda token: token.start))

@@ -50,7 +50,7 @@ LIST_ITEM_PATTERN = compile_pattern(
     rf"(?P<range>{RANGE_SEPARATOR})?(?P<name>{WEEKDAY}|[一二三四五六日])"
 )
 WEEKDAY_GROUP_PATTERN = compile_pattern(rf"""
-    (?P<working_days> {EVERY}(?:weekday|工作日) | {WORD_START}weekdays )
+    (?P<working_days> {EVERY}(?:weekday|工作日) | {WORD_START}(?:weekdays|mo?-fr?\b) )
     | {EVERY}(?:weekend|周末) | {WORD_START}weekends
 """)
 
@@ -70,7 +70,7 @@ DAY_CODE = r"""
 DAY_CODE_PATTERN = compile_pattern(rf"{WORD_START}(?<!['’.]){DAY_CODE}{WORD_END}(?!\d{{3}})")
 UNAMBIGUOUS_DAY_CODES = {"mwf", "tth", "tuth", "mtwrf", "mtwthf", "mtwr", "mtwth", "mowe", "mowefr"}
 TIME_AFTER_PATTERN = compile_pattern(
-    rf"[\s.,:|@]++(?:(?:at|from)\s)?\d{{1,4}}(?::\d\d|{SPACE}[ap]\.?m|(?:\.\d\d)?{SPACE}-{SPACE}\d)"
+    rf"[\s.,:|@]*+(?:(?:at|from)\s)?\d{{1,4}}(?::\d\d|{SPACE}[ap]\.?m|(?:\.\d\d)?{SPACE}-{SPACE}\d)"
 )
 TIME_BEFORE_PATTERN = compile_pattern(r"(?::\d\d|\d\s?[ap]\.?m\.?)[\s,|]+$")
 DATE_AFTER_PATTERN = compile_pattern(rf"\.?,?[ ]{DATE_MASK}")
@@ -95,9 +95,11 @@ def _get_code_weekdays(match: re.Match[str]) -> tuple[int, ...]:
 
 def _expand_weekday_list(text: str) -> tuple[int, ...]:
     weekdays: list[int] = []
-    for item in LIST_ITEM_PATTERN.finditer(text):
+    items = list(LIST_ITEM_PATTERN.finditer(text))
+    is_hyphenated_list = len(items) > 2 and all(item["range"] for item in items[1:])
+    for item in items:
         weekday = parse_weekday(item["name"])
-        while item["range"] and weekdays[-1] != weekday:
+        while item["range"] and not is_hyphenated_list and weekdays[-1] != weekday:
             weekdays.append((weekdays[-1] + 1) % DAYS_PER_WEEK)
         weekdays.append(weekday)
     return tuple(dict.fromkeys(weekdays))
@@ -146,8 +148,9 @@ def _build_day_code(match: re.Match[str]) -> list[WeekdayToken]:
     return [WeekdayToken(*match.span(), weekdays, is_recurring=len(weekdays) > 1)]
 
 
+WEEKDAY_TRIGGER = re.compile("|".join([*ENGLISH_PREFIXES, CHINESE_WEEK]))
 WEEKDAY_RULES = (
-    Rule(WEEKDAY_LIST_PATTERN, _build_weekday_list),
-    Rule(WEEKDAY_GROUP_PATTERN, _build_weekday_group),
+    Rule(WEEKDAY_LIST_PATTERN, _build_weekday_list, WEEKDAY_TRIGGER),
+    Rule(WEEKDAY_GROUP_PATTERN, _build_weekday_group, re.compile(r"week|-f|工作日|周末")),
 )
-DAY_CODE_RULE = Rule(DAY_CODE_PATTERN, _build_day_code)
+DAY_CODE_RULE = Rule(DAY_CODE_PATTERN, _build_day_code, re.compile(r"[mtwrfsu][oueharf]?(?![a-z])"))

@@ -8,6 +8,7 @@ from app.extraction.rule_based.fields.labels import Role
 from app.extraction.rule_based.segments.segment import Segment
 from app.extraction.rule_based.timing import Timing, get_day_numbers, merge_timings
 from app.extraction.rule_based.tokens.rule import compile_pattern
+from app.extraction.rule_based.tokens.tokenizer import FIELD_SEPARATOR
 
 MAX_ANCHOR_COUNT = 8
 
@@ -63,6 +64,8 @@ def collect_entries(segments: list[Segment]) -> list[Entry]:
             entries[-1].anchors.append(segment)
             entries[-1].timings = timings
         elif segment.timings:
+            if gap and _heads_paragraph(gap[-1], segment):
+                section_heading = gap[-1]
             entries.append(Entry([segment], segment.timings, gap, section_heading, course_title))
             gap = entries[-1].following
         else:
@@ -70,6 +73,14 @@ def collect_entries(segments: list[Segment]) -> list[Entry]:
             section_heading = segment if segment.starts_section else section_heading
             course_title = segment.title if is_course_heading(segment.line.text) else course_title
     return entries
+
+
+def _heads_paragraph(segment: Segment, next_segment: Segment) -> bool:
+    return (
+        segment.line.starts_paragraph
+        and segment.is_title_line
+        and not next_segment.line.starts_paragraph
+    )
 
 
 def _extend_timings(entry: Entry, segment: Segment) -> list[Timing] | None:
@@ -94,14 +105,19 @@ def _extend_timings(entry: Entry, segment: Segment) -> list[Timing] | None:
 def _is_end(entry: Entry, segment: Segment) -> bool:
     """Detect an "End:" label, and an end time printed directly under its start time."""
     if segment.role is Role.END:
-        return True
-    is_second_line = not entry.following and len(entry.anchors) == 1
-    return is_second_line and _is_bare_time(entry.anchors[0]) and _is_bare_time(segment)
+        return not segment.timing.date or any(anchor.role is Role.START for anchor in entry.anchors)
+    if (
+        entry.following
+        or len(entry.anchors) > 1
+        or (segment.title and not segment.is_only_location)
+    ):
+        return False
+    ends_with_time = entry.anchors[0].remainder.endswith(FIELD_SEPARATOR)
+    return ends_with_time and _is_single_time(entry.timing) and _is_single_time(segment.timing)
 
 
-def _is_bare_time(segment: Segment) -> bool:
-    timing = segment.timing
-    return bool(timing.start_time) and not (timing.end_time or timing.has_day or segment.title)
+def _is_single_time(timing: Timing) -> bool:
+    return bool(timing.start_time) and not (timing.end_time or timing.has_day)
 
 
 def _add_end(timing: Timing, end: Timing) -> Timing:

@@ -5,7 +5,9 @@ from itertools import pairwise
 
 from app.extraction.raw_schedule import RawEvent
 from app.extraction.rule_based.description import Description, merge_descriptions
-from app.extraction.rule_based.fields.event_words import is_day_off
+from app.extraction.rule_based.fields.cleaning import clean_field
+from app.extraction.rule_based.fields.event_words import has_event_noun, is_day_off
+from app.extraction.rule_based.fields.labels import Role
 from app.extraction.rule_based.layouts.lines.day_headings import apply_day_headings
 from app.extraction.rule_based.layouts.lines.entries import Entry, collect_entries
 from app.extraction.rule_based.layouts.lines.events import build_events, is_announcement
@@ -70,7 +72,7 @@ def _assign_missing_days(entries: list[Entry]) -> list[Entry]:
     dated_entries = [entry for entry in entries if _has_day(entry)]
     undated_entries = [entry for entry in entries if not _has_day(entry)]
     if len(undated_entries) <= len(dated_entries):
-        return [entry for entry in entries if _has_day(entry) or entry.has_own_title]
+        return [entry for entry in entries if _has_day(entry) or _names_event(entry)]
     if len(dated_entries) != 1 or dated_entries[0].timing.has_time:
         return entries
     for entry in undated_entries:
@@ -82,6 +84,10 @@ def _has_day(entry: Entry) -> bool:
     return entry.timing.has_day or entry.timing.until_date is not None
 
 
+def _names_event(entry: Entry) -> bool:
+    return not entry.is_prose and has_event_noun(entry.description.title or "")
+
+
 def _is_event(entry: Entry, description: Description, is_mostly_untitled: bool) -> bool:
     if entry.is_prose:
         return is_announcement(entry.timing, entry.description.title)
@@ -90,7 +96,10 @@ def _is_event(entry: Entry, description: Description, is_mostly_untitled: bool) 
     if description.title is None or is_day_off(description.title):
         return False
     # Among titled entries, a date that stands alone is a letterhead or a signature.
-    return entry.has_own_title or (is_mostly_untitled and entry.timing.date is not None)
+    is_labelled = entry.anchors[0].role in (Role.START, Role.END)
+    return bool(
+        entry.description.title or (entry.timing.date and (is_mostly_untitled or is_labelled))
+    )
 
 
 def _describe_record(record: Record, shared_title: str | None) -> Description:
@@ -111,7 +120,7 @@ def _describe_record(record: Record, shared_title: str | None) -> Description:
     ]
     locations = (description.location for description in [*details, context])
     return Description(
-        title=_prefix_course(title, entry.course_title),
+        title=_qualify_title(title, entry) if title else None,
         location=next((location for location in locations if location not in (None, title)), None),
         notes=merge_descriptions(details).notes,
     )
@@ -124,8 +133,11 @@ def _describe_detail(segment: Segment, title: str | None) -> Description:
     return segment.description
 
 
-def _prefix_course(title: str | None, course_title: str | None) -> str | None:
-    """Turn "Lab" under "CS 341 - Algorithms" into "CS 341 - Algorithms Lab"."""
-    if course_title and title and COURSE_COMPONENT_PATTERN.fullmatch(title):
-        return course_title if title.lower() == "class" else f"{course_title} {title}"
+def _qualify_title(title: str, entry: Entry) -> str:
+    """Build "CS 341 - Algorithms Lab" and "Spring term ends" from a heading and a label."""
+    if entry.course_title and COURSE_COMPONENT_PATTERN.fullmatch(title):
+        return entry.course_title if title.lower() == "class" else f"{entry.course_title} {title}"
+    role = entry.anchors[0].role
+    if role in (Role.START, Role.END) and not (entry.timing.has_time or entry.timing.end_date):
+        return f"{title} {clean_field(entry.anchors[0].remainder).lower()}"
     return title

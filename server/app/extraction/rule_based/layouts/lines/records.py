@@ -61,16 +61,17 @@ def _find_record_start(entry: Entry, is_title_above: bool) -> int:
     indexes = [index for index, segment in enumerate(segments) if segment.is_title_line]
     if entry.has_own_title or not is_title_above or not indexes:
         return len(segments)
-    return max(indexes, key=lambda index: (_rank_title(segments[index]), index))
+    return max(indexes, key=lambda index: _rank_title(segments[index], index))
 
 
-def _rank_title(segment: Segment) -> tuple[bool, ...]:
+def _rank_title(segment: Segment, index: int) -> tuple[int, ...]:
     return (
         segment.role is Role.TITLE,
         not segment.is_only_location,
-        segment.is_heading,
-        segment.line.starts_paragraph,
+        index if segment.is_heading else -1,
+        index if segment.line.starts_paragraph else -1,
         not resembles_names(segment.line.text),
+        index,
     )
 
 

@@ -25,10 +25,11 @@ SINGLE_OCCASION_PATTERN = compile_pattern(r"""
 def apply_weekday_scope(entries: list[Entry], segments: list[Segment]) -> None:
     """Update `entries` in place. A weekday of neither kind means its next occurrence."""
     heading_text = "\n".join(segment.line.text for segment in takewhile(_has_no_day, segments))
-    named_week = NAMED_WEEK_PATTERN.search(heading_text)
+    heading_week = NAMED_WEEK_PATTERN.search(heading_text)
     weekday_entries = [entry for entry in entries if entry.timing.has_bare_weekdays]
     is_timetable = _is_timetable(weekday_entries, heading_text)
     for entry in weekday_entries:
+        named_week = NAMED_WEEK_PATTERN.search(entry.anchors[0].remainder) or heading_week
         if named_week and not entry.timing.is_recurring:
             entry.timings = _assign_week(entry.timings, week_offset=1 if named_week["next"] else 0)
         elif is_timetable and not entry.is_prose:

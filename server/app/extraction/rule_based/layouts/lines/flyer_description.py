@@ -1,0 +1,107 @@
+"""Finds the title, location and notes of a flyer's one event among all of its text."""
+
+from itertools import pairwise
+
+from app.extraction.rule_based.description import Description
+from app.extraction.rule_based.fields.event_words import has_event_noun
+from app.extraction.rule_based.fields.labels import Role
+from app.extraction.rule_based.segments.segment import Segment
+from app.extraction.rule_based.stated_values.title import find_display_title, find_opening_title
+from app.extraction.rule_based.tokens.rule import compile_pattern
+
+LEAD_IN_PATTERN = compile_pattern(r"""
+    (?:(?:show|music|event)[ ])?(?:starts?|begins?) | show | kick-?off | doors(?:[ ]open)?
+    | free | see[ ]you.*
+""")
+PROPER_NAME_PATTERN = compile_pattern(
+    r"(?-i:[A-Z])[\w'’.&-]*+(?:,?[ ](?:of|&|(?-i:[A-Z\d])[\w'’.-]*+)){0,6}"
+)
+CALL_TO_ACTION_PATTERN = compile_pattern(
+    r"\b(?:free|register|rsvp|tickets?|welcome|join|sign|scan|call|visit|open|all|more|food|pizza)\b"
+)
+
+
+def describe_flyer(segments: list[Segment], anchors: list[Segment]) -> Description:
+    """`anchors` are the segments that state when the event is."""
+    title = _find_title(segments, anchors)
+    location = _find_location(segments, title) or _find_name_after_timing(segments, anchors, title)
+    return Description(title, location, _collect_notes(segments, anchors))
+
+
+def _find_title(segments: list[Segment], anchors: list[Segment]) -> str | None:
+    own_titles = [
+        anchor.title
+        for anchor in anchors
+        if anchor.title
+        and not anchor.is_only_location
+        and not LEAD_IN_PATTERN.fullmatch(anchor.title)
+    ]
+    # A typed line such as "Dentist Friday 3pm" keeps its title whatever heading is above it.
+    is_typed_item = (
+        len(anchors) == 1
+        and anchors[0] is segments[-1]
+        and not (anchors[0].is_prose or anchors[0].line.box)
+    )
+    candidates = [
+        *(segment.title for segment in segments if segment.role is Role.TITLE),
+        *(own_titles if is_typed_item else []),
+        find_display_title(segments),
+        *filter(has_event_noun, own_titles),
+        find_opening_title(segments),
+        *(segment.title for segment in segments if has_event_noun(segment.title or "")),
+        *(anchor.title for anchor in anchors),
+        *(segment.title for segment in segments if segment.is_title_line),
+    ]
+    return next(filter(None, candidates), None)
+
+
+def _find_location(segments: list[Segment], title: str | None) -> str | None:
+    """Prefer a labelled location, and then the first one from the date onwards."""
+    first_index = next(index for index, segment in enumerate(segments) if segment.timings)
+    indexes = [
+        *(index for index, segment in enumerate(segments) if segment.role is Role.LOCATION),
+        *range(first_index, len(segments)),
+        *reversed(range(first_index)),
+    ]
+    for index in indexes:
+        location = segments[index].description.location
+        if location and location not in (title or ""):
+            is_address = index > first_index + 1 and segments[index].line.text[:1].isdigit()
+            venue_name = _read_venue_name(segments[index - 1], title) if is_address else None
+            return f"{venue_name}, {location}" if venue_name else location
+    return None
+
+
+def _find_name_after_timing(
+    segments: list[Segment], anchors: list[Segment], title: str | None
+) -> str | None:
+    """A printed flyer puts the venue directly after the time, whatever the venue is called."""
+    anchor_ids = {id(anchor) for anchor in anchors if anchor.line.box and anchor.timing.has_time}
+    for previous, segment in pairwise(segments):
+        is_adjacent = id(segment) in anchor_ids or id(previous) in anchor_ids
+        if is_adjacent and (name := _read_venue_name(segment, title)):
+            return name
+    return None
+
+
+def _read_venue_name(segment: Segment, title: str | None) -> str | None:
+    name = segment.title if segment.is_title_line else None
+    if (
+        not name
+        or name in (title or "")
+        or has_event_noun(name)
+        or CALL_TO_ACTION_PATTERN.search(name)
+    ):
+        return None
+    return name if PROPER_NAME_PATTERN.fullmatch(name) else None
+
+
+def _collect_notes(segments: list[Segment], anchors: list[Segment]) -> str | None:
+    anchor_ids = {id(anchor) for anchor in anchors}
+    notes = []
+    for segment in segments:
+        if id(segment) in anchor_ids or segment.role in (Role.PERSON, Role.NOTE):
+            notes.append(segment.description.notes)
+        elif segment.timings and (segment.title or segment.is_prose):
+            notes.append(segment.line.text)
+    return "\n".join(filter(None, notes)) or None
