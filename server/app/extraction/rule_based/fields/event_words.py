@@ -34,7 +34,7 @@ GENERIC_HEADING_PATTERN = compile_pattern(r"""
     | (?:hi|hello|hey|dear)\b.{0,30} | save[ ]the[ ]date | you(?:['’]re|[ ]are)[ ]invited(?:[ ]to)?
     | (?:please[ ])?join[ ]us(?:[ ]for)?
     | (?:重要|会议|活动|讲座|温馨)?(?:通知|公告|提示|提醒|预告|日程|议程|安排|日程安排) | 课程?表 | 邀请函
-    | (?:各位|尊敬的|亲爱的|@?所有人).{0,12}
+    | (?:各[位学部单班]|尊敬的|亲爱的|@?所有人).{0,12}
 """)
 DAY_OFF_PATTERN = compile_pattern(r"""
     (?:day[ ])?off | closed | rest(?:[ ]day)? | not[ ](?:scheduled|working|available) | unavailable

@@ -51,7 +51,9 @@ LABELS_BY_ROLE = {
 ICONS_BY_ROLE = {Role.WHEN: "📅📆🗓⏰🕐🕒🕖", Role.LOCATION: "📍"}
 
 LABEL = "|".join(f"(?P<{role}>{labels})" for role, labels in LABELS_BY_ROLE.items())
-LEADING_LABEL_PATTERN = compile_pattern(rf"[^\w一-鿿]{{0,4}}(?:{LABEL})[ ]*[:：】][:：\s]*")
+LEADING_LABEL_PATTERN = compile_pattern(
+    rf"(?:[一二三四五六七八九]、|[^\w一-鿿]{{0,4}})(?:{LABEL})[ ]*[:：】][:：\s]*"
+)
 INLINE_LABEL_PATTERN = compile_pattern(rf"(?<=[\s,，;；/])(?=(?:{LABEL})[ ]?[:：])")
 
 

@@ -89,7 +89,7 @@ def _is_secondary(entry: Entry, is_list: bool) -> bool:
 
 def _is_bare_date(entry: Entry) -> bool:
     is_only_date = entry.timing == Timing(date=entry.timing.date)
-    is_emphasized = entry.anchors[0].role is Role.START or entry.anchors[0].is_heading
+    is_emphasized = entry.anchors[0].role or entry.anchors[0].is_heading
     return is_only_date and not is_emphasized and not entry.description.title
 
 
