@@ -78,6 +78,7 @@ export async function loadBrowserFiles() {
       const data = encoding === 'base64' ? decodeBase64(content) : content;
       return registerFile(new File([data], fileName));
     },
+    deleteCacheFile: async (uri) => unregisterFile(uri),
     async deleteAllFiles() {
       await database.clear();
       [...filesByUri.keys()].forEach(unregisterFile);

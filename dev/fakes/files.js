@@ -58,6 +58,9 @@ export function createFakeFiles() {
       writeFaults.countCall();
       return putCacheFile({ name: fileName, content });
     },
+    async deleteCacheFile(uri) {
+      filesByUri.delete(uri);
+    },
     async deleteAllFiles() {
       filesByUri.clear();
     },

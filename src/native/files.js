@@ -79,6 +79,13 @@ export const files = {
     return file.uri;
   },
 
+  async deleteCacheFile(uri) {
+    // A picker's `uri` outside the cache is the user's own file.
+    if (uri.startsWith(Paths.cache.uri)) {
+      deleteIfExists(new File(uri));
+    }
+  },
+
   async deleteAllFiles() {
     deleteIfExists(getSourcesDirectory());
     clearCacheDirectory();

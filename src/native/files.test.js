@@ -115,6 +115,19 @@ it('deletes a source, and succeeds when it is already deleted', async () => {
   expect(new File(files.getSourceUri('uuid.pdf')).exists).toBe(false);
 });
 
+describe('deleteCacheFile', () => {
+  it('deletes a file in the cache directory', async () => {
+    await files.deleteCacheFile(PICKED_URI);
+    expect(new File(PICKED_URI).exists).toBe(false);
+  });
+
+  it('keeps a file outside the cache directory', async () => {
+    const uri = files.getSourceUri(await files.importPdf(PICKED_URI));
+    await files.deleteCacheFile(uri);
+    expect(new File(uri).exists).toBe(true);
+  });
+});
+
 it('deletes all sources and cache files', async () => {
   await files.importPdf(PICKED_URI);
   await files.deleteAllFiles();
