@@ -3,8 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { useShowDialog } from '../context/DialogContext';
 import { useServices } from '../context/ServicesContext';
 import { useStore } from '../context/StoreContext';
+import { isInDeviceCalendar } from '../domain/drafts/updates';
 import { isFileKind } from '../domain/sources';
 import { formatCaptureTitle } from './useCaptureTitle';
+import { useRemoveFromCalendar } from './useRemoveFromCalendar';
+
+function buildDialogContent(capture, t) {
+  const title = formatCaptureTitle(capture, t);
+  const savedCount = capture.drafts.filter(isInDeviceCalendar).length;
+  if (savedCount === 0) {
+    return {
+      message: t('home.delete.message', { title }),
+      actions: [{ value: 'captureOnly', label: t('common.delete'), variant: 'destructive' }],
+    };
+  }
+  return {
+    message: t('home.delete.savedMessage', { title, count: savedCount }),
+    actions: [
+      { value: 'captureOnly', label: t('home.delete.keepEvents'), variant: 'tinted' },
+      { value: 'withEvents', label: t('home.delete.removeEvents'), variant: 'destructive' },
+    ],
+  };
+}
 
 /**
  * Returns `deleteCapture(capture)`, which asks, deletes the capture with its source file, and
@@ -15,20 +35,24 @@ export function useDeleteCapture() {
   const { files } = useServices();
   const store = useStore();
   const showDialog = useShowDialog();
+  const removeFromCalendar = useRemoveFromCalendar();
 
   return async function deleteCapture({ id }) {
     const capture = await store.captures.getRecord(id);
-    const isConfirmed = await showDialog({
+    const choice = await showDialog({
       title: t('home.delete.title'),
-      message: t('home.delete.message', { title: formatCaptureTitle(capture, t) }),
-      actions: [{ value: true, label: t('common.delete'), variant: 'destructive' }],
+      ...buildDialogContent(capture, t),
     });
-    if (!isConfirmed) {
+    if (choice === null) {
       return false;
+    }
+    if (choice === 'withEvents') {
+      await removeFromCalendar(id);
     }
     if (isFileKind(capture.sourceKind)) {
       await files.deleteSource(capture.sourceUri);
     }
+    // The record goes last, so that an interrupted deletion can be repeated.
     await store.captures.deleteRecord(id);
     return true;
   };
