@@ -2,6 +2,9 @@ import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useTheme } from './context/ThemeContext';
+import { CaptureTimeZoneScreen } from './screens/CaptureTimeZoneScreen';
+import { EditEventScreen } from './screens/EditEventScreen';
+import { EventTimeZoneScreen } from './screens/EventTimeZoneScreen';
 import { ExtractingScreen } from './screens/ExtractingScreen';
 import { GuideScreen } from './screens/GuideScreen';
 import { HomeScreen } from './screens/HomeScreen';
@@ -13,12 +16,17 @@ import { ReviewScreen } from './screens/ReviewScreen';
 import { RevisionScreen } from './screens/RevisionScreen';
 import { SearchScreen } from './screens/SearchScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
+import { SlotTimesScreen } from './screens/SlotTimesScreen';
+import { TermScreen } from './screens/TermScreen';
 
 const RootStack = createNativeStackNavigator({
   initialRouteName: 'Home',
   // Each screen draws its header through `Screen`.
   screenOptions: { headerShown: false },
   screens: {
+    CaptureTimeZone: CaptureTimeZoneScreen,
+    EditEvent: EditEventScreen,
+    EventTimeZone: EventTimeZoneScreen,
     Extracting: ExtractingScreen,
     Guide: GuideScreen,
     Home: HomeScreen,
@@ -31,6 +39,8 @@ const RootStack = createNativeStackNavigator({
     Revision: RevisionScreen,
     Search: SearchScreen,
     Settings: SettingsScreen,
+    SlotTimes: SlotTimesScreen,
+    Term: TermScreen,
   },
 });
 

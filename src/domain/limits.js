@@ -8,6 +8,7 @@ export const MAX_PDF_PAGE_COUNT = 20;
 export const MAX_EVENT_COUNT = 100;
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 4_000;
+export const MAX_SERIES_YEAR_COUNT = 10;
 
 export const MIN_DEFAULT_DURATION_MINUTES = 15;
 export const MAX_DEFAULT_DURATION_MINUTES = 720;

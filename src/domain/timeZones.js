@@ -2,7 +2,6 @@
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 
 import { formatUtcWallClock, getTimePart, MS_PER_MINUTE, parseUtcWallClock } from './dates';
-import { normalizeText } from './text';
 
 const FUTURE_YEAR_COUNT = 5;
 const TIME_ZONE_NAMES = new Set(moment.tz.names());
@@ -70,25 +69,12 @@ export function getTimeZoneCity(timeZone) {
   return timeZone.split('/').at(-1).replaceAll('_', ' ');
 }
 
-/** Lists UTC and the zones of every country, without legacy aliases, sorted by city. */
-export function listTimeZoneOptions(epochMs) {
+/** Lists UTC and the zones of every country, without legacy aliases. */
+export function listTimeZones() {
   const countryZones = moment.tz.countries().flatMap((code) => moment.tz.zonesForCountry(code));
-  return [...new Set(['UTC', ...countryZones])]
-    .map((timeZone) => ({
-      timeZone,
-      city: getTimeZoneCity(timeZone),
-      offsetLabel: `UTC${formatUtcOffset(getUtcOffsetMinutes(epochMs, timeZone))}`,
-      abbreviations: [...new Set(getZone(timeZone).abbrs)],
-    }))
-    .sort((first, second) => (first.city < second.city ? -1 : 1));
+  return [...new Set(['UTC', ...countryZones])];
 }
 
-/** Matches `query` against each option's name, offset and abbreviations. */
-export function searchTimeZoneOptions(options, query) {
-  const normalizedQuery = normalizeText(query);
-  return options.filter(({ timeZone, city, offsetLabel, abbreviations }) =>
-    [timeZone, city, offsetLabel, ...abbreviations].some((text) =>
-      normalizeText(text).includes(normalizedQuery),
-    ),
-  );
+export function listTimeZoneAbbreviations(timeZone) {
+  return [...new Set(getZone(timeZone).abbrs)];
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CaptureOptionChips } from '../components/captureOptions/CaptureOptionChips';
 import { CaptureLoader } from '../components/captures/CaptureLoader';
 import { AddEventButton } from '../components/review/AddEventButton';
 import { CaptureNotices } from '../components/review/CaptureNotices';
@@ -37,6 +38,7 @@ function DraftReview({ capture }) {
   const listHeader = (
     <View style={styles.header}>
       <SourceCard capture={capture} />
+      <CaptureOptionChips capture={capture} />
       {viewControl}
       <RevisionNotice capture={capture} />
       <SavedNotice capture={capture} />

@@ -1,20 +1,13 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { SCREEN_GUTTER, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
+import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
 
 /** A sheet's title, body and `footer`. The body scrolls when the sheet reaches its full height. */
 export function SheetContent({ title, message, footer, children }) {
-  const { height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const maxHeight = height - insets.top - insets.bottom - spacing.xxl;
-
   return (
-    <View style={[{ maxHeight }, styles.container]}>
-      <Text role="heading" variant="heading" align="center">
-        {title}
-      </Text>
+    <SheetFrame title={title} footer={footer}>
       <ScrollView
         nestedScrollEnabled
         alwaysBounceVertical={false}
@@ -29,14 +22,11 @@ export function SheetContent({ title, message, footer, children }) {
         )}
         {children}
       </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
-    </View>
+    </SheetFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.md, padding: SCREEN_GUTTER, paddingTop: spacing.xxl },
   scrollView: { flexGrow: 0 },
   body: { gap: spacing.md },
-  footer: { gap: spacing.sm, marginTop: spacing.xs },
 });

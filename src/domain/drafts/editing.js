@@ -5,7 +5,7 @@ import { draftSchema } from '../records';
 import { getLookaheadDateRange, listRuleDates } from '../schedule/occurrences';
 import { getUntilDate, isWeeklyRule } from '../schedule/recurrence';
 import { applyTerm, detachFromTermStart } from '../schedule/term';
-import { getDraftFields, getFormValues } from './form';
+import { getDraftFields, getFormValues, setFormDateSkipped } from './form';
 import { findDraft, listChangedFields, updateDraft, updateDrafts } from './updates';
 import { removeWarnings } from './warnings';
 
@@ -30,7 +30,8 @@ function listEditedFields(draft, values) {
   if (values.startDate !== initialValues.startDate) {
     editedFields.push('date');
   }
-  if (movedPrevious.start !== next.start || movedPrevious.end !== next.end) {
+  const areSlotsReplaced = initialValues.hasUntimedSlots && !values.hasUntimedSlots;
+  if (areSlotsReplaced || movedPrevious.start !== next.start || movedPrevious.end !== next.end) {
     editedFields.push('time');
   }
   if (values.repeat !== initialValues.repeat || previous.repeatRule !== next.repeatRule) {
@@ -49,15 +50,15 @@ function isWeekdayCorrection(draft, startDate, term) {
   return applyTerm(movedDraft, term).start === movedDraft.start;
 }
 
-// A series that becomes weekly without a last day takes the term's. Removing a last day does not.
-function getTermFieldsAfterRepeatEdit(draft, repeatRule) {
+// A series that becomes weekly follows the term if both have the same last day, or neither has one.
+function getTermFieldsAfterRepeatEdit(draft, repeatRule, term) {
   if (!isWeeklyRule(repeatRule)) {
     return { followsTermStart: false, followsTermEnd: false, followsTermBreaks: false };
   }
   const untilDate = getUntilDate(repeatRule);
   const followsTermEnd = isWeeklyRule(draft.repeatRule)
     ? draft.followsTermEnd && untilDate === getUntilDate(draft.repeatRule)
-    : untilDate === null;
+    : untilDate === (term?.endDate ?? null);
   return { followsTermEnd, followsTermBreaks: draft.followsTermBreaks || followsTermEnd };
 }
 
@@ -69,11 +70,13 @@ function detachEditedFields(draft, { values, editedFields, capture }) {
     result = { ...result, hasOwnTimeZone: values.timeZone !== capture.timeZone };
   }
   if (editedFields.includes('time')) {
-    result = { ...result, slotCodes: [], slotStatus: null };
+    const selected = draft.selected || draft.slotStatus === 'not_working';
+    result = { ...result, slotCodes: [], slotStatus: null, selected };
   }
   if (editedFields.includes('repeat')) {
     const { repeatRule } = getDraftFields(values, draft.repeatRule);
-    result = { ...result, ...getTermFieldsAfterRepeatEdit(draft, repeatRule), weekNumbers: [] };
+    const termFields = getTermFieldsAfterRepeatEdit(draft, repeatRule, term);
+    result = { ...result, ...termFields, weekNumbers: [] };
   }
   if (editedFields.includes('date') && !isWeekdayCorrection(draft, values.startDate, term)) {
     result = detachFromTermStart(result, term);
@@ -146,22 +149,32 @@ export function markDraftsExported(capture, draftIds) {
   );
 }
 
-function getSeriesDateStatus(draft, date) {
-  if (draft.skippedDates.includes(date)) {
+/** Returns the draft that `values` would save. `draftId` may be a new id. */
+export function previewDraft(capture, draftId, values) {
+  const draft = findDraft(capture, draftId);
+  return draft === null
+    ? createManualDraft(capture, draftId, values)
+    : applyFormValues(draft, values, capture);
+}
+
+function getSeriesDateStatus(date, series, values) {
+  if (values.skippedDates.includes(date)) {
     return 'skipped';
   }
-  return draft.excludedDates.includes(date) ? 'excluded_by_term' : 'included';
+  return series.excludedDates.includes(date) ? 'excluded_by_term' : 'included';
 }
 
 /** Lists `{ date, status }` for the series that `values` would save. `draftId` may be a new id. */
 export function listSeriesDates(capture, draftId, values) {
-  const draft = findDraft(capture, draftId);
-  const series =
-    draft === null
-      ? createManualDraft(capture, draftId, values)
-      : applyFormValues(draft, values, capture);
+  const series = previewDraft(capture, draftId, values);
   return listRuleDates(series, getLookaheadDateRange(series)).map((date) => ({
     date,
-    status: getSeriesDateStatus(series, date),
+    status: getSeriesDateStatus(date, series, values),
   }));
+}
+
+export function restoreSkippedDate(capture, draftId, date) {
+  return updateDraft(capture, draftId, (draft) =>
+    applyFormValues(draft, setFormDateSkipped(getFormValues(draft), date, false), capture),
+  );
 }

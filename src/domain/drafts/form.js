@@ -1,4 +1,7 @@
-/** The values of the Edit Event form. An all-day form keeps its times for switching back. */
+/**
+ * The values of the Edit Event form. An all-day form keeps its times for switching back.
+ * While `hasUntimedSlots` is true, `allDay` is only a placeholder for the times of slot codes.
+ */
 
 import {
   addDays,
@@ -11,7 +14,12 @@ import {
   MINUTES_PER_HOUR,
 } from '../dates';
 import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '../limits';
-import { getUntilDate, setUntilDate } from '../schedule/recurrence';
+import {
+  exceedsMaxSeriesLength,
+  getUntilDate,
+  isWeeklyRule,
+  setUntilDate,
+} from '../schedule/recurrence';
 import { countCodePoints } from '../text';
 import { isValidTimeZone, toEpochMs, toWallClock } from '../timeZones';
 
@@ -25,7 +33,7 @@ const RULE_BY_REPEAT_OPTION = {
 };
 
 /** `values.repeat` may also be `custom` or `week_numbers`, which keep the draft's own rule. */
-export const REPEAT_OPTIONS = Object.keys(RULE_BY_REPEAT_OPTION);
+const REPEAT_OPTIONS = Object.keys(RULE_BY_REPEAT_OPTION);
 
 function getRepeatOption({ repeatRule, weekNumbers }) {
   if (weekNumbers.length > 0) {
@@ -35,6 +43,17 @@ function getRepeatOption({ repeatRule, weekNumbers }) {
   return (
     REPEAT_OPTIONS.find((option) => RULE_BY_REPEAT_OPTION[option] === unboundedRule) ?? 'custom'
   );
+}
+
+/** Lists the standard options, followed by the own rule of `draft`, which may be null. */
+export function listRepeatOptions(draft) {
+  return draft === null
+    ? REPEAT_OPTIONS
+    : [...new Set([...REPEAT_OPTIONS, getRepeatOption(draft)])];
+}
+
+export function getRepeatOptionRule(option, ownRepeatRule) {
+  return REPEAT_OPTIONS.includes(option) ? RULE_BY_REPEAT_OPTION[option] : ownRepeatRule;
 }
 
 export function canSetUntilDate({ repeat }) {
@@ -67,6 +86,7 @@ export function getFormValues(draft, defaultDurationMin = MINUTES_PER_HOUR) {
   return {
     title: draft.title,
     allDay: draft.allDay,
+    hasUntimedSlots: draft.allDay && draft.slotStatus !== null,
     ...getDateAndTimeValues(draft, defaultDurationMin),
     timeZone: draft.timeZone,
     repeat: getRepeatOption(draft),
@@ -84,6 +104,7 @@ export function createFormValues(capture, { nowMs, defaultDurationMin }) {
   return {
     title: '',
     allDay: false,
+    hasUntimedSlots: false,
     ...splitWallClocks(start, addMinutes(start, defaultDurationMin)),
     timeZone: capture.timeZone,
     repeat: 'none',
@@ -103,15 +124,36 @@ export function setFormStart(values, startValues) {
 }
 
 /** An event that ends at midnight does not cover the day that starts then. */
-export function setFormAllDay(values, allDay) {
+function getEndDateForAllDay(values, allDay) {
   const { start, end } = joinWallClocks(values);
   if (allDay && values.endTime === MIDNIGHT && values.endDate > values.startDate) {
-    return { ...values, allDay, endDate: addDays(values.endDate, -1) };
+    return addDays(values.endDate, -1);
   }
   if (!allDay && (values.endTime === MIDNIGHT || end <= start)) {
-    return { ...values, allDay, endDate: addDays(values.endDate, 1) };
+    return addDays(values.endDate, 1);
   }
-  return { ...values, allDay };
+  return values.endDate;
+}
+
+export function setFormAllDay(values, allDay) {
+  const endDate = getEndDateForAllDay(values, allDay);
+  return { ...values, allDay, endDate, hasUntimedSlots: false };
+}
+
+/** A start time replaces untimed slots. */
+export function setFormStartTime(values, startTime) {
+  const timedValues = values.hasUntimedSlots ? setFormAllDay(values, false) : values;
+  return setFormStart(timedValues, { startTime });
+}
+
+/** A single event that becomes weekly takes the last day of `term`, unless that has passed. */
+export function setFormRepeat(values, repeat, term) {
+  const becomesWeekly = values.repeat === 'none' && isWeeklyRule(getRepeatOptionRule(repeat, null));
+  const termEndDate = term?.endDate ?? null;
+  if (becomesWeekly && termEndDate !== null && termEndDate >= values.startDate) {
+    return { ...values, repeat, untilDate: values.untilDate ?? termEndDate };
+  }
+  return { ...values, repeat };
 }
 
 export function setFormDateSkipped(values, date, isSkipped) {
@@ -121,9 +163,7 @@ export function setFormDateSkipped(values, date, isSkipped) {
 
 /** Converts `values` to draft fields. `ownRepeatRule` is the rule of the edited draft. */
 export function getDraftFields(values, ownRepeatRule) {
-  const rule = REPEAT_OPTIONS.includes(values.repeat)
-    ? RULE_BY_REPEAT_OPTION[values.repeat]
-    : ownRepeatRule;
+  const rule = getRepeatOptionRule(values.repeat, ownRepeatRule);
   return {
     title: values.title.trim(),
     allDay: values.allDay,
@@ -160,8 +200,11 @@ export function validateForm(values) {
   if (!isValidTimeZone(values.timeZone)) {
     errors.timeZone = 'time_zone_invalid';
   }
-  if (canSetUntilDate(values) && values.untilDate !== null && values.untilDate < values.startDate) {
+  const hasUntilDate = canSetUntilDate(values) && values.untilDate !== null;
+  if (hasUntilDate && values.untilDate < values.startDate) {
     errors.untilDate = 'until_before_start';
+  } else if (hasUntilDate && exceedsMaxSeriesLength(values.startDate, values.untilDate)) {
+    errors.untilDate = 'range_too_long';
   }
   if (countCodePoints(values.notes.trim()) > MAX_NOTES_LENGTH) {
     errors.notes = 'notes_too_long';

@@ -40,6 +40,13 @@ export function countDraftsToCheck(capture) {
   return capture.drafts.filter((draft) => listRowWarnings(draft).length > 0).length;
 }
 
+/** Lists the warnings that lower the draft's confidence until they are confirmed. */
+export function listConfirmableWarnings(draft) {
+  return draft.warnings.filter(
+    (warning) => !INFORMATIONAL_WARNINGS.includes(warning) && warning !== 'title_missing',
+  );
+}
+
 /** Clears the draft's warnings, except title_missing, which only a title clears. */
 export function confirmDraftWarnings(capture, draftId) {
   return updateDraft(capture, draftId, (draft) =>

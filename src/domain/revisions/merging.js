@@ -13,7 +13,7 @@ import { applyTerm, detachFromTermStart } from '../schedule/term';
 const FORM_FIELDS_BY_EDITED_FIELD = {
   title: ['title'],
   date: [],
-  time: ['allDay', 'startTime', 'endDate', 'endTime'],
+  time: ['allDay', 'hasUntimedSlots', 'startTime', 'endDate', 'endTime'],
   timeZone: ['timeZone'],
   repeat: ['repeat', 'untilDate'],
   location: ['location'],

@@ -1,6 +1,9 @@
 /** A recurrence is `{ frequency: 'DAILY' | 'WEEKLY', interval, untilDate }`, or null. */
 
-import { DAYS_PER_WEEK } from '../dates';
+import { countDaysBetween, DAYS_PER_WEEK } from '../dates';
+import { MAX_SERIES_YEAR_COUNT } from '../limits';
+
+const DAYS_PER_LEAP_YEAR = 366;
 
 export function parseRepeatRule(repeatRule) {
   if (repeatRule === null) {
@@ -39,4 +42,9 @@ export function isWeeklyRule(repeatRule) {
 
 export function getStepDayCount({ frequency, interval }) {
   return frequency === 'WEEKLY' ? interval * DAYS_PER_WEEK : interval;
+}
+
+/** Bounds the number of dates that a mistyped year can generate. */
+export function exceedsMaxSeriesLength(startDate, endDate) {
+  return countDaysBetween(startDate, endDate) > MAX_SERIES_YEAR_COUNT * DAYS_PER_LEAP_YEAR;
 }

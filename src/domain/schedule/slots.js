@@ -41,6 +41,10 @@ export function isPeriodNumber(slotCode) {
   return /^\d+$/.test(slotCode);
 }
 
+export function getSlotKind(slotCodes) {
+  return slotCodes.every(isPeriodNumber) ? 'periods' : 'shifts';
+}
+
 /** Puts period numbers in numeric order, followed by shift codes in alphabetical order. */
 export function sortSlotCodes(slotCodes) {
   const periodNumbers = slotCodes.filter(isPeriodNumber).sort((first, second) => first - second);

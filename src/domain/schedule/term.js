@@ -12,8 +12,16 @@ import { removeWarnings } from '../drafts/warnings';
 import { getSeriesDateRange, isRuleDate, listRuleDates } from './occurrences';
 import { formatRepeatRule, setUntilDate } from './recurrence';
 
+export function listTermDrafts(capture) {
+  return capture.drafts.filter((draft) => draft.followsTermBreaks);
+}
+
 export function hasTermDrafts(capture) {
-  return capture.drafts.some((draft) => draft.followsTermBreaks);
+  return listTermDrafts(capture).length > 0;
+}
+
+export function hasWeekNumberDrafts(capture) {
+  return capture.drafts.some((draft) => draft.weekNumbers.length > 0);
 }
 
 // Weeks start on Monday, unless the term itself starts on a Saturday or a Sunday.
@@ -88,33 +96,4 @@ export function detachFromTermStart(draft, term) {
 
 export function setTerm(capture, term) {
   return updateDrafts({ ...capture, term }, (draft) => applyTerm(draft, term));
-}
-
-/** Returns the capture's term, else `rememberedTerm` unless it has ended, else null. */
-export function prefillTerm(capture, rememberedTerm) {
-  const hasEnded = (rememberedTerm?.endDate ?? capture.captureDate) < capture.captureDate;
-  return capture.term ?? (hasEnded ? null : rememberedTerm);
-}
-
-function getBreakError({ startDate, endDate }, term) {
-  if (endDate < startDate) {
-    return 'end_before_start';
-  }
-  const isAfterTerm = term.endDate !== null && startDate > term.endDate;
-  return endDate < term.startDate || isAfterTerm ? 'break_outside_term' : null;
-}
-
-/** Maps `endDate` and `breaks.<index>` to an error code. The result is empty for a valid term. */
-export function validateTerm(term) {
-  const errors = {};
-  if (term.endDate !== null && term.endDate < term.startDate) {
-    errors.endDate = 'end_before_start';
-  }
-  term.breaks.forEach((dateRange, index) => {
-    const errorCode = getBreakError(dateRange, term);
-    if (errorCode !== null) {
-      errors[`breaks.${index}`] = errorCode;
-    }
-  });
-  return errors;
 }

@@ -8,7 +8,7 @@ import {
   overrideDrafts,
 } from '../../testing/domainFixtures';
 import { listOccurrenceDates } from './occurrences';
-import { hasTermDrafts, prefillTerm, setTerm, validateTerm } from './term';
+import { hasTermDrafts, setTerm } from './term';
 
 const MARCH_TERM = {
   startDate: '2027-03-03',
@@ -83,28 +83,5 @@ describe('hasTermDrafts', () => {
     ['FREQ=DAILY', false],
   ])('given %s, returns %s', (recurrence, expected) => {
     expect(hasTermDrafts(buildCapture([buildEvent({ recurrence })]))).toBe(expected);
-  });
-});
-
-describe('prefillTerm', () => {
-  it.each([
-    [MARCH_TERM, MARCH_TERM],
-    [{ startDate: '2026-09-01', endDate: '2026-12-18', breaks: [] }, null],
-  ])('offers a remembered term only until it ends: %j', (rememberedTerm, expected) => {
-    expect(prefillTerm(buildPendingCapture(), rememberedTerm)).toEqual(expected);
-  });
-});
-
-describe('validateTerm', () => {
-  it.each([
-    [{ endDate: null }, {}],
-    [{ endDate: '2027-01-10' }, { endDate: 'end_before_start' }],
-    [
-      { breaks: [{ startDate: '2027-01-20', endDate: '2027-01-19' }] },
-      { 'breaks.0': 'end_before_start' },
-    ],
-    [{ breaks: MARCH_TERM.breaks }, { 'breaks.0': 'break_outside_term' }],
-  ])('given %j, returns %j', (fields, expected) => {
-    expect(validateTerm(buildTerm(fields))).toEqual(expected);
   });
 });

@@ -1,0 +1,68 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import { useLocale } from '../../context/LocaleContext';
+import { addBreak, moveDateRange, removeBreak, replaceBreak } from '../../domain/schedule/termForm';
+import { DateRow } from '../form/DateRow';
+import { FormRow } from '../form/FormRow';
+import { RowButton } from '../form/RowButton';
+import { Card } from '../ui/Card';
+import { DateTimeField } from '../ui/DateTimeField';
+
+function BreakRow({ number, dateRange, errorCode, onChange, onRemove }) {
+  const { t } = useTranslation();
+
+  return (
+    <FormRow title={t('captureOptions.term.break.name', { number })} errorCode={errorCode}>
+      <DateTimeField
+        mode="date"
+        label={t('captureOptions.term.break.start', { number })}
+        value={dateRange.startDate}
+        hasError={errorCode === 'break_outside_term'}
+        onChange={(startDate) => onChange(moveDateRange(dateRange, startDate))}
+      />
+      <DateTimeField
+        mode="date"
+        label={t('captureOptions.term.break.end', { number })}
+        value={dateRange.endDate}
+        hasError={Boolean(errorCode)}
+        onChange={(endDate) => onChange({ ...dateRange, endDate })}
+      />
+      <RowButton
+        icon={CircleX}
+        label={t('captureOptions.term.break.remove', { number })}
+        onPress={onRemove}
+      />
+    </FormRow>
+  );
+}
+
+export function BreaksCard({ form }) {
+  const { t } = useTranslation();
+  const { today } = useLocale();
+  const { values, errors, setValues } = form;
+
+  return (
+    <Card>
+      {values.breaks.map((dateRange, index) => (
+        <BreakRow
+          key={index}
+          number={index + 1}
+          dateRange={dateRange}
+          errorCode={errors[`breaks.${index}`]}
+          onChange={(changedRange) => setValues(replaceBreak(values, index, changedRange))}
+          onRemove={() => setValues(removeBreak(values, index))}
+        />
+      ))}
+      <DateRow
+        icon={Plus}
+        title={t('captureOptions.term.break.add')}
+        value={null}
+        initialValue={values.breaks.at(-1)?.endDate ?? values.startDate ?? today}
+        placeholder={t('captureOptions.term.chooseDate')}
+        onChange={(date) => setValues(addBreak(values, date))}
+      />
+    </Card>
+  );
+}

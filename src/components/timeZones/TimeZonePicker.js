@@ -1,0 +1,76 @@
+import Globe from 'lucide-react-native/icons/globe';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { useLocale } from '../../context/LocaleContext';
+import { listTimeZoneOptions, searchTimeZoneOptions } from '../../domain/timeZoneOptions';
+import { NAMES_BY_TIME_ZONE } from '../../locales/timeZoneNames';
+import { SCREEN_GUTTER, spacing } from '../../theme/metrics';
+import { FormHint } from '../form/FormHint';
+import { StatusIllustration } from '../illustrations/StatusIllustration';
+import { CardItem } from '../ui/CardItem';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+import { screenListProps } from '../ui/ScreenContent';
+import { SearchField } from '../ui/SearchField';
+import { TimeZoneRow } from './TimeZoneRow';
+
+/** A screen that lists `selectedZone` and the device's zone first. `hint` is optional. */
+export function TimeZonePicker({ selectedZone, hint, onSelect }) {
+  const { t } = useTranslation();
+  const { timeZone: deviceZone } = useLocale();
+  const [query, setQuery] = useState('');
+  const [epochMs] = useState(Date.now);
+  const [allOptions] = useState(() =>
+    listTimeZoneOptions({
+      epochMs,
+      pinnedZones: [selectedZone, deviceZone],
+      namesByTimeZone: NAMES_BY_TIME_ZONE,
+    }),
+  );
+  const options = searchTimeZoneOptions(allOptions, query);
+
+  const emptyState = (
+    <EmptyState
+      illustration={<StatusIllustration icon={Globe} tone="accent" />}
+      title={t('editEvent.timeZone.emptyTitle')}
+      message={t('editEvent.timeZone.emptyMessage')}
+    />
+  );
+
+  return (
+    <Screen title={t('editEvent.timeZone.title')}>
+      <SearchField
+        label={t('editEvent.timeZone.search')}
+        value={query}
+        style={styles.search}
+        onChange={setQuery}
+      />
+      <FlatList
+        {...screenListProps}
+        role="radiogroup"
+        data={options}
+        keyExtractor={({ timeZone }) => timeZone}
+        ListHeaderComponent={hint && query === '' ? <FormHint>{hint}</FormHint> : null}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={emptyState}
+        renderItem={({ item, index }) => (
+          <CardItem isFirst={index === 0} isLast={index === options.length - 1}>
+            <TimeZoneRow
+              option={item}
+              epochMs={epochMs}
+              isSelected={item.timeZone === selectedZone}
+              onSelect={() => onSelect(item.timeZone)}
+            />
+          </CardItem>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: SCREEN_GUTTER, marginTop: spacing.xs, marginBottom: spacing.sm },
+  header: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,28 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { PICKER_LABEL_BY_MODE } from '../../dev/fakes/FakeDateTimePicker';
+import { enterText, flushUpdates, pressButton } from './renderApp';
+
+async function pickValue(fieldLabel, mode, value) {
+  await pressButton(new RegExp(`^${fieldLabel},`));
+  await enterText(PICKER_LABEL_BY_MODE[mode], value);
+}
+
+/** `date` is `YYYY-MM-DD`. */
+export function pickDate(fieldLabel, date) {
+  return pickValue(fieldLabel, 'date', date);
+}
+
+/** `time` is `HH:mm`. */
+export function pickTime(fieldLabel, time) {
+  return pickValue(fieldLabel, 'time', time);
+}
+
+export async function setSwitch(label, isOn) {
+  fireEvent(screen.getByRole('switch', { name: label }), 'valueChange', isOn);
+  await flushUpdates();
+}
+
+export function queryButton(name) {
+  return screen.queryByRole('button', { name });
+}
