@@ -26,6 +26,7 @@ _LINE_PREFIX = re.compile(
     """,
     re.VERBOSE,
 )
+_MARKUP_CHARACTER = re.compile(r"[\[`<*_~&\\]")
 _LINE_BREAK_TAG = re.compile(r"</?(?:br|li)\s?/?>", re.IGNORECASE)
 _HTML_COMMENT = re.compile(r"<!--(?:(?!<!--).)*?-->", re.DOTALL)
 _HTML_ENTITY = re.compile(r"&#?\w{2,8};")
@@ -60,6 +61,8 @@ def remove_comments(text: str) -> str:
 
 def remove_inline_markup(text: str) -> str:
     """Remove links, emphasis, struck-out text and HTML tags. `<br>` becomes a line break."""
+    if not _MARKUP_CHARACTER.search(text):
+        return text
     for pattern in _INLINE_MARKUP_PATTERNS:
         text = pattern.sub(lambda match: match["text"], text)
     text = _HTML_ENTITY.sub(lambda match: html.unescape(match[0]).replace("\xa0", " "), text)

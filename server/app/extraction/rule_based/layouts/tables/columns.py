@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 from itertools import pairwise
 
 from app.extraction.rule_based.fields.locations import is_location
+from app.extraction.rule_based.layouts.tables.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.entries import is_vacant
 from app.extraction.rule_based.layouts.tables.field_values import (
     read_field_timing,
@@ -18,7 +19,6 @@ from app.extraction.rule_based.layouts.tables.fields import (
 )
 from app.extraction.rule_based.layouts.tables.matrix import (
     Matrix,
-    MatrixCell,
     Row,
     has_majority,
     list_filled_cells,

@@ -17,7 +17,8 @@ from app.extraction.rule_based.layouts.lines.weekday_scope import (
     SINGLE_OCCASION_PATTERN,
 )
 from app.extraction.rule_based.layouts.table_context import TableContext
-from app.extraction.rule_based.layouts.tables.matrix import MatrixCell, Row, list_filled_cells
+from app.extraction.rule_based.layouts.tables.cells import MatrixCell
+from app.extraction.rule_based.layouts.tables.matrix import Row, list_filled_cells
 from app.extraction.rule_based.timing import Timing
 from app.extraction.rule_based.tokens.named_dates import MAX_MONTH
 from app.extraction.rule_based.tokens.numbers import SMALL_NUMBER, parse_number

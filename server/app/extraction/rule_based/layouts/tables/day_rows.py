@@ -6,6 +6,7 @@ from itertools import pairwise, takewhile
 
 from app.extraction.raw_schedule import CalendarDate
 from app.extraction.rule_based.layouts.table_context import TableContext
+from app.extraction.rule_based.layouts.tables.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.day_labels import (
     DAY_COUNTER_PATTERN,
     is_next_day,
@@ -13,7 +14,7 @@ from app.extraction.rule_based.layouts.tables.day_labels import (
 )
 from app.extraction.rule_based.layouts.tables.field_values import read_day_number
 from app.extraction.rule_based.layouts.tables.fields import TIMING_FIELDS, classify_header
-from app.extraction.rule_based.layouts.tables.matrix import MatrixCell, Row, list_filled_cells
+from app.extraction.rule_based.layouts.tables.matrix import Row, list_filled_cells
 from app.extraction.rule_based.timing import Timing
 from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.extraction.rule_based.tokens.weekdays import (
@@ -26,6 +27,9 @@ from app.extraction.rule_based.tokens.weekdays import (
 
 # Maps column indexes to days. It is empty for a row that is not a header.
 DayRow = dict[int, Timing]
+
+# Rows above the first header hold only titles and remarks.
+MAX_CAPTION_ROW_COUNT = 12
 
 _MIN_SEQUENCE_LENGTH = 5
 _MIN_CONSECUTIVE_SHARE = 0.8

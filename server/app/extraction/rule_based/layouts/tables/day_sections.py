@@ -5,6 +5,7 @@ from functools import reduce
 
 from app.extraction.raw_schedule import CalendarDate, RawDate
 from app.extraction.rule_based.layouts.table_context import TableContext
+from app.extraction.rule_based.layouts.tables.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.day_labels import (
     apply_caption,
     assign_months,
@@ -12,6 +13,7 @@ from app.extraction.rule_based.layouts.tables.day_labels import (
     resolve_in_week,
 )
 from app.extraction.rule_based.layouts.tables.day_rows import (
+    MAX_CAPTION_ROW_COUNT,
     DayRow,
     read_date_row,
     read_day_number_row,
@@ -20,7 +22,6 @@ from app.extraction.rule_based.layouts.tables.day_rows import (
 from app.extraction.rule_based.layouts.tables.matrix import (
     EMPTY_CELL,
     Matrix,
-    MatrixCell,
     Row,
     has_majority,
     join_cells,
@@ -62,7 +63,7 @@ def find_day_sections(matrix: Matrix, context: TableContext) -> list[DaySection]
     matrix = _restore_corner(matrix)
     sections: list[DaySection] = []
     row_index = 0
-    while row_index < len(matrix):
+    while row_index < len(matrix) and (sections or row_index <= MAX_CAPTION_ROW_COUNT):
         context = apply_caption(context, matrix[row_index])
         day_rows = _read_header(matrix, row_index, context, has_previous_section=bool(sections))
         header_rows = matrix[row_index : row_index + len(day_rows)]

@@ -7,11 +7,11 @@ from dataclasses import dataclass, replace
 from itertools import pairwise
 
 from app.extraction.raw_schedule import RawEvent
-from app.extraction.rule_based.description import Description, join_wrapped_texts, split_description
+from app.extraction.rule_based.description import Description, join_wrapped_texts
 from app.extraction.rule_based.fields.cleaning import has_content
 from app.extraction.rule_based.fields.event_words import is_day_off
 from app.extraction.rule_based.layouts.lines.events import MIN_CONFIDENCE
-from app.extraction.rule_based.layouts.tables.matrix import MatrixCell
+from app.extraction.rule_based.layouts.tables.cells import MatrixCell
 from app.extraction.rule_based.timing import Timing, build_event, collect_timing
 from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.extraction.rule_based.tokens.token_types import (
@@ -68,7 +68,7 @@ def read_entries(cell: MatrixCell, token_types: TokenTypes) -> list[Entry]:
     for paragraph in _ENTRY_SEPARATOR_PATTERN.split(_join_wrapped_words(cell)):
         for text in _split_paragraph(cell, paragraph.strip(), token_types):
             tokens = _find_tokens(cell, text, token_types)
-            description = split_description(remove_tokens(text, tokens))
+            description = cell.analyzer.split_description(remove_tokens(text, tokens))
             timing = collect_timing(tokens)
             if timing.has_time or description.location or has_letters(description.title or ""):
                 entries.append(Entry(timing, description, cell.confidence))
@@ -88,7 +88,7 @@ def _join_wrapped_words(cell: MatrixCell) -> str:
 
 def _find_tokens(cell: MatrixCell, text: str, token_types: TokenTypes) -> list[Token]:
     # A space for each line break keeps the positions, and joins a time range that wraps.
-    tokens = cell.tokenize_text(text.replace("\n", " "))
+    tokens = cell.analyzer.tokenize(text.replace("\n", " "))
     return [token for token in tokens if isinstance(token, token_types)]
 
 

@@ -4,8 +4,8 @@ import re
 from dataclasses import replace
 
 from app.extraction.raw_schedule import CalendarDate
+from app.extraction.rule_based.layouts.tables.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.fields import Field
-from app.extraction.rule_based.layouts.tables.matrix import MatrixCell
 from app.extraction.rule_based.segments.token_groups import collect_group_timings, group_tokens
 from app.extraction.rule_based.timing import Timing, collect_timing
 from app.extraction.rule_based.tokens.clock import MINUTES_PER_HOUR
@@ -87,7 +87,7 @@ def _read_bare_value(cell: MatrixCell, field: Field) -> Timing:
 
 
 def _read_as(cell: MatrixCell, text: str) -> Timing:
-    return collect_timing(cell.tokenize_text(text))
+    return collect_timing(cell.analyzer.tokenize(text))
 
 
 def _split_timings(cell: MatrixCell) -> list[Timing]:

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from dataclasses import replace
 
 from app.extraction.raw_schedule import RawSchedule, SlotDefinition
-from app.extraction.rule_based.description import Description, split_description
+from app.extraction.rule_based.description import Description, merge_descriptions, split_description
 from app.extraction.rule_based.fields.locations import is_location
 from app.extraction.rule_based.layouts.table_context import TableContext
 from app.extraction.rule_based.layouts.tables.day_labels import (
@@ -28,12 +28,12 @@ from app.extraction.rule_based.layouts.tables.entries import (
 )
 from app.extraction.rule_based.layouts.tables.grid_blocks import Block, collect_blocks
 from app.extraction.rule_based.layouts.tables.matrix import list_filled_cells
-from app.extraction.rule_based.layouts.tables.time_axis import Slot, is_day_part, read_slots
-from app.extraction.rule_based.layouts.tables.time_sequences import (
-    adjust_times,
-    count_minutes,
-    is_evening_after,
+from app.extraction.rule_based.layouts.tables.time_arithmetic import (
+    add_minutes,
+    resolve_half_day,
+    subtract_times,
 )
+from app.extraction.rule_based.layouts.tables.time_axis import Slot, is_day_part, read_slots
 from app.extraction.rule_based.timing import Timing, merge_timings
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
@@ -128,45 +128,32 @@ def _apply_axes(
     if timing.date is None:
         week_numbers = timing.week_numbers or first_slot.timing.week_numbers
         timing = resolve_weekdays(replace(timing, week_numbers=week_numbers), context)
-    description = _apply_slot_name(
-        entry.description,
-        first_slot.name,
-        context,
-        has_own_time=entry.timing.has_time and not slot_timing.has_time,
-    )
-    return replace(entry, timing=timing, description=description)
+    return Entry(timing, _apply_slot_name(entry.description, first_slot, context), entry.confidence)
 
 
 def _merge_times(cell_timing: Timing, slot_timing: Timing) -> Timing:
     """A time in a cell overrides the axis, which in turn tells whether that time is am or pm."""
-    start, slot_start = cell_timing.start_time, slot_timing.start_time
-    if start and slot_start:
-        is_evening = is_evening_after(slot_start, start)
-        if is_evening or abs(count_minutes(slot_start, start)) <= _MAX_AXIS_DEVIATION_MINUTES:
-            cell_timing = adjust_times(cell_timing, adds_half_day=is_evening, is_ambiguous=False)
-        elif start.is_ambiguous and cell_timing.end_time is None:
+    slot_start = slot_timing.start_time
+    if slot_start and cell_timing.is_half_day_assumed:
+        earliest_time = add_minutes(slot_start, -_MAX_AXIS_DEVIATION_MINUTES)
+        cell_timing = resolve_half_day(cell_timing, earliest_time)
+        deviation = abs(subtract_times(cell_timing.start_time or slot_start, slot_start))
+        if deviation > _MAX_AXIS_DEVIATION_MINUTES and cell_timing.end_time is None:
             # Far from its slot, a lone "2.15" is a room or a code.
             cell_timing = replace(cell_timing, start_time=None)
     return merge_timings(cell_timing, slot_timing)
 
 
-def _apply_slot_name(
-    description: Description, name: str, context: TableContext, *, has_own_time: bool
-) -> Description:
-    """A row's name titles a cell that holds only a time; otherwise it is a room or a remark."""
-    if is_day_part(name):
-        name = ""
-    if (
-        name
-        and has_own_time
-        and description.location is None
-        and is_location(description.title or "")
-    ):
+def _apply_slot_name(description: Description, slot: Slot, context: TableContext) -> Description:
+    """A row's name titles a cell of only a time and a room. Otherwise it is a room or a remark."""
+    name = "" if is_day_part(slot.name) else slot.name
+    is_activity_row = bool(name) and not slot.timing.has_time and not is_location(name)
+    if is_activity_row and description.location is None and is_location(description.title or ""):
         description = Description(None, description.title, description.notes)
     if description.title is None:
-        row_description = split_description(name)
-        location = description.location or row_description.location
-        return Description(row_description.title or context.heading, location, description.notes)
+        return merge_descriptions(
+            [description, split_description(name), Description(context.heading)]
+        )
     if description.location is None and is_location(name):
         return replace(description, location=name)
     return append_notes(description, name)
@@ -187,7 +174,7 @@ def _fold_description(description: Description) -> str:
 
 def _is_adjacent(timing: Timing, next_timing: Timing) -> bool:
     if timing.end_time and next_timing.start_time:
-        return count_minutes(timing.end_time, next_timing.start_time) <= _MAX_BREAK_MINUTES
+        return subtract_times(next_timing.start_time, timing.end_time) <= _MAX_BREAK_MINUTES
     slot_codes = timing.slot_codes + next_timing.slot_codes
     return timing.start_time is None and bool(slot_codes) and all(map(str.isdecimal, slot_codes))
 

@@ -5,9 +5,9 @@ from dataclasses import dataclass
 
 from app.extraction.rule_based.fields.locations import is_location
 from app.extraction.rule_based.fields.people import is_person
+from app.extraction.rule_based.layouts.tables.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.day_sections import Day
 from app.extraction.rule_based.layouts.tables.matrix import (
-    MatrixCell,
     join_cells,
     list_filled_cells,
 )

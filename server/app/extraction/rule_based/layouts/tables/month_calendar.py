@@ -5,12 +5,16 @@ from itertools import groupby, pairwise
 
 from app.extraction.raw_schedule import CalendarDate, RawSchedule
 from app.extraction.rule_based.layouts.table_context import TableContext
+from app.extraction.rule_based.layouts.tables.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.day_labels import (
     apply_caption,
     assign_months,
     is_next_day,
 )
-from app.extraction.rule_based.layouts.tables.day_rows import read_weekday_row
+from app.extraction.rule_based.layouts.tables.day_rows import (
+    MAX_CAPTION_ROW_COUNT,
+    read_weekday_row,
+)
 from app.extraction.rule_based.layouts.tables.entries import (
     DATED_TOKEN_TYPES,
     TIME_TOKEN_TYPES,
@@ -20,7 +24,6 @@ from app.extraction.rule_based.layouts.tables.entries import (
 from app.extraction.rule_based.layouts.tables.field_values import read_day_number
 from app.extraction.rule_based.layouts.tables.matrix import (
     Matrix,
-    MatrixCell,
     Row,
     has_majority,
     join_cells,
@@ -45,7 +48,7 @@ class _CalendarDay:
 
 
 def parse_month_calendar(matrix: Matrix, context: TableContext) -> RawSchedule | None:
-    for row_index, row in enumerate(matrix):
+    for row_index, row in enumerate(matrix[: MAX_CAPTION_ROW_COUNT + 1]):
         context = apply_caption(context, row)
         if header := read_weekday_row(row):
             weekdays = {index: header[index].weekdays[0] for index in sorted(header)}

@@ -29,6 +29,8 @@ from app.extraction.rule_based.layouts.tables.row_list import parse_row_list
 from app.extraction.rule_based.layouts.tables.time_axis import read_slots
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
+# Enough for a row on each day of a year, and several times what a response can hold.
+_MAX_ROW_COUNT = 400
 # A table with such a title is the programme of one occasion, although it names only weekdays.
 _ONE_OFF_TITLE_PATTERN = compile_pattern(r"""
     \b(?:keynote|banquet|(?:opening|closing)[ ](?:ceremon\w+|remarks|session))\b | [开闭]幕
@@ -38,31 +40,33 @@ _ONE_OFF_TITLE_PATTERN = compile_pattern(r"""
 def parse_table(table: Table, context: TableContext) -> RawSchedule | None:
     """Return None if `table` is of no known family, so that its rows can be read as lines."""
     matrix = build_matrix(table)
-    if not matrix or len(matrix[0]) == 1:
+    has_columns = bool(matrix) and len(matrix[0]) > 1
+    schedule = _parse_matrix(matrix[:_MAX_ROW_COUNT], context) if has_columns else None
+    if schedule is None:
         return None
-    schedule = (
+    if any(_ONE_OFF_TITLE_PATTERN.search(event.title or "") for event in schedule.events):
+        schedule = replace(schedule, events=tuple(map(_remove_weekly_repeat, schedule.events)))
+    return replace(schedule, is_truncated=len(matrix) > _MAX_ROW_COUNT)
+
+
+def _parse_matrix(matrix: Matrix, context: TableContext) -> RawSchedule | None:
+    """Try the families from the most to the least distinctive."""
+    return (
         _parse_event_columns(matrix, context)
         or parse_month_calendar(matrix, context)
         or parse_year_planner(matrix)
         or _parse_day_columns(matrix, context)
         or _parse_day_rows(matrix, context)
         or parse_legend_table(matrix)
-        or _parse_event_rows(matrix, context)
+        or _parse_with_previous_table(matrix, context)
     )
-    if schedule and any(_ONE_OFF_TITLE_PATTERN.search(e.title or "") for e in schedule.events):
-        return replace(schedule, events=tuple(map(_remove_weekly_repeat, schedule.events)))
-    return schedule
 
 
 def _remove_weekly_repeat(event: RawEvent) -> RawEvent:
-    if event.date or event.week_numbers or not event.recurrence:
+    weekdays = event.recurrence.weekdays if event.recurrence else ()
+    if event.date or event.week_numbers or len(weekdays) != 1:
         return event
-    weekdays = event.recurrence.weekdays
-    return (
-        replace(event, date=WeekdayDate(weekdays[0]), recurrence=None)
-        if len(weekdays) == 1
-        else event
-    )
+    return replace(event, date=WeekdayDate(weekdays[0]), recurrence=None)
 
 
 def _parse_event_columns(matrix: Matrix, context: TableContext) -> RawSchedule | None:
@@ -90,6 +94,16 @@ def _parse_day_rows(matrix: Matrix, context: TableContext) -> RawSchedule | None
     return parse_grid(sections, context) if has_time_axis else None
 
 
-def _parse_event_rows(matrix: Matrix, context: TableContext) -> RawSchedule | None:
+def _parse_with_previous_table(matrix: Matrix, context: TableContext) -> RawSchedule | None:
+    """Read the rest of a grid whose header is on the previous page, or else one event a row."""
     previous_matrix = build_matrix(context.previous_table) if context.previous_table else []
+    has_same_columns = bool(previous_matrix) and len(previous_matrix[0]) == len(matrix[0])
+    if has_same_columns and any(cell.has_only_tokens for cell in matrix[0]):
+        day_headers = [
+            section.header_rows for section in find_day_sections(previous_matrix, context)
+        ]
+        header_rows = day_headers[-1] if day_headers else previous_matrix[:1]
+        parse_days = _parse_day_columns if day_headers else _parse_day_rows
+        if schedule := parse_days([*header_rows, *matrix], context):
+            return schedule
     return parse_row_list(find_row_groups(matrix, previous_matrix), context)

@@ -7,6 +7,7 @@ from app.extraction.raw_schedule import RawEvent, RawSchedule, SlotDefinition
 from app.extraction.rule_based.document import Line
 from app.extraction.rule_based.fields.cleaning import has_content
 from app.extraction.rule_based.layouts.table_context import TableContext
+from app.extraction.rule_based.layouts.tables.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.day_labels import resolve_in_week
 from app.extraction.rule_based.layouts.tables.day_sections import (
     Day,
@@ -20,7 +21,6 @@ from app.extraction.rule_based.layouts.tables.fields import (
     classify_header,
 )
 from app.extraction.rule_based.layouts.tables.matrix import (
-    MatrixCell,
     Row,
     has_majority,
     join_cells,
@@ -32,10 +32,10 @@ from app.extraction.rule_based.layouts.tables.shifts import (
     read_working_hours,
 )
 from app.extraction.rule_based.layouts.tables.time_axis import is_day_part
-from app.extraction.rule_based.layouts.tables.time_sequences import count_minutes
 from app.extraction.rule_based.segments.segment import build_segments
 from app.extraction.rule_based.stated_values.legend import extract_legend
 from app.extraction.rule_based.timing import Timing, merge_timings
+from app.extraction.rule_based.tokens.clock import count_minutes
 from app.extraction.rule_based.tokens.rule import HAN, compile_pattern
 
 _MIN_SHIFT_MINUTES = 4 * 60
@@ -163,8 +163,7 @@ def _is_roster(section: DaySection, people: list[_PersonRows], context: TableCon
 def _has_shift_length(cell: MatrixCell) -> bool:
     for timing in read_working_hours(cell):
         if timing.start_time and timing.end_time:
-            length = count_minutes(timing.start_time, timing.end_time)
-            return length < 0 or length >= _MIN_SHIFT_MINUTES
+            return count_minutes(timing.start_time, timing.end_time) >= _MIN_SHIFT_MINUTES
     return False
 
 

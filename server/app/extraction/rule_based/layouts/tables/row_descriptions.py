@@ -6,6 +6,7 @@ from app.extraction.rule_based.description import Description, split_description
 from app.extraction.rule_based.fields.cleaning import clean_field
 from app.extraction.rule_based.fields.event_words import COURSE_CODE
 from app.extraction.rule_based.fields.locations import is_location, is_placeholder
+from app.extraction.rule_based.layouts.tables.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.columns import Column, select_columns
 from app.extraction.rule_based.layouts.tables.entries import (
     Entry,
@@ -16,7 +17,7 @@ from app.extraction.rule_based.layouts.tables.entries import (
     read_entries,
 )
 from app.extraction.rule_based.layouts.tables.fields import TIMING_FIELDS, TITLE_FIELDS, Field
-from app.extraction.rule_based.layouts.tables.matrix import MatrixCell, Row, list_filled_cells
+from app.extraction.rule_based.layouts.tables.matrix import EMPTY_CELL, Row, list_filled_cells
 from app.extraction.rule_based.layouts.tables.shifts import is_shift_code, read_shift_entries
 from app.extraction.rule_based.timing import Timing
 from app.extraction.rule_based.tokens.rule import compile_pattern
@@ -115,7 +116,7 @@ def _join_title_cells(row: Row, title_columns: list[Column]) -> MatrixCell:
     """Join a code and its name, or leave unlabelled cells for `split_description` to sort."""
     cells = list_filled_cells(row[column.index] for column in title_columns)
     if len(cells) <= 1:
-        return cells[0] if cells else MatrixCell("")
+        return cells[0] if cells else EMPTY_CELL
     separator = FIELD_SEPARATOR if title_columns[0].field is Field.UNKNOWN else " "
     return replace(cells[0], text=separator.join(cell.text for cell in cells))
 

@@ -3,7 +3,8 @@
 from dataclasses import dataclass, replace
 from itertools import chain, pairwise
 
-from app.extraction.rule_based.layouts.tables.day_rows import is_weekday_label
+from app.extraction.rule_based.layouts.tables.cells import MatrixCell
+from app.extraction.rule_based.layouts.tables.day_rows import is_date_label, is_weekday_label
 from app.extraction.rule_based.layouts.tables.field_values import read_day_number
 from app.extraction.rule_based.layouts.tables.fields import (
     TIMING_FIELDS,
@@ -14,7 +15,6 @@ from app.extraction.rule_based.layouts.tables.fields import (
 from app.extraction.rule_based.layouts.tables.matrix import (
     EMPTY_CELL,
     Matrix,
-    MatrixCell,
     Row,
     has_majority,
     join_cells,
@@ -28,21 +28,30 @@ _FIELD_NAME_PATTERN = compile_pattern(r"\S+(?:[ ](?:time|date|name):?)?")
 
 @dataclass(frozen=True)
 class RowGroup:
-    """`header` is empty cells where the table has none. `day_cell` names the day of `rows`."""
+    """`header` is empty cells where the table has none. `day_cell` names the day of `rows`.
+
+    `continued_day_cell` is the last date on the previous page.
+    """
 
     header: Row
     rows: list[Row]
     day_cell: MatrixCell | None = None
+    continued_day_cell: MatrixCell | None = None
 
 
 def find_row_groups(matrix: Matrix, previous_matrix: Matrix) -> list[RowGroup]:
-    """`previous_matrix` supplies the header of a table that continues from the previous page."""
+    """`previous_matrix` supplies the header and the date of a table that continues across pages."""
     matrix = _join_stacked_dates(matrix)
     header_index = _find_first_header(matrix)
     if header_index is None:
-        return _split_at_headers([_find_continued_header(matrix, previous_matrix), *matrix], 0)
+        matrix, header_index = [_find_continued_header(matrix, previous_matrix), *matrix], 0
     parts = _split_side_by_side(matrix, matrix[header_index])
-    return [group for part in parts for group in _split_at_headers(part, header_index)]
+    groups = [group for part in parts for group in _split_at_headers(part, header_index)]
+    previous_cells = (cell for row in reversed(previous_matrix) for cell in row)
+    groups[0] = replace(
+        groups[0], continued_day_cell=next(filter(is_date_label, previous_cells), None)
+    )
+    return groups
 
 
 def has_field_column(matrix: Matrix) -> bool:

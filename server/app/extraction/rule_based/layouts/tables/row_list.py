@@ -57,6 +57,8 @@ def _read_group(group: RowGroup, cursor: TimingCursor) -> Iterator[Entry]:
     columns = identify_columns(group.header, group.rows)
     if group.day_cell is not None:
         cursor.start_day(group.day_cell.timing)
+    elif group.continued_day_cell is not None and select_columns(columns, Field.DATE):
+        cursor.start_day(group.continued_day_cell.timing)
     occasion_columns = list_occasion_columns(columns)
     if select_columns(columns, *TIMING_FIELDS) and not occasion_columns:
         yield from _RowReader(columns, cursor, cursor.context.heading).read_rows(group.rows)

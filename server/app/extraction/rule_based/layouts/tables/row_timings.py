@@ -7,6 +7,7 @@ from itertools import islice, product
 
 from app.extraction.raw_schedule import CalendarDate, RawDate
 from app.extraction.rule_based.layouts.table_context import TableContext
+from app.extraction.rule_based.layouts.tables.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.columns import Column, select_columns
 from app.extraction.rule_based.layouts.tables.day_labels import (
     apply_caption,
@@ -23,8 +24,11 @@ from app.extraction.rule_based.layouts.tables.field_values import (
     read_header_time_zone,
 )
 from app.extraction.rule_based.layouts.tables.fields import TIMING_FIELDS, Field
-from app.extraction.rule_based.layouts.tables.matrix import MatrixCell, Row
-from app.extraction.rule_based.layouts.tables.time_sequences import TimeSequence, add_minutes
+from app.extraction.rule_based.layouts.tables.matrix import Row
+from app.extraction.rule_based.layouts.tables.time_arithmetic import (
+    add_minutes,
+    resolve_half_day,
+)
 from app.extraction.rule_based.timing import Timing, merge_timings
 
 _MAX_TIMINGS_PER_ROW = 20
@@ -70,7 +74,8 @@ def _apply_column(timing: Timing, column: Column, cell: MatrixCell) -> Timing:
         if minute_count:
             return replace(timing, end_time=add_minutes(timing.start_time, minute_count))
     if column.field in (Field.TIME, Field.START) and timing.time_zone is None:
-        return replace(timing, time_zone=read_header_time_zone(column.header))
+        time_zone = read_header_time_zone(column.header)
+        return replace(timing, time_zone=time_zone) if time_zone else timing
     return timing
 
 
@@ -85,7 +90,6 @@ class TimingCursor:
     context: TableContext
     day: Timing | None = None
     time: Timing = field(default_factory=Timing)
-    sequence: TimeSequence = field(default_factory=TimeSequence)
 
     def read_captions(self, row: Row) -> None:
         """Apply a month, or a day counter such as "Day 2", at the start of `row`."""
@@ -94,10 +98,9 @@ class TimingCursor:
             self.start_day(Timing(date=date))
 
     def start_day(self, timing: Timing) -> None:
-        if _select_day(timing) != self.day:
-            self.sequence = TimeSequence()
-        self.day = _select_day(timing)
-        self.time = Timing()
+        day = _select_day(timing)
+        if day != self.day:
+            self.day, self.time = day, Timing()
 
     def complete_timing(self, timing: Timing) -> Timing:
         """Fill what the row omits from the rows above it or from the heading."""
@@ -106,7 +109,7 @@ class TimingCursor:
         if timing.has_day:
             self.start_day(timing)
         if timing.has_time:
-            timing = self.sequence.resolve_timing(timing)
+            timing = resolve_half_day(timing, self.time.start_time)
             self.time = replace(timing, date=None, end_date=None, weekdays=())
         elif not timing.has_day:
             timing = merge_timings(timing, self.time)

@@ -2,10 +2,10 @@
 
 from app.extraction.rule_based.description import Description, split_description
 from app.extraction.rule_based.fields.cleaning import has_content
+from app.extraction.rule_based.layouts.tables.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.entries import Entry
 from app.extraction.rule_based.layouts.tables.field_values import read_field_timings
 from app.extraction.rule_based.layouts.tables.fields import Field
-from app.extraction.rule_based.layouts.tables.matrix import MatrixCell
 from app.extraction.rule_based.timing import Timing
 from app.extraction.rule_based.tokens.rule import HAN, compile_pattern
 

@@ -5,20 +5,20 @@ from dataclasses import dataclass, replace
 from itertools import pairwise
 from statistics import median_low
 
+from app.extraction.rule_based.layouts.tables.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.day_sections import DaySection
 from app.extraction.rule_based.layouts.tables.field_values import (
     read_field_timing,
 )
 from app.extraction.rule_based.layouts.tables.fields import Field, classify_header
-from app.extraction.rule_based.layouts.tables.matrix import MatrixCell, Row, list_filled_cells
-from app.extraction.rule_based.layouts.tables.time_sequences import (
-    TimeSequence,
+from app.extraction.rule_based.layouts.tables.matrix import Row, list_filled_cells
+from app.extraction.rule_based.layouts.tables.time_arithmetic import (
     add_minutes,
-    adjust_times,
-    count_minutes,
+    resolve_half_day,
+    subtract_times,
 )
+from app.extraction.rule_based.segments.half_days import apply_half_day_words
 from app.extraction.rule_based.timing import Timing, merge_timings
-from app.extraction.rule_based.tokens.clock import NOON_HOUR
 from app.extraction.rule_based.tokens.numbers import SMALL_NUMBER, parse_number_list
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
@@ -31,10 +31,7 @@ _PERIOD_LABEL_PATTERN = compile_pattern(rf"""
     (?:(?:p|pd|per|lesson|block|hour|slot)\.?[ ]?)?
     (?P<numbers>{SMALL_NUMBER}(?:[ ]?[-–~,、][ ]?{SMALL_NUMBER}){{0,3}}) (?:st|nd|rd|th)?
 """)
-_PM_DAY_PART_PATTERN = compile_pattern(r"afternoon|evening|p\.?m\.?|下午|晚上")
-_DAY_PART_PATTERN = compile_pattern(
-    rf"morning|forenoon|a\.?m\.?|上午|{_PM_DAY_PART_PATTERN.pattern}"
-)
+_DAY_PART_PATTERN = compile_pattern(r"morning|(?:fore|after)noon|evening|[ap]\.?m\.?|[上下]午|晚上")
 
 
 @dataclass(frozen=True)
@@ -64,9 +61,7 @@ def read_slots(section: DaySection) -> list[Slot]:
 
     if not any(slot.timing.has_time for slot in slots):
         return [_read_day_part(slot) for slot in slots]
-    sequence = TimeSequence()
-    slots = [replace(slot, timing=sequence.resolve_timing(slot.timing)) for slot in slots]
-    return _subdivide_slots(_fill_end_times(slots))
+    return _subdivide_slots(_fill_end_times(_resolve_half_days(slots)))
 
 
 def _is_attribute_label(cell: MatrixCell) -> bool:
@@ -98,10 +93,7 @@ def _read_slot(row: Row, labels: Row, fields: list[Field]) -> Slot:
             timing = merge_timings(timing, Timing(slot_codes=period_codes))
         elif name:
             names.append(name)
-    is_pm = any(map(_PM_DAY_PART_PATTERN.fullmatch, names))
-    if is_pm and timing.start_time:
-        is_am_hour = timing.start_time.hour < NOON_HOUR
-        timing = adjust_times(timing, adds_half_day=is_am_hour, is_ambiguous=False)
+    [timing] = apply_half_day_words([timing], " ".join(names))
     return Slot(timing, " ".join(names), [row])
 
 
@@ -123,10 +115,20 @@ def _read_day_part(slot: Slot) -> Slot:
     return replace(slot, timing=replace(slot.timing, slot_codes=(slot.name,)))
 
 
+def _resolve_half_days(slots: list[Slot]) -> list[Slot]:
+    resolved_slots = []
+    previous_start = None
+    for slot in slots:
+        timing = resolve_half_day(slot.timing, previous_start)
+        previous_start = timing.start_time or previous_start
+        resolved_slots.append(replace(slot, timing=timing))
+    return resolved_slots
+
+
 def _fill_end_times(slots: list[Slot]) -> list[Slot]:
     """End a slot that prints only its start where the next begins, unless a break lies between."""
     starts = [slot.timing.start_time for slot in slots]
-    gaps = [count_minutes(start, end) if start and end else 0 for start, end in pairwise(starts)]
+    gaps = [subtract_times(end, start) if start and end else 0 for start, end in pairwise(starts)]
     usual_gap = median_low([gap for gap in gaps if gap > 0] or [0])
     filled_slots = []
     for slot, start, gap in zip(slots, starts, [*gaps, 0], strict=True):
@@ -152,7 +154,7 @@ def _split_slot(slot: Slot) -> list[Slot]:
     start, end = slot.timing.start_time, slot.timing.end_time
     if start is None or end is None or len(slot.rows) not in _SUBDIVISION_ROW_COUNTS:
         return [slot]
-    row_minutes = count_minutes(start, end) // len(slot.rows)
+    row_minutes = subtract_times(end, start) // len(slot.rows)
     times = [add_minutes(start, index * row_minutes) for index in range(len(slot.rows))]
     return [
         Slot(Timing(start_time=row_start, end_time=row_end), slot.name, [row])

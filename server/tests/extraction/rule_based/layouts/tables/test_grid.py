@@ -3,7 +3,7 @@ import pytest
 from app.extraction.raw_schedule import CalendarDate
 from app.extraction.rule_based.timing import Timing
 from tests.support.normalization import select_fields
-from tests.support.tables import extract_table_events
+from tests.support.tables import build_table, extract_table_events
 
 FIELDS = ("title", "date", "start_time", "end_time")
 
@@ -54,15 +54,15 @@ def test_time_in_a_cell_overrides_the_axis_and_takes_its_half_of_the_day():
 
 def test_ascending_axis_settles_am_and_pm():
     events = extract_table_events("""
-        Day | 11:00-12:00 | 6:00-7:00 | 8:00-9:00
+        Day | 11:00-12:00 | 1:00-2:00 | 2:00-3:00
         Mon | Art         | Music     | Drama
         Tue |             |           |
     """)
 
     assert select_fields(events, "start_time", "warnings") == [
         ("11:00", ["date_inferred"]),
-        ("18:00", ["date_inferred"]),
-        ("20:00", ["date_inferred"]),
+        ("13:00", ["date_inferred"]),
+        ("14:00", ["date_inferred"]),
     ]
 
 
@@ -186,3 +186,16 @@ def test_programme_of_one_occasion_does_not_repeat():
     events = extract_table_events("Time | Sat | Sun\n9:00 | Hacking | Closing ceremony")
 
     assert select_fields(events, "recurrence") == [None, None]
+
+
+@pytest.mark.parametrize(
+    ("previous_text", "text"),
+    [
+        ("Time | Mon | Tue\n9:00-10:00 | Art | Gym", "10:00-11:00 | | Music"),
+        ("Day | 9:00-10:00 | 10:00-11:00\nMon | Art | Gym", "Tue | | Music\nWed | - | -"),
+    ],
+)
+def test_grid_continues_across_pages(previous_text, text):
+    events = extract_table_events(text, previous_table=build_table(previous_text))
+
+    assert select_fields(events, *FIELDS) == [("Music", "2027-01-12", "10:00", "11:00")]

@@ -68,6 +68,15 @@ def test_header_is_carried_across_pages():
     assert select_fields(events, "title", "notes") == [("Graphs", "Speaker: Raj Patel")]
 
 
+def test_date_is_carried_across_pages():
+    previous_table = build_table("Date | Time | Topic\n15 March | 9:00 | Soil")
+    text = "Date | Time | Topic\n | 11:00 | Water\n16 March | 9:00 | Air"
+
+    events = extract_table_events(text, previous_table=previous_table)
+
+    assert select_fields(events, "date") == ["2027-03-15", "2027-03-16"]
+
+
 def test_row_without_day_or_time_adds_to_the_notes():
     events = extract_table_events("Date | Topic\n15 March | Cells\n | Membranes")
 
