@@ -18,8 +18,9 @@ from app.worker_pool import WorkerPool, WorkerPoolOptions
 TEXT_POOL_OPTIONS = WorkerPoolOptions(worker_count=2, max_queue_length=100, task_timeout_seconds=10)
 
 QUEUE_LENGTH_PER_FILE_WORKER = 4
-# File workers yield the processor to the event loop and to text workers.
-FILE_WORKER_NICENESS = 10
+# File workers yield to the event loop and to text workers. A higher value makes OCR time out
+# on a machine that runs other work.
+FILE_WORKER_NICENESS = 3
 
 
 @dataclass(frozen=True)
