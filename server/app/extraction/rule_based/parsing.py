@@ -21,6 +21,7 @@ from app.extraction.rule_based.stated_values.shared_details import (
 )
 from app.extraction.rule_based.stated_values.term import find_term, read_term_statement
 from app.extraction.rule_based.stated_values.title import find_document_title
+from app.extraction.rule_based.tokens.tokenizer import FIELD_SEPARATOR
 
 Value = TypeVar("Value")
 
@@ -70,9 +71,14 @@ def _remove_term_statements(sections: list[Section]) -> list[Section]:
     if not any(section.has_series for section in sections):
         return sections
     return [
-        replace(section, segments=list(filterfalse(read_term_statement, section.segments)))
+        replace(section, segments=list(filterfalse(_is_term_caption, section.segments)))
         for section in sections
     ]
+
+
+def _is_term_caption(segment: Segment) -> bool:
+    is_list_item = segment.remainder.startswith(FIELD_SEPARATOR) and not segment.timing.week_numbers
+    return not is_list_item and read_term_statement(segment) is not None
 
 
 def _join_covered_dates(tables: list[RawSchedule]) -> tuple[RawDate, RawDate] | None:

@@ -14,6 +14,7 @@ from app.extraction.raw_schedule import (
     WeekdayDate,
 )
 from app.extraction.rule_based.description import Description
+from app.extraction.rule_based.tokens.clock import add_minutes
 from app.extraction.rule_based.tokens.term_units import select_weeks
 from app.extraction.rule_based.tokens.token_types import MonthToken, Token
 from app.schemas import WarningCode
@@ -34,17 +35,23 @@ class Timing:
     start_time: RawTime | None = None
     end_time: RawTime | None = None
     is_half_day_assumed: bool = False
+    duration_minutes: int | None = None
     time_zone: str | None = None
     frequency: Literal["DAILY", "WEEKLY"] | None = None
     interval: int | None = None
     unsupported_recurrence_text: str | None = None
+    next_occurrence: RawDate | None = None
     week_numbers: tuple[int, ...] = ()
     week_parity: Literal["odd", "even"] | None = None
     slot_codes: tuple[str, ...] = ()
 
     @property
     def has_day(self) -> bool:
-        return bool(self.date or self.weekdays or self.frequency == "DAILY")
+        return bool(self.date or self.weekdays or self.next_occurrence or self.frequency == "DAILY")
+
+    @property
+    def has_printed_date(self) -> bool:
+        return isinstance(self.date or self.until_date, CalendarDate | NumericDate)
 
     @property
     def has_bare_weekdays(self) -> bool:
@@ -78,11 +85,19 @@ def merge_timings(timing: Timing, fallback: Timing) -> Timing:
     return Timing(**values)
 
 
-def get_day_numbers(timing: Timing) -> set[int]:
-    """Return the numbers that may be the day of the month, to compare spellings of one date."""
-    if isinstance(timing.date, NumericDate):
-        return {timing.date.first_number, timing.date.second_number}
-    return {timing.date.day} if isinstance(timing.date, CalendarDate) else set()
+def have_conflict(first: Timing, second: Timing) -> bool:
+    """Return whether two timings state different days or different start times."""
+    timings = (first, second)
+    start_times = {(time.hour, time.minute) for item in timings if (time := item.start_time)}
+    weekdays = {item.weekdays for item in timings if item.weekdays}
+    if len(start_times) > 1 or len(weekdays) > 1:
+        return True
+    if first.date is None or second.date is None:
+        return False
+    if not (first.has_printed_date or second.has_printed_date):
+        return first.date != second.date
+    first_numbers, second_numbers = _get_date_numbers(first.date), _get_date_numbers(second.date)
+    return not (first_numbers <= second_numbers or second_numbers <= first_numbers)
 
 
 def build_event(timing: Timing, description: Description) -> RawEvent:
@@ -92,7 +107,7 @@ def build_event(timing: Timing, description: Description) -> RawEvent:
         location=description.location,
         notes=description.notes,
         start_time=timing.start_time,
-        end_time=timing.end_time,
+        end_time=_find_end_time(timing),
         time_zone=timing.time_zone,
         slot_codes=() if timing.start_time else timing.slot_codes,
         unsupported_recurrence_text=timing.unsupported_recurrence_text,
@@ -101,9 +116,22 @@ def build_event(timing: Timing, description: Description) -> RawEvent:
         return _add_series(event, timing)
     if timing.date is None and timing.weekdays:
         return replace(event, date=WeekdayDate(timing.weekdays[0]))
-    date = timing.date or timing.until_date
-    end_date = timing.end_date or timing.until_date
+    date = timing.date or timing.next_occurrence or timing.until_date
+    end_date = None if timing.next_occurrence else timing.end_date or timing.until_date
     return replace(event, date=date, end_date=None if end_date == date else end_date)
+
+
+def _get_date_numbers(date: RawDate) -> set[int]:
+    """Return the day and month in no order, so that "4/3" compares equal to "4 March"."""
+    if isinstance(date, NumericDate):
+        return {date.first_number, date.second_number}
+    return {date.day, date.month or date.day} if isinstance(date, CalendarDate) else set()
+
+
+def _find_end_time(timing: Timing) -> RawTime | None:
+    if timing.end_time is None and timing.start_time and timing.duration_minutes:
+        return add_minutes(timing.start_time, timing.duration_minutes)
+    return timing.end_time
 
 
 def _is_series(timing: Timing) -> bool:

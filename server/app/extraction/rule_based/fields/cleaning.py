@@ -28,6 +28,8 @@ def clean_field(text: str) -> str:
         return ""
     text = " ".join(EMOJI_PATTERN.sub(" ", text).split()).strip(EDGE_CHARACTERS)
     for opening, closing in BRACKET_PAIRS:
+        if opening not in text and closing not in text:
+            continue
         is_enclosed = text.rfind(opening) == 0 and text.endswith(closing)
         is_unpaired = text.count(opening) != text.count(closing)
         if is_enclosed or is_unpaired or text.startswith(closing):

@@ -10,7 +10,7 @@ EVENT_NOUN = r"""\b(?:
     | reception | ceremony | wedding | celebration | gala | social | fundraiser | festival | fair | sale
     | concert | recital | rehearsal | audition | performance | show | screening | movie | exhibition
     | practice | game | match | tournament | race | tryout | trip | tour | hike | retreat | reunion
-    | event | open[ ](?:house|day|evening) | flight | reservation | booking | check-?up | delivery
+    | event | night | open[ ](?:house|day|evening) | flight | reservation | booking | check-?up | delivery
     | stand-?up | sync | retro | kick-?off | launch | assembly | agm | shift | deadline | break
 )s?\b"""
 CHINESE_EVENT_NOUN = r"""(?:
@@ -30,7 +30,7 @@ GENERIC_HEADING_PATTERN = compile_pattern(r"""
     (?:(?:my|your|our|the|full|weekly|daily|upcoming|important|key|event|class|course|work)[ ]){0,3}
     (?: schedule | timetable | agenda | program(?:me)? | calendar | itinerary | events | dates | notice
         | announcement | reminder | invitation | details | week | plans? | fixtures | times )
-    | notice[ ]to[ ].{1,30} | .{0,20}confirmation
+    | (?:notice|skip)[ ]to[ ].{1,30} | .{0,20}confirmation
     | (?:hi|hello|hey|dear)\b.{0,30} | save[ ]the[ ]date | you(?:['’]re|[ ]are)[ ]invited(?:[ ]to)?
     | (?:please[ ])?join[ ]us(?:[ ]for)?
     | (?:重要|会议|活动|讲座|温馨)?(?:通知|公告|提示|提醒|预告|日程|议程|安排|日程安排) | 课程?表 | 邀请函

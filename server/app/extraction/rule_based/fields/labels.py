@@ -17,6 +17,7 @@ class Role(StrEnum):
     METADATA = auto()
 
 
+MAX_LABEL_LENGTH = 30
 TIMING_ROLES = (Role.START, Role.END, Role.WHEN, Role.METADATA)
 
 QUALIFIER = r"(?:(?:event|class|course|meeting|exam|appointment|talk|session|seminar)[ ]){0,2}"
@@ -29,7 +30,7 @@ LABELS_BY_ROLE = {
     Role.START: r"(?:starts?|begins?|departs)(?:[ ](?:date|time))? | from | 开始(?:时间|日期)?",
     Role.END: r"(?:ends?|finish(?:es)?|arrives)(?:[ ](?:date|time))? | to | 结束(?:时间|日期)?",
     Role.WHEN: rf"""
-        {QUALIFIER}(?:(?:date|day)s?(?:[ ]?(?:and|&|/)[ ]?times?)?|times?) | when
+        {QUALIFIER}(?:(?:date|day)s?(?:[ ]?(?:(?:and|&|/)[ ]?)?times?)?|times?) | when | due
         | {CHINESE_QUALIFIER}(?:时\s*间|日\s*期)(?:地点)?
     """,
     Role.LOCATION: rf"""
@@ -48,23 +49,23 @@ LABELS_BY_ROLE = {
         | (?:发布|发送|更新|打印|制表|发文)(?:时间|日期)
     """,
 }
-ICONS_BY_ROLE = {Role.WHEN: "📅📆🗓⏰🕐🕒🕖", Role.LOCATION: "📍"}
+ROLE_BY_ICON = {**dict.fromkeys("📅📆🗓⏰🕐🕒🕖", Role.WHEN), "📍": Role.LOCATION}
 
 LABEL = "|".join(f"(?P<{role}>{labels})" for role, labels in LABELS_BY_ROLE.items())
 LEADING_LABEL_PATTERN = compile_pattern(
     rf"(?:[一二三四五六七八九]、|[^\w一-鿿]{{0,4}})(?:{LABEL})[ ]*[:：】][:：\s]*"
 )
+LABEL_END_PATTERN = compile_pattern(r"(?<!\d)[:：】]")
 INLINE_LABEL_PATTERN = compile_pattern(rf"(?<=[\s,，;；/])(?=(?:{LABEL})[ ]?[:：])")
 
 
 def split_label(text: str) -> tuple[Role | None, str]:
     """Return the role that the start of `text` names, and the text after the label."""
-    if match := LEADING_LABEL_PATTERN.match(text):
+    has_label_end = LABEL_END_PATTERN.search(text, 1, MAX_LABEL_LENGTH)
+    if has_label_end and (match := LEADING_LABEL_PATTERN.match(text)):
         return Role(str(match.lastgroup)), text[match.end() :]
-    for role, icons in ICONS_BY_ROLE.items():
-        if text.startswith(tuple(icons)):
-            return role, text[1:].strip()
-    return None, text
+    role = ROLE_BY_ICON.get(text[:1])
+    return (role, text[1:].strip()) if role else (None, text)
 
 
 def is_bare_label(text: str) -> bool:
@@ -80,7 +81,7 @@ def read_timing_label(text: str) -> Role | None:
 
 def split_at_labels(text: str) -> list[str]:
     """Split "时间：14:00 地点：A101" before each label."""
-    if ":" not in text and "：" not in text:
+    if not LABEL_END_PATTERN.search(text):
         return [text]
     parts = []
     start = 0

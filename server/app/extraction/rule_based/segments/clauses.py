@@ -23,7 +23,7 @@ SENTENCE_END_PATTERN = compile_pattern(r"""
 CLAUSE_END_PATTERNS = (
     compile_pattern(r"[;；]"),
     SENTENCE_END_PATTERN,
-    compile_pattern(r"(?<=\d)[ ](?=[a-z][a-z ]{2,20}:\s*$)"),
+    compile_pattern(r"(?<=\d)[ ](?=(?:[a-z][a-z ]{2,20}|\w{1,2}[ ]?)[:=]\s*$)"),
     compile_pattern(
         r"(?:[,，、]|[ ](?:and|then|but|[/|])(?=[ ]))(?:[ ](?:and|then|but|followed[ ]by)\b)*"
     ),

@@ -20,10 +20,12 @@ VERB = r"""(?:
     is | are | was | were | will | has | have | must | should | can | takes?[ ]place | starts? | begins?
     | ends? | opens? | closes? | meets? | runs? | returns? | resumes? | departs? | leaves? | moved
 )"""
+# These words belong in the title: "Essay due", "Classes resume".
+STATE = r"(?:due|closed|shut[ ]off|resumes?|opens|closes|ends)"
 FUNCTION_WORD = rf"""(?:
     {PRONOUN} | an? | the | our | your | my | their | his | her | its | next | to | for | of | at | in
     | on | by | from | with | and | or | but | so | if | about | is | are | be | have | has | will | do
-    | us | me | want | meets | starts | begins | s | ll | re | where | until | starting | please | again | before | after
+    | us | me | want | resumes? | opens | closes | ends | meets | starts | begins | s | ll | re | where | until | starting | please | again | before | after
 )\b"""
 CONTENT_WORD = rf"(?!{FUNCTION_WORD})[^\s,.;:!?()–—-][^\s,.;:!?()]*+"
 NOUN_PHRASE = rf"{CONTENT_WORD}(?:[ ](?:(?:of|and|&)[ ])?{CONTENT_WORD}){{0,7}}"
@@ -35,7 +37,7 @@ CHINESE_PHRASE = r"[^\t，。；！？,;!?：:]"
 CHINESE_VERB = r"(?:举办|举行|召开|开展|进行|组织|参加)"
 
 PROSE_PATTERN = compile_pattern(r"""
-    \b(?: (?-i:we|^We|^You|^Our|^I[ '’]|your?|us|our|is|are|was|were|will|has|have|must|should)
+    \b(?: (?-i:we|^We|^You|^Our|^I[ '’]|your?|us|our|is|are|was|were|will|has|have|must|should|received|joined)
         | (?-i:WE|YOUR?|IS|ARE|WILL) | please | let['’]?s | don['’]?t | it['’]s | remember )\b
 """)
 CHINESE_PROSE_PATTERN = compile_pattern(
@@ -43,7 +45,7 @@ CHINESE_PROSE_PATTERN = compile_pattern(
 )
 # Text about the past, or about something that will not happen.
 NON_EVENT_PATTERN = compile_pattern(r"""
-    \b(?:was|were|had|did|ago|yesterday|since|founded|born|died|said|wrote|met|went|cancell?ed
+    \b(?:was|were|had|did|ago|yesterday|since|founded|born|died|said|received|joined|graduated|from[ ]the[ ]\t|wrote|met|went|cancell?ed
         |as[ ]of|thanks?(?:[ ]you)?[ ]for|last[ ](?:week|night|month|year|\t))(?![a-z])
     | 昨[天日晚] | 上周 | (?:成立|生|毕业)于 | 曾[任在于获] | 取消 | (?:举[办行]|召开)了
 """)
@@ -64,13 +66,14 @@ TITLE_PATTERNS = tuple(
                 | host(?:ing|s)? | hold(?:ing|s)? | having | organi[sz]ing | attend | announce
                 | there(?:['’]s|[ ]is|[ ]will[ ]be) | ha(?:ve|s)(?=[ ]an?[ ]) )
             [ ](?:attend[ ])?{DETERMINER} (?P<title>{NOUN_PHRASE}{COMPLEMENT}?)""",
-        rf"""(?:^|\bthat[ ]|\band[ ]|[\t:,!–—-][ ]) {DETERMINER}
+        rf"""(?:^|\b(?:that|note)[ ]|\band[ ]|[\t:,!–—-][ ]) {DETERMINER}
             (?P<title>{NOUN_PHRASE}{COMPLEMENT}?)
-            (?<![ ]been)[ ](?:(?P<due>(?:is|are)[ ]due)|{VERB})\b""",
+            (?<![ ]been)(?: (?:[ ](?:is|are|will[ ](?:be|remain)))?(?P<state>[ ]{STATE}) | [ ]{VERB} )\b""",
         rf"(?<![\w'’-])(?P<title>(?:{CONTENT_WORD}[ ]){{0,3}}{EVENT_NOUN}{COMPLEMENT}?)",
         TASK,
+        rf"^(?!{FUNCTION_WORD})(?P<title>[^\t,]{{3,60}}?)[ ]{VERB}\b",
         rf"{CHINESE_VERB}+(?:一[次场个])?(?P<title>(?!的|{CHINESE_VERB}){CHINESE_PHRASE}{{2,40}})",
-        rf"(?:^|[，：])(?!我|[现兹拟将定]|学[校院]|公司)(?P<title>{CHINESE_PHRASE}{{2,40}}?)[ ]?(?:[将定拟]*于|[将定]在|安排在|改到|推迟[到至])",
+        rf"(?:^|[，：]|\t的)(?!我|[现兹拟将定原]|学[校院]|公司)(?P<title>{CHINESE_PHRASE}{{2,40}}?)[ ]?(?:[将定拟]*于|[将定]在|安排在|改到|推迟[到至])",
         rf"(?:[\t，：的有楼室馆厅\d]|开(?!会|学))(?P<title>[^\t，。：的有楼室馆厅开在\d]{{0,8}}{CHINESE_EVENT_NOUN})",
         rf"(?P<title>(?:提交|上交|完成|缴纳|领取|办理){CHINESE_PHRASE}{{2,20}})",
     )
@@ -116,7 +119,7 @@ def _find_title(sentence: str) -> str | None:
 
 def _read_title(match: re.Match[str]) -> str:
     title = clean_field(remove_trailing_connector(match["title"]))
-    return f"{title} due" if match.groupdict().get("due") else title
+    return title + (match.groupdict().get("state") or "")
 
 
 def _find_location(sentence: str) -> str | None:

@@ -9,7 +9,9 @@ TIMESTAMP_PATTERN = compile_pattern(r"""
     \[[\d/.,: -]{10,22}(?:[ap]m)?\][ ][^:]{1,30}:[ ]     # chat export
     | on[ ].{10,120}[ ]wrote:$                           # quoted reply
     | date:.{8,30}\d\d:\d\d:\d\d[ ]?(?:[+-]\d\d:?\d\d|z)$   # front matter
+    | [a-z]+[ ][a-z]+[ ]{2}\d\d?:\d[1-46-9][ ][ap]m$         # chat sender
 """)
+STATUS_BAR_PATTERN = compile_pattern(r"\d\d?:\d\d(?:\s+[^\s:]{1,4}){0,5}")
 EMAIL_SENDER_PATTERN = compile_pattern(r"from:.*@|发件人[:：]")
 EMAIL_DATE_PATTERN = compile_pattern(r"(?:date|日期|时间)[:：]")
 # Mail clients print the date within this many lines of the sender.
@@ -21,7 +23,8 @@ def remove_timestamps(lines: list[Line]) -> list[Line]:
     for index, line in enumerate(lines):
         if timestamp := TIMESTAMP_PATTERN.match(line.text):
             line = replace(line, text=line.text[timestamp.end() :])
-        if line.text and not _is_email_date(lines, index):
+        is_status_bar = index == 0 and line.box and STATUS_BAR_PATTERN.fullmatch(line.text)
+        if line.text and not is_status_bar and not _is_email_date(lines, index):
             remaining_lines.append(line)
     return remaining_lines
 

@@ -109,7 +109,8 @@ def _is_boundary(gap: str) -> bool:
 
 def _is_aside(text: str, previous: Token, token: Token) -> bool:
     gap = text[previous.end : token.start][-MAX_ASIDE_LENGTH:]
-    return gap.count("(") + gap.count("（") > gap.count(")") + gap.count("）")
+    is_exception = gap.lower().endswith(("except ", "except on "))
+    return is_exception or gap.count("(") + gap.count("（") > gap.count(")") + gap.count("）")
 
 
 def _find_split_index(text: str, group: list[Token], token: Token) -> int:

@@ -71,13 +71,14 @@ class HeadingDates:
         )
 
     def _complete_dates(self, segment: Segment) -> Segment:
-        dates = [self._complete_date(timing.date) for timing in segment.timings]
-        if self.first_date is None and isinstance(dates[0], CalendarDate | NumericDate):
-            self.first_date = dates[0]
-        timings = [
-            replace(timing, date=date) for timing, date in zip(segment.timings, dates, strict=True)
-        ]
-        return replace(segment, timings=timings)
+        if self.month or self.year:
+            timings = [
+                replace(item, date=self._complete_date(item.date)) for item in segment.timings
+            ]
+            segment = replace(segment, timings=timings)
+        if self.first_date is None and isinstance(segment.timing.date, CalendarDate | NumericDate):
+            self.first_date = segment.timing.date
+        return segment
 
     def _complete_date(self, date: RawDate | None) -> RawDate | None:
         """Give the year to the first date only: the normalizer carries it on, across New Year."""

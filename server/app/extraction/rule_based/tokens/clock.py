@@ -15,16 +15,16 @@ LAST_AMBIGUOUS_HOUR = 7
 # 中午 covers 11:00 to 14:59, and 晚上 runs on to 03:59.
 LAST_MIDDAY_HOUR = 2
 LAST_NIGHT_HOUR = 3
-MINUTE_WORDS = {"半": 30, "一刻": 15, "三刻": 45}
+MINUTE_WORDS = {"half": 30, "quarter": 15, "半": 30, "一刻": 15, "三刻": 45}
 
 CLOCK_PARTS_PATTERN = compile_pattern(rf"""
     (?P<hour>\d\d?(?=(?:\d\d)?(?!\d))|{CHINESE_NUMBER})
-    (?: \D{{0,3}}? (?P<minute>半|[一三]刻|\d\d?|{CHINESE_NUMBER}) )?
+    (?: \D{{0,3}}? (?P<minute>\d\d?|{CHINESE_NUMBER}) )?
 """)
 MIDDAY_PATTERN = compile_pattern(r"(?<!after)noon|midday|中午")
 NIGHT_PATTERN = compile_pattern(r"night|晚|夜")
-PM_PATTERN = compile_pattern(r"p|afternoon|evening|下午")
-AM_PATTERN = compile_pattern(r"a|morning|上午|早|晨")
+PM_PATTERN = compile_pattern(r"\d\s*p|pm|afternoon|evening|下午")
+AM_PATTERN = compile_pattern(r"\d\s*a|am|morning|上午|早|晨")
 
 
 @dataclass(frozen=True)
@@ -42,7 +42,8 @@ def parse_clock_reading(text: str) -> ClockReading | None:
     parts = CLOCK_PARTS_PATTERN.search(text)
     hour_text, minute_text = parts.group("hour", "minute") if parts else (str(NOON_HOUR), None)
     hour = parse_number(hour_text)
-    minute = MINUTE_WORDS.get(minute_text or "") or parse_number(minute_text or "0")
+    spoken_minutes = (minute for word, minute in MINUTE_WORDS.items() if word in text.lower())
+    minute = next(spoken_minutes, None) or parse_number(minute_text or "0")
     if hour > HOURS_PER_DAY or minute >= MINUTES_PER_HOUR:
         return None
     if hour > NOON_HOUR:
@@ -71,6 +72,11 @@ def resolve_time_range(start: ClockReading, end: ClockReading) -> tuple[RawTime,
     start_time = resolve_time(start)
     end_time = min(_list_candidates(end), key=lambda time: count_minutes(start_time, time))
     return start_time, replace(end_time, is_ambiguous=start_time.is_ambiguous)
+
+
+def add_minutes(time: RawTime, minute_count: int) -> RawTime:
+    hour_count, minute = divmod(time.minute + minute_count, MINUTES_PER_HOUR)
+    return RawTime((time.hour + hour_count) % HOURS_PER_DAY, minute)
 
 
 def _read_is_pm(text: str, hour: int) -> bool | None:

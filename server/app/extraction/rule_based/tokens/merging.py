@@ -26,7 +26,7 @@ APPOSITION_GAP_PATTERN = compile_pattern(r"[\s.,(\[/|·-]{0,6}(?:the\s)?")
 RANGE_GAP_PATTERN = compile_pattern(rf"[.)\]]?起?{RANGE_SEPARATOR}")
 RESCHEDULING_PATTERN = compile_pattern(
     r"""
-    \b(?:moved|moving|rescheduled|postponed|changed|pushed)(?:[ ]back)?[ ](?:from|to|for|until)\b
+    \b(?:moved|moving|rescheduled|postponed|changed?|pushed)(?:[ ]back)?[ ](?:from|to|for|until)\b
     | (?:改|推迟|延期|提前|调整)[到至为]
 """
 )

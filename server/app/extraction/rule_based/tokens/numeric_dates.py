@@ -45,9 +45,13 @@ DOTTED_PATTERN = compile_pattern(rf"""
     (?: (?P<year>{YEAR}|[23]\d(?!-\d\d?(?![\d.]))) | (?<=\d\d\.(?:0[1-9]|1[12])\.) )
     {NUMBER_END}
 """)
+BEFORE_TIME_PATTERN = compile_pattern(rf"""
+    {NUMBER_START} (?<!\d-) (?P<first>{DAY_NUMBER}) (?:\.|(?<=\d\d)-(?=\d\d)) (?P<second>{DAY_NUMBER})
+    (?=[ ]{{1,2}}\d\d?:\d\d)
+""")
 # Chinese puts the month first: 3.4(周四), 03-04 周四.
 BEFORE_CHINESE_WEEKDAY_PATTERN = compile_pattern(rf"""
-    {NUMBER_START} (?P<year>) (?P<month>{MONTH_NUMBER}) (?:\.|(?<=\d\d)-(?=\d\d)) (?P<day>{DAY_NUMBER})
+    {NUMBER_START} (?P<month>{MONTH_NUMBER}) (?:\.|(?<=\d\d)-(?=\d\d)) (?P<day>{DAY_NUMBER})
     (?: [日号] | (?=[ (]{{0,2}}(?:{CHINESE_WEEKDAY}|[上中下]午|晚上)) )
 """)
 DAY_OF_MONTH_PATTERN = compile_pattern(rf"""
@@ -55,12 +59,17 @@ DAY_OF_MONTH_PATTERN = compile_pattern(rf"""
         {NUMBER_END}{WORD_END}(?!{HAN}|[-,]\d)
     | ^{SPACE} ({DAY_NUMBER})(?:{ORDINAL_SUFFIX})? (?=[\s,(]{{1,3}}{WEEKDAY_MASK})
     | (?:(?<=\bon\s)|(?<=\bby\s)|(?<=\bto\s)|(?<=from\s)|(?<=til\s)) the\s ({DAY_NUMBER}){ORDINAL_SUFFIX} (?!\s(?!at\b|from\b|in\b|for\b|to\b|and\b)[a-z])
+    | (?:\bthe\s)? {NUMBER_START} ({DAY_NUMBER}){ORDINAL_SUFFIX} (?=,?\s(?:at\s|from\s)?{TIME_MASK})
     | {NUMBER_START} ({DAY_NUMBER}) (?:日(?!{HAN})|[日号](?=[\s,(]{{0,2}}[{WEEKDAY_MASK}{TIME_MASK}]))
 """)
 
 
+def _read_year(match: re.Match[str]) -> int | None:
+    return parse_year(match.groupdict().get("year"))
+
+
 def _build_year_first_date(match: re.Match[str]) -> list[DateToken]:
-    date = CalendarDate(int(match["day"]), int(match["month"]), parse_year(match["year"]))
+    date = CalendarDate(int(match["day"]), int(match["month"]), _read_year(match))
     return [DateToken(*match.span(), date)]
 
 
@@ -74,7 +83,7 @@ def _build_numeric_date(match: re.Match[str]) -> list[DateToken]:
         return [
             DateToken(*match.span(), CalendarDate(second, first), CalendarDate(last_day, first))
         ]
-    return [DateToken(*match.span(), NumericDate(first, second, parse_year(match["year"])))]
+    return [DateToken(*match.span(), NumericDate(first, second, _read_year(match)))]
 
 
 def _build_day_of_month(match: re.Match[str]) -> list[DateToken]:
@@ -84,6 +93,7 @@ def _build_day_of_month(match: re.Match[str]) -> list[DateToken]:
 
 YEAR_FIRST_RULE = Rule(YEAR_FIRST_PATTERN, _build_year_first_date, re.compile(r"\d\d\d\d[-/.]"))
 NUMERIC_DATE_RULES = (
+    Rule(BEFORE_TIME_PATTERN, _build_numeric_date, re.compile(r"[.-]\d\d? ")),
     Rule(SLASHED_PATTERN, _build_numeric_date, re.compile(r"/\d")),
     Rule(DOTTED_PATTERN, _build_numeric_date, re.compile(r"[.-]\d\d?[.-]")),
     Rule(

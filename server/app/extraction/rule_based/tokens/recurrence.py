@@ -2,12 +2,20 @@
 
 import re
 
+from app.extraction.raw_schedule import CalendarDate, RawDate, WeekdayDate
 from app.extraction.rule_based.tokens.numbers import parse_number
 from app.extraction.rule_based.tokens.rule import Rule, compile_pattern
 from app.extraction.rule_based.tokens.token_types import FrequencyToken, UnsupportedRecurrenceToken
-from app.extraction.rule_based.tokens.weekdays import CHINESE_WEEKDAY, ENGLISH_WEEKDAY
+from app.extraction.rule_based.tokens.weekdays import (
+    CHINESE_WEEKDAY,
+    DAYS_PER_WEEK,
+    ENGLISH_WEEKDAY,
+    WEEKDAY,
+    parse_weekday,
+)
 
 INTERVAL_WORDS = {"other": 2, "second": 2, "two": 2, "three": 3, "four": 4}
+ORDINAL_WORDS = {"first": 1, "second": 2, "third": 3, "fourth": 4}
 FORTNIGHT_INTERVAL = 2
 
 ORDINAL = r"(?:first|second|third|fourth|last|\d\d?(?:st|nd|rd|th))"
@@ -24,8 +32,11 @@ UNSUPPORTED_PATTERN = compile_pattern(rf"""
         | (?:every|each|once[ ]a|twice[ ]a)[ ](?:\w{{1,5}}[ ])?(?:month|year|quarter)s?\b
         | (?:monthly|yearly|annually|quarterly){ADVERB_END}
     )
-    | 每个?(?:月|年|季度) (?:的?(?:第.|最后一)个?{CHINESE_WEEKDAY})?
+    | 每个?(?:月|年|季度) (?:的?(?:第.|最后一)个?{CHINESE_WEEKDAY}|(?<=月)\d\d?[日号])?
 """)
+MONTHLY_DAY_PATTERN = compile_pattern(
+    rf"(?P<number>{'|'.join(ORDINAL_WORDS)}|\d++(?![ ])|(?<=第)[一二三四])(?:.*?(?P<weekday>{WEEKDAY}))?"
+)
 FORTNIGHTLY_PATTERN = compile_pattern(rf"""
     \b(?:
         fortnightly\b | bi-?weekly\b | every[ ]fortnight\b | alternate[ ]weeks\b
@@ -41,7 +52,19 @@ FREQUENCY_PATTERN = compile_pattern(rf"""
 
 
 def _build_unsupported(match: re.Match[str]) -> list[UnsupportedRecurrenceToken]:
-    return [UnsupportedRecurrenceToken(*match.span(), match[0])]
+    return [UnsupportedRecurrenceToken(*match.span(), match[0], _read_monthly_day(match[0]))]
+
+
+def _read_monthly_day(text: str) -> RawDate | None:
+    """The third Friday is the first Friday on or after day 15."""
+    match = MONTHLY_DAY_PATTERN.search(text)
+    if match is None:
+        return None
+    number = ORDINAL_WORDS.get(match["number"].lower()) or parse_number(match["number"])
+    if match["weekday"] is None:
+        return CalendarDate(number)
+    earliest_date = CalendarDate((number - 1) * DAYS_PER_WEEK + 1)
+    return WeekdayDate(parse_weekday(match["weekday"]), base_date=earliest_date)
 
 
 def _build_fortnightly(match: re.Match[str]) -> list[FrequencyToken]:

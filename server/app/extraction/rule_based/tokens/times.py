@@ -35,7 +35,7 @@ MERIDIEM = rf"""(?:(?:
     [ ]{{0,2}}(?:[ap]\.[ ]?m\.?|[ap]m|noon|midnight|in\sthe\s(?:morning|afternoon|evening))
     | (?-i:[ap])
 ){WORD_END})"""
-HOUR_UNIT = rf"[ ]?(?:hrs|hours|h){WORD_END}"
+HOUR_UNIT = rf"[ ]?(?:hrs|h|(?<!\.\d\d[ ])hours){WORD_END}"
 CHINESE_CLOCK = rf"""
     (?<![下第这]) {SMALL_NUMBER} [ ]? (?:[点點](?!要求|建议|意见|说明)钟?|时(?![间期代]))
     (?: 半 | 整 | [一三]刻 | [ ]?{SMALL_NUMBER}[ ]?分 | [0-5]\d(?!\d) | (?=.?十){CHINESE_NUMBER} )?
@@ -44,13 +44,14 @@ CLOCK = rf"""(?:
     (?:次日)? (?:{DAY_PART}{SPACE})?
     (?:
         {CHINESE_CLOCK}
+        | (?:half|quarter)[ ]past[ ]\d\d?\b
         | \d\d? (?: [ ]?:[ ]?[0-5]\d(?::00)? | [.h][0-5]\d ) (?![\d%]|[./]\d) (?:{MERIDIEM}|{HOUR_UNIT})?
         | \d\d? (?:[0-5]\d(?=[ ]?[ap]m))? (?:[ ]o'?clock)? {MERIDIEM}
         | \d\d? (?:[ ]o'?clock)? {NUMBER_END} {WORD_END}
     )
     | (?:noon|midday|midnight){WORD_END}
 )"""
-CLOCK_START = rf"(?:(?=[\dnm]){NUMBER_START}|(?=[次上中下早凌清傍晚夜零一二两三四五六七八九十]))"
+CLOCK_START = rf"(?:(?=[\dnmhq]){NUMBER_START}|(?=[次上中下早凌清傍晚夜零一二两三四五六七八九十]))"
 
 # "1: 08:00" is a label and a time, and "Lab 1 - 14:00-15:00" a number and a range.
 NOT_A_LABEL = rf"(?!\d\d?:[ ]\d\d?[:.]\d|(?<=[a-z][ ])\d\d?:[ ]1[0-2]|\d\d?[ ]-[ ]\d\d?(?::\d\d)?{MERIDIEM}?{RANGE_SEPARATOR}\d)"

@@ -61,6 +61,13 @@ class TimeToken(Token):
 
 
 @dataclass(frozen=True)
+class DurationToken(Token):
+    """The length of an event: "for 45 minutes", "Duration: 2 hours", "(90 min)"."""
+
+    duration_minutes: int
+
+
+@dataclass(frozen=True)
 class TimeZoneToken(Token):
     """A stated zone, as its IANA name where it has exactly one: "ET", "UTC+8", 北京时间."""
 
@@ -80,6 +87,7 @@ class UnsupportedRecurrenceToken(Token):
     """Any other repeat rule: "first Monday of every month", 每月."""
 
     unsupported_recurrence_text: str
+    next_occurrence: RawDate | None = None
 
 
 @dataclass(frozen=True)

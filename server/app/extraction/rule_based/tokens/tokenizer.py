@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 
+from app.extraction.rule_based.tokens.durations import DURATION_RULE
 from app.extraction.rule_based.tokens.merging import merge_tokens
 from app.extraction.rule_based.tokens.named_dates import NAMED_DATE_RULES
 from app.extraction.rule_based.tokens.numeric_dates import (
@@ -33,16 +34,20 @@ PUNCTUATION_FOLDING = str.maketrans("‐‑‒–—―−－→～〜：，；�
 ADDRESS_PATTERN = compile_pattern(
     r"\b(?:https?://|www\.)[!-~]++|(?<![\w.+-])[\w.+-]++@[a-z][\w-]*+\.[\w.]++"
 )
-LABELLED_NUMBER_PATTERN = compile_pattern(r"""
-    (?: [$£€¥§\#] | \b(?:
-        room|rm|section|sec|chapter|chap|ch|page|pp|version|v|age|grade|exercise|problem|figure
-        |suite|unit|level|gate|platform|score|rated|won|lost
-    )s?\.? )
-    [ ]? \d++ (?:[./-]\d++){0,3}+ (?!:\d|[ ]?[ap]m\b)
-    | \b(?:room|hall|lab|group|section|block|building|team|studio|court|day|session|lecture|round)
-    [ ] (?: [a-h]\b | \d\d?(?=[ ]-[ ]|:[ ]) )
-    | (?<=章)第?.节
-    | \b(?:happy|good|black|ash|palm|easter|cyber|shrove|maundy|giving|mothering)[ ][a-z]{3,6}day\b
+NUMBER_LABEL = r"""(?:
+    [$£€¥§\#]
+    | \b(?: room|rm|section|sec|chapter|chap|ch|page|pp|version|v|age|grade|exercise|problem|figure
+            |suite|unit|level|gate|platform|score|rated|won|lost )s?\.?
+)"""
+ITEM_LABEL = (
+    r"\b(?:room|hall|lab|group|section|block|building|team|studio|court|day|session|lecture|round)"
+)
+NAMED_WEEKDAY = r"\b(?:(?<!every[ ])last|happy|good|black|ash|palm|easter|cyber|shrove|maundy|giving|mothering)[ ][a-z]{3,6}day\b"
+NON_TOKEN_PATTERN = compile_pattern(rf"""
+    {NUMBER_LABEL} [ ]? \d++ (?:[./-]\d++){{0,3}}+ (?!:\d|[ ]?[ap]m\b)      # "Room 3.15", "$12.30"
+    | {ITEM_LABEL} [ ] (?: [a-h]\b | \d\d?(?=[ ]-[ ]|:[ ]) )              # "Hall F", "Lab 1 - 2pm"
+    | {NAMED_WEEKDAY} (?![ ](?:of|in)[ ]) | \bsat[ ](?:prep|test|exam)
+    | (?<=章)第?.节 | 下个?月\d\d?[日号]
 """)
 
 # A month name or a four-digit year outranks a label: "Lab 3 March" holds a date, "Room 3/4" none.
@@ -55,6 +60,7 @@ CONTEXTUAL_RULES = (
     *WEEKDAY_RULES,
     PERIOD_RULE,
     DAY_CODE_RULE,
+    DURATION_RULE,
     *TIME_RULES,
     DAY_OF_MONTH_RULE,
     ZONE_ALIAS_RULE,
@@ -69,7 +75,7 @@ def tokenize(text: str) -> list[Token]:
     tokens: list[Token] = []
     for excluded_pattern, rules in (
         (ADDRESS_PATTERN, UNMISTAKABLE_RULES),
-        (LABELLED_NUMBER_PATTERN, CONTEXTUAL_RULES),
+        (NON_TOKEN_PATTERN, CONTEXTUAL_RULES),
     ):
         masked_text = excluded_pattern.sub(lambda match: OTHER_MASK * len(match[0]), masked_text)
         for rule in rules:

@@ -54,7 +54,7 @@ WEEKDAY_GROUP_PATTERN = compile_pattern(rf"""
     | {EVERY}(?:weekend|周末) | {WORD_START}weekends
 """)
 
-HOMONYMS = {"sat", "sun", "wed", "mon"}
+HOMONYMS = {"sat", "SAT", "sun", "Sun", "SUN"}
 WORD_BEFORE_PATTERN = compile_pattern(rf"{LETTER}(?<!\bon)(?<!\bby)(?<!\bdue)[ ]$")
 DAY_DETAIL_PATTERN = compile_pattern(
     rf"[\s.,:@(-]*+(?:(?:at|from|the)\s)?(?:[\d{DATE_MASK}]|noon|morning|afternoon|evening|night)"
@@ -108,7 +108,7 @@ def _expand_weekday_list(text: str) -> tuple[int, ...]:
 def _is_ordinary_word(match: re.Match[str]) -> bool:
     """Detect "we sat down" and "fun in the sun"."""
     return (
-        match[0].lower() in HOMONYMS
+        match[0] in HOMONYMS
         and is_preceded_by(match, WORD_BEFORE_PATTERN)
         and not is_followed_by(match, DAY_DETAIL_PATTERN)
     )

@@ -54,7 +54,9 @@ def _is_period_heading(entry: Entry, next_entry: Entry) -> bool:
         return next_entry.timing.has_bare_weekdays or (
             is_untitled and precedes_day_heading and not next_entry.following
         )
-    return not timing.has_day and not timing.unsupported_recurrence_text
+    return (
+        bool(timing.week_numbers or timing.week_parity or timing.frequency) and not timing.has_day
+    )
 
 
 def _apply_period(timing: Timing, period: Timing) -> Timing:

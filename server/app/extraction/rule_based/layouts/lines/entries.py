@@ -6,12 +6,13 @@ from app.extraction.rule_based.description import Description, merge_description
 from app.extraction.rule_based.fields.event_words import has_event_noun, is_course_heading
 from app.extraction.rule_based.fields.labels import Role
 from app.extraction.rule_based.segments.segment import Segment
-from app.extraction.rule_based.timing import Timing, get_day_numbers, merge_timings
+from app.extraction.rule_based.timing import Timing, have_conflict, merge_timings
 from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.extraction.rule_based.tokens.tokenizer import FIELD_SEPARATOR
 
 MAX_ANCHOR_COUNT = 8
 
+ARRIVAL_PATTERN = compile_pattern(r"arriv(?:e|al)(?:[ ]time)?|doors(?:[ ]open)?")
 SERIES_START_PATTERN = compile_pattern(r"start|begin|from|[自从]")
 WEEK_HEADING_PATTERN = compile_pattern(
     r"\b(?:week[ ](?:of|commencing|beginning|starting)|w/[cb])\b"
@@ -63,7 +64,7 @@ def collect_entries(segments: list[Segment]) -> list[Entry]:
         if timings:
             entries[-1].anchors.append(segment)
             entries[-1].timings = timings
-        elif segment.timings:
+        elif segment.timings and not (entries and _is_arrival_time(entries[-1], segment)):
             if gap and _heads_paragraph(gap[-1], segment):
                 section_heading = gap[-1]
             entries.append(Entry([segment], segment.timings, gap, section_heading, course_title))
@@ -128,10 +129,9 @@ def _add_end(timing: Timing, end: Timing) -> Timing:
 
 def _is_restatement(entry: Entry, segment: Segment) -> bool:
     """Detect a "When:" line that repeats the date of the sentence before it."""
-    if not entry.is_prose or segment.title:
-        return False
-    has_same_day = bool(get_day_numbers(entry.timing) & get_day_numbers(segment.timing))
-    return has_same_day and entry.timing.start_time in (None, segment.timing.start_time)
+    are_dated = entry.timing.has_printed_date and segment.timing.has_printed_date
+    is_untitled_line = entry.is_prose and are_dated and not segment.title
+    return is_untitled_line and not have_conflict(entry.timing, segment.timing)
 
 
 def _is_remark(entry: Entry, segment: Segment) -> bool:
@@ -139,6 +139,15 @@ def _is_remark(entry: Entry, segment: Segment) -> bool:
     if not segment.is_prose or segment.timing.has_day or has_event_noun(segment.title or ""):
         return False
     return entry.is_prose or entry.timing.has_time
+
+
+def _is_arrival_time(entry: Entry, segment: Segment) -> bool:
+    is_card = entry.timing.has_time and not entry.has_own_title
+    return (
+        is_card
+        and not segment.timing.has_day
+        and bool(ARRIVAL_PATTERN.fullmatch(segment.title or ""))
+    )
 
 
 def _is_further_occurrence(entry: Entry, segment: Segment) -> bool:

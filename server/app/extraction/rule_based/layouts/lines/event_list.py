@@ -1,7 +1,6 @@
 """Reads a list of events: one a line, under day or course headings, or in labelled blocks."""
 
 from dataclasses import replace
-from itertools import pairwise
 
 from app.extraction.raw_schedule import RawEvent
 from app.extraction.rule_based.description import Description, merge_descriptions
@@ -14,10 +13,9 @@ from app.extraction.rule_based.layouts.lines.events import build_events, is_anno
 from app.extraction.rule_based.layouts.lines.records import (
     Record,
     build_records,
-    detect_title_above,
 )
+from app.extraction.rule_based.layouts.lines.time_order import apply_time_order
 from app.extraction.rule_based.layouts.lines.weekday_scope import apply_weekday_scope
-from app.extraction.rule_based.segments.half_days import apply_previous_time
 from app.extraction.rule_based.segments.segment import Segment
 from app.extraction.rule_based.timing import merge_timings
 from app.extraction.rule_based.tokens.rule import compile_pattern
@@ -40,16 +38,12 @@ def _parse_entries(
     entries: list[Entry], segments: list[Segment], document_title: str | None
 ) -> list[RawEvent]:
     apply_weekday_scope(entries, segments)
-    for previous_entry, entry in pairwise(entries):
-        entry.timings = [
-            apply_previous_time(timing, previous_entry.timing) for timing in entry.timings
-        ]
-    is_title_above = detect_title_above(entries)
+    apply_time_order(entries)
     is_mostly_untitled = 2 * sum(not entry.has_own_title for entry in entries) > len(entries)
 
     events: list[RawEvent] = []
     shared_title = None
-    for record in build_records(entries, is_title_above=is_title_above):
+    for record in build_records(entries):
         entry = record.entry
         if record.above:
             shared_title = record.above[0].title

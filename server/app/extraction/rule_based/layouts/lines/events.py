@@ -2,28 +2,31 @@
 
 from dataclasses import replace
 
-from app.extraction.raw_schedule import CalendarDate, NumericDate, RawEvent
+from app.extraction.raw_schedule import RawEvent
 from app.extraction.rule_based.description import Description, split_description
 from app.extraction.rule_based.fields.event_words import has_event_noun
 from app.extraction.rule_based.segments.segment import Segment
 from app.extraction.rule_based.timing import Timing, build_event
+from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.schemas import WarningCode
 
 MIN_CONFIDENCE = 0.8
+
+# The event may not happen as extracted: it is called off, has skipped dates, or offers a choice.
+CAVEAT_PATTERN = compile_pattern(r"\b(?:cancell?ed|postponed|except)\b|\t[ ]or[ ]\t|取消")
 
 
 def is_announcement(timing: Timing, title: str | None) -> bool:
     """Return whether a sentence plans something, rather than only mentioning a day or an hour."""
     if timing.has_day and timing.has_time:
         return True
-    has_printed_date = isinstance(timing.date or timing.until_date, CalendarDate | NumericDate)
-    return title is not None and (has_printed_date or has_event_noun(title))
+    return title is not None and (timing.has_printed_date or has_event_noun(title))
 
 
 def build_events(
     timings: list[Timing], description: Description, anchors: list[Segment]
 ) -> list[RawEvent]:
-    is_doubtful = any(anchor.line.confidence < MIN_CONFIDENCE for anchor in anchors)
+    is_doubtful = any(map(_is_doubtful, anchors))
     if sentences := [anchor for anchor in anchors if anchor.is_prose]:
         notes = [*(sentence.line.text for sentence in sentences), description.notes or ""]
         description = replace(description, notes="\n".join(notes).strip())
@@ -36,3 +39,7 @@ def build_events(
     if is_doubtful:
         return [replace(event, warnings=(WarningCode.LOW_CONFIDENCE,)) for event in events]
     return events
+
+
+def _is_doubtful(anchor: Segment) -> bool:
+    return anchor.line.confidence < MIN_CONFIDENCE or bool(CAVEAT_PATTERN.search(anchor.remainder))

@@ -10,7 +10,7 @@ from app.extraction.rule_based.stated_values.title import find_display_title, fi
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
 LEAD_IN_PATTERN = compile_pattern(r"""
-    (?:(?:show|music|event)[ ])?(?:starts?|begins?) | show | kick-?off | doors(?:[ ]open)?
+    (?:(?:show|music|event|race)[ ])?(?:starts?|begins?) | show | kick-?off | doors(?:[ ]open)?
     | free | see[ ]you.*
 """)
 PROPER_NAME_PATTERN = compile_pattern(

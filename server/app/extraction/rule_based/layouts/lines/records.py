@@ -18,18 +18,26 @@ class Record:
     below: list[Segment]
 
 
-def build_records(entries: list[Entry], *, is_title_above: bool) -> list[Record]:
+def build_records(entries: list[Entry]) -> list[Record]:
+    is_title_above = _detect_title_above(entries)
+    later_leads = [_find_lead(entry, entry.preceding, is_title_above) for entry in entries[1:]]
+    # The text above the first entry also holds the list's heading, so its lead is limited in length.
+    max_lead_length = max(map(len, later_leads), default=0)
+    leads = [
+        _find_lead(entry, entry.preceding[-max_lead_length:], is_title_above)
+        for entry in entries[:1]
+    ]
+
     records = []
-    for entry, next_entry in zip_longest(entries, entries[1:]):
+    for entry, lead, next_lead in zip_longest(entries, leads + later_leads, later_leads):
         below = entry.following
-        if next_entry and next_entry.preceding is below:
-            below = below[: _find_record_start(next_entry, is_title_above)]
-        above = entry.preceding[_find_record_start(entry, is_title_above) :]
-        records.append(Record(entry, above, _cut_at_section_end(entry, below)))
+        if next_lead and below and below[-1] is next_lead[-1]:
+            below = below[: -len(next_lead)]
+        records.append(Record(entry, lead, _cut_at_section_end(entry, below)))
     return records
 
 
-def detect_title_above(entries: list[Entry]) -> bool:
+def _detect_title_above(entries: list[Entry]) -> bool:
     """Return whether entries without a title of their own have it above them, rather than below."""
     untitled = [entry for entry in entries if not entry.has_own_title]
     above_score = sum(_score_title_above(entry) for entry in untitled)
@@ -55,13 +63,14 @@ def _score_title_below(entry: Entry) -> int:
     return 1 if first_segment.line.starts_paragraph or not first_segment.is_title_line else 2
 
 
-def _find_record_start(entry: Entry, is_title_above: bool) -> int:
-    """Return the index in `entry.preceding` of the entry's title, or else the list's length."""
-    segments = entry.preceding
+def _find_lead(entry: Entry, segments: list[Segment], is_title_above: bool) -> list[Segment]:
+    """Return the end of `segments`, from the title of `entry` onwards."""
+    if entry.has_own_title or not is_title_above:
+        return []
     indexes = [index for index, segment in enumerate(segments) if segment.is_title_line]
-    if entry.has_own_title or not is_title_above or not indexes:
-        return len(segments)
-    return max(indexes, key=lambda index: _rank_title(segments[index], index))
+    return segments[
+        max(indexes, key=lambda index: _rank_title(segments[index], index), default=len(segments)) :
+    ]
 
 
 def _rank_title(segment: Segment, index: int) -> tuple[int, ...]:
