@@ -29,6 +29,10 @@ describe('listWeekStartDates', () => {
     ]);
   });
 
+  it('returns the week of the capture date when nothing occurs', () => {
+    expect(listWeekStartDates(buildCapture([]))).toEqual(['2027-01-04']);
+  });
+
   it.each([
     ['07:00', ['2027-01-11', '2027-01-18']],
     ['00:00', ['2027-01-11']],
@@ -60,6 +64,13 @@ describe('buildWeekLayout', () => {
     expect(buildLayout([SUNDAY_NIGHT], weekStartDate).days[dayIndex].blocks).toMatchObject([
       expected,
     ]);
+  });
+
+  it.each([
+    ['09:00-09:05', { startMinute: 540, endMinute: 555 }],
+    ['23:55-23:59', { startMinute: 1425, endMinute: 1440 }],
+  ])('extends the block of %s to 15 minutes', (timeRange, expected) => {
+    expect(buildLayout([buildTimedEvent(timeRange)]).days[0].blocks).toMatchObject([expected]);
   });
 
   it('lists an all-day event on each of its days, and omits an empty weekend', () => {

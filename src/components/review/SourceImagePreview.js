@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { SourceImage } from '../sources/SourceImage';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
@@ -12,13 +13,15 @@ import { Touchable } from '../ui/Touchable';
 export function SourceImagePreview({ fileName }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [hasLoadError, setHasLoadError] = useState(false);
 
-  const missingImageMessage = (
-    <Text variant="secondary" color="secondaryText" style={styles.message}>
-      {t('errors.source_missing')}
-    </Text>
-  );
-
+  if (hasLoadError) {
+    return (
+      <Text variant="secondary" color="secondaryText" style={styles.preview}>
+        {t('errors.source_missing')}
+      </Text>
+    );
+  }
   return (
     <Touchable
       label={t('review.source.openImage')}
@@ -27,9 +30,10 @@ export function SourceImagePreview({ fileName }) {
     >
       <SourceImage
         fileName={fileName}
-        fallback={missingImageMessage}
+        accessibilityLabel={t('review.image.title')}
         contentFit="contain"
         style={styles.image}
+        onError={() => setHasLoadError(true)}
       />
       <View style={styles.expandIcon}>
         <IconTile icon={Maximize2} tone="accent" />
@@ -41,6 +45,5 @@ export function SourceImagePreview({ fileName }) {
 const styles = StyleSheet.create({
   preview: { padding: spacing.md },
   image: { aspectRatio: 3 / 2 },
-  message: { paddingRight: MIN_TOUCH_SIZE },
   expandIcon: { position: 'absolute', right: spacing.md, bottom: spacing.md },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { DayColumn } from './DayColumn';
 import { BLOCK_INSETS, EventBlock } from './EventBlock';
 import { useGridMetrics } from './useGridMetrics';
 
@@ -12,9 +13,9 @@ export function AllDayRow({ days, getEventTone }) {
 
   return (
     <View style={[{ marginLeft: hourAxisWidth }, styles.row]}>
-      {days.map(({ date, allDayBlocks }) => (
-        <View key={date} style={styles.day}>
-          {allDayBlocks.map(({ draft, occurrenceDate }) => (
+      {days.map((day) => (
+        <DayColumn key={day.date} day={day}>
+          {day.allDayBlocks.map(({ draft, occurrenceDate }) => (
             <EventBlock
               key={`${draft.id}/${occurrenceDate}`}
               draft={draft}
@@ -23,7 +24,7 @@ export function AllDayRow({ days, getEventTone }) {
               height={blockHeight}
             />
           ))}
-        </View>
+        </DayColumn>
       ))}
     </View>
   );
@@ -31,5 +32,4 @@ export function AllDayRow({ days, getEventTone }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  day: { flex: 1 },
 });

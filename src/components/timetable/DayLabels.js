@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../context/LocaleContext';
 import { getDayOfMonth } from '../../domain/dates';
+import { spacing } from '../../theme/metrics';
+import { DayColumn } from './DayColumn';
 import { GridText } from './GridText';
 import { useGridMetrics } from './useGridMetrics';
 
@@ -12,21 +14,31 @@ export function DayLabels({ days }) {
 
   return (
     <View aria-hidden style={[{ marginLeft: hourAxisWidth }, styles.row]}>
-      {days.map(({ date }) => (
-        <View key={date} style={styles.day}>
-          <GridText variant="badge" weight="regular" color="secondaryText" numberOfLines={1}>
-            {formatShortWeekday(date)}
+      {days.map((day) => (
+        <DayColumn key={day.date} day={day}>
+          <GridText
+            variant="badge"
+            weight="regular"
+            color="secondaryText"
+            align="center"
+            numberOfLines={1}
+          >
+            {formatShortWeekday(day.date)}
           </GridText>
-          <GridText variant="body" weight="bold" color={date === today ? 'accent' : 'text'}>
-            {getDayOfMonth(date)}
+          <GridText
+            variant="body"
+            weight="bold"
+            color={day.date === today ? 'accent' : 'text'}
+            align="center"
+          >
+            {getDayOfMonth(day.date)}
           </GridText>
-        </View>
+        </DayColumn>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  day: { flex: 1, alignItems: 'center' },
+  row: { flexDirection: 'row', paddingBottom: spacing.xs },
 });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,9 +7,8 @@ import { moveToDate } from '../../domain/dates';
 import { useDraftDescription } from '../../hooks/useDraftDescription';
 import { useEventFormatters } from '../../hooks/useEventFormatters';
 import { radii } from '../../theme/metrics';
-import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
-import { GridText } from './GridText';
+import { BlockContent } from './BlockContent';
 import { useGridMetrics } from './useGridMetrics';
 
 const BLOCK_MARGIN = 1;
@@ -29,7 +27,6 @@ export function EventBlock({ draft, occurrenceDate, tone, height, style }) {
 
   const lineCount = Math.max(1, Math.floor((height - BLOCK_INSETS) / lineHeight));
   const subtitle = draft.slotStatus === 'unknown' ? formatSlots(draft.slotCodes) : draft.location;
-  const hasSubtitle = Boolean(subtitle) && lineCount > 1;
   const color = draft.selected ? tone.foreground : colors.secondaryText;
   const surfaceStyle = draft.selected
     ? { backgroundColor: tone.background, borderColor: tone.background }
@@ -48,21 +45,13 @@ export function EventBlock({ draft, occurrenceDate, tone, height, style }) {
       onPress={openEditor}
     >
       <View style={[surfaceStyle, styles.surface]}>
-        <GridText
-          weight="semibold"
-          numberOfLines={hasSubtitle ? lineCount - 1 : lineCount}
-          style={{ color }}
-        >
-          {description.title}
-        </GridText>
-        {hasSubtitle && (
-          <GridText numberOfLines={1} style={{ color }}>
-            {subtitle}
-          </GridText>
-        )}
-        {description.warnings.length > 0 && (
-          <Icon icon={TriangleAlert} size="xs" color="warning" style={styles.warningIcon} />
-        )}
+        <BlockContent
+          title={description.title}
+          subtitle={subtitle}
+          hasWarning={description.warnings.length > 0}
+          color={color}
+          lineCount={lineCount}
+        />
       </View>
     </Touchable>
   );
@@ -78,5 +67,4 @@ const styles = StyleSheet.create({
     borderWidth: BORDER_WIDTH,
     borderRadius: radii.tile,
   },
-  warningIcon: { position: 'absolute', right: BLOCK_PADDING, bottom: BLOCK_PADDING },
 });

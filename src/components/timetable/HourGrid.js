@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MINUTES_PER_HOUR } from '../../domain/dates';
 import { spacing } from '../../theme/metrics';
+import { DayColumn } from './DayColumn';
 import { EventBlock } from './EventBlock';
 import { HourLine } from './HourLine';
 import { useGridMetrics } from './useGridMetrics';
@@ -30,9 +31,9 @@ export function HourGrid({ layout, getEventTone }) {
       {Array.from({ length: hourCount + 1 }, (_, index) => (
         <HourLine key={index} hour={startHour + index} top={index * hourHeight} />
       ))}
-      {days.map(({ date, blocks }) => (
-        <View key={date} style={styles.day}>
-          {blocks.map((block) => (
+      {days.map((day) => (
+        <DayColumn key={day.date} day={day}>
+          {day.blocks.map((block) => (
             <EventBlock
               key={`${block.draft.id}/${block.occurrenceDate}`}
               draft={block.draft}
@@ -42,7 +43,7 @@ export function HourGrid({ layout, getEventTone }) {
               style={[styles.block, getBlockPosition(block)]}
             />
           ))}
-        </View>
+        </DayColumn>
       ))}
     </View>
   );
@@ -51,6 +52,5 @@ export function HourGrid({ layout, getEventTone }) {
 const styles = StyleSheet.create({
   // The margin holds the halves of the first and last hour labels that lie outside the grid.
   grid: { flexDirection: 'row', marginVertical: spacing.sm },
-  day: { flex: 1 },
   block: { position: 'absolute' },
 });

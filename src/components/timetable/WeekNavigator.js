@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../context/LocaleContext';
-import { getTimeZoneCity } from '../../domain/timeZones';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFormatTimeZone } from '../../hooks/useFormatTimeZone';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { IconButton } from '../ui/IconButton';
 import { GridText } from './GridText';
@@ -14,10 +14,11 @@ import { GridText } from './GridText';
 export function WeekNavigator({ days, timeZone, weekIndex, weekCount, onWeekIndexChange }) {
   const { t } = useTranslation();
   const locale = useLocale();
+  const formatTimeZone = useFormatTimeZone();
   const hasSeveralWeeks = weekCount > 1;
   const dateRange = locale.formatDateRange(days[0].date, days.at(-1).date);
   const position = t('review.timetable.position', { number: weekIndex + 1, total: weekCount });
-  const timeZoneName = t('review.timetable.timeZone', { city: getTimeZoneCity(timeZone) });
+  const timeZoneName = t('review.timetable.timeZone', { city: formatTimeZone(timeZone) });
   const details = [hasSeveralWeeks && position, timeZone !== locale.timeZone && timeZoneName];
   useAnnouncement(dateRange);
 

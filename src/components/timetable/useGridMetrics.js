@@ -7,7 +7,7 @@ import { textStyles } from '../../theme/typography';
 
 const HOUR_AXIS_WIDTH_24_HOUR = 28;
 const HOUR_AXIS_WIDTH_12_HOUR = 38;
-const MIN_HOUR_HEIGHT = 24;
+const MIN_HOUR_HEIGHT = 18;
 const MAX_HOUR_HEIGHT = 132;
 // The part of the window's height that the screen's header and footer leave to the grid.
 const GRID_HEIGHT_RATIO = 0.46;

@@ -1,5 +1,5 @@
 import { buildDraft } from '../../testing/domainFixtures';
-import { assignColorIndexes, getDeviceTimes, groupDraftsByDay } from './listing';
+import { assignColorIndexes, getDeliveryStatus, getDeviceTimes, groupDraftsByDay } from './listing';
 
 describe('listing', () => {
   it('groupDraftsByDay sorts by start, with all-day drafts first', () => {
@@ -24,5 +24,17 @@ describe('listing', () => {
     ['Europe/Lisbon', null],
   ])('getDeviceTimes in %s returns %j', (deviceTimeZone, expected) => {
     expect(getDeviceTimes(buildDraft(), deviceTimeZone)).toEqual(expected);
+  });
+});
+
+describe('getDeliveryStatus', () => {
+  it.each([
+    [null, {}],
+    ['exported', { state: 'exported' }],
+    ['saved', { state: 'saved' }],
+    ['changed', { state: 'saved', isChangedSinceSave: true }],
+    ['partly_saved', { state: 'exported', deviceEvents: [{ deviceEventId: 'event-1' }] }],
+  ])('returns %j for %j', (expected, fields) => {
+    expect(getDeliveryStatus({ ...buildDraft(), ...fields })).toBe(expected);
   });
 });
