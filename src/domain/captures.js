@@ -39,9 +39,10 @@ export function cancelExtraction(capture) {
   return capture.status === 'extracting' ? endExtraction(capture, 'pending') : capture;
 }
 
-/** Sets `errorCode`. A capture with a previous result keeps it and does not become `failed`. */
+/** A capture with a previous result returns to it unchanged, and does not become `failed`. */
 export function failExtraction(capture, errorCode) {
-  return endExtraction({ ...capture, errorCode }, 'failed');
+  const endedCapture = endExtraction(capture, 'failed');
+  return endedCapture.status === 'failed' ? { ...endedCapture, errorCode } : endedCapture;
 }
 
 /** Keeps wall-clock times, and leaves drafts that have a zone of their own. */

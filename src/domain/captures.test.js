@@ -34,12 +34,12 @@ describe('extraction states', () => {
   });
 
   it.each([
-    ['failed', buildPendingCapture()],
-    ['ready', buildCapture([buildEvent()])],
-  ])('failExtraction sets errorCode and status=%s', (status, capture) => {
+    ['failed', 'network_error', buildPendingCapture()],
+    ['ready', null, buildCapture([buildEvent()])],
+  ])('failExtraction sets status=%s and errorCode=%s', (status, errorCode, capture) => {
     const failedCapture = failExtraction(startExtraction(capture), 'network_error');
 
-    expect(failedCapture).toEqual({ ...capture, status, errorCode: 'network_error' });
+    expect(failedCapture).toEqual({ ...capture, status, errorCode });
   });
 });
 
