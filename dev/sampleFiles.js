@@ -59,5 +59,6 @@ export async function drawTextPdf(pageTexts) {
     const page = document.addPage();
     page.drawText(pageText, { x: MARGIN, y: page.getHeight() - MARGIN, size: 14 });
   }
-  return document.saveAsBase64();
+  // Saving in one tick needs no timer, so it also works under the fake timers of a test.
+  return document.saveAsBase64({ objectsPerTick: Infinity });
 }

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useShowDialog } from '../context/DialogContext';
@@ -16,8 +16,8 @@ import { useFormatError } from './useErrorReporting';
 const DOWNLOAD_FILE_NAME = 'link-download';
 
 /**
- * `importLink(url, captureFields)` resolves to the stored capture, or to null if the link was not
- * loaded. `cancelImport()` aborts the request, as does leaving the screen.
+ * `importLink(item, captureFields)` resolves to the stored capture, or to null if the link was not
+ * loaded. `cancelImport()` aborts the request for `loadingItemId`, as does leaving the screen.
  */
 export function useImportLink({ onUseScreenshot }) {
   const { t } = useTranslation();
@@ -28,6 +28,7 @@ export function useImportLink({ onUseScreenshot }) {
   const addCapture = useAddCapture();
   const addFileCapture = useAddFileCapture();
   const abortControllerRef = useRef(null);
+  const [loadingItemId, setLoadingItemId] = useState(null);
 
   const cancelImport = useCallback(() => abortControllerRef.current?.abort(), []);
   useFocusEffect(useCallback(() => cancelImport, [cancelImport]));
@@ -55,21 +56,22 @@ export function useImportLink({ onUseScreenshot }) {
     });
   }
 
-  async function importLink(url, captureFields) {
+  async function importLink(item, captureFields) {
     if (!onlineManager.isOnline()) {
       showToast({ message: t('inbox.linkOffline'), isError: true });
       return null;
     }
+    setLoadingItemId(item.id);
     try {
-      return await addLinkCapture(url, captureFields);
+      return await addLinkCapture(item.url, captureFields).finally(() => setLoadingItemId(null));
     } catch (error) {
       const choice = getErrorCode(error) === 'request_cancelled' ? null : await showFailure(error);
       if (choice === 'screenshot') {
         onUseScreenshot();
       }
-      return choice === 'retry' ? importLink(url, captureFields) : null;
+      return choice === 'retry' ? importLink(item, captureFields) : null;
     }
   }
 
-  return { importLink, cancelImport };
+  return { importLink, cancelImport, loadingItemId };
 }

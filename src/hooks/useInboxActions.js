@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useShowDialog } from '../context/DialogContext';
@@ -20,8 +19,7 @@ export function useInboxActions({ onImported, onUseScreenshot }) {
   const showDialog = useShowDialog();
   const addCapture = useAddCapture();
   const deleteSharedItem = useDeleteSharedItem();
-  const { importLink, cancelImport } = useImportLink({ onUseScreenshot });
-  const [importingItemId, setImportingItemId] = useState(null);
+  const { importLink, cancelImport, loadingItemId } = useImportLink({ onUseScreenshot });
 
   function confirmTruncation(text) {
     const lengthValues = { length: countCodePoints(text), maxLength: MAX_TEXT_LENGTH };
@@ -44,7 +42,7 @@ export function useInboxActions({ onImported, onUseScreenshot }) {
   function addItemCapture(item) {
     const origin = getCaptureOrigin(item, timeZone);
     if (item.kind === 'link') {
-      return importLink(item.url, origin);
+      return importLink(item, origin);
     }
     if (item.kind === 'text') {
       return importText(item.text, origin);
@@ -52,8 +50,7 @@ export function useInboxActions({ onImported, onUseScreenshot }) {
     return addCapture({ ...origin, ...getFileSource(item) });
   }
 
-  const [importItem, isImporting] = useExclusiveAction(async (item) => {
-    setImportingItemId(item.id);
+  const [importItem] = useExclusiveAction(async (item) => {
     const capture = await addItemCapture(item);
     if (capture !== null) {
       await store.sharedItems.finishImport(item.id);
@@ -62,11 +59,11 @@ export function useInboxActions({ onImported, onUseScreenshot }) {
   });
 
   function deleteItem(item) {
-    if (item.id === importingItemId) {
+    if (item.id === loadingItemId) {
       cancelImport();
     }
     deleteSharedItem(item);
   }
 
-  return { importItem, deleteItem, importingItemId: isImporting ? importingItemId : null };
+  return { importItem, deleteItem, loadingItemId };
 }

@@ -85,6 +85,7 @@ export function HomeScreen() {
         renderRow={(summary) => <CaptureRow summary={summary} />}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={query.isSuccess ? emptyState : <QueryFallback query={query} />}
+        onEndReachedThreshold={1}
         onEndReached={readNextPage}
       />
     </Screen>

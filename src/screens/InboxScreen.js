@@ -28,7 +28,7 @@ export function InboxScreen() {
   );
   // After the last item, Back from Review must not lead to an empty Inbox.
   const openScreen = items.length > 1 ? navigation.navigate : navigation.replace;
-  const { importItem, deleteItem, importingItemId } = useInboxActions({
+  const { importItem, deleteItem, loadingItemId } = useInboxActions({
     onImported: (captureId) => openScreen('Extracting', { captureId }),
     onUseScreenshot: () => openPicker('pickImage'),
   });
@@ -38,7 +38,7 @@ export function InboxScreen() {
       <SharedItemRow
         item={item}
         age={formatAge(item.receivedAt)}
-        importingItemId={importingItemId}
+        loadingItemId={loadingItemId}
         onImport={importItem}
         onDelete={deleteItem}
       />

@@ -6,7 +6,7 @@ import { useFormatError } from '../../hooks/useErrorReporting';
 import { StatusIllustration } from '../illustrations/StatusIllustration';
 import { EmptyState } from '../ui/EmptyState';
 
-export function ExtractionFailure({ error, children }) {
+export function ExtractionFailure({ error }) {
   const { t } = useTranslation();
   const formatError = useFormatError();
   const message = formatError(error);
@@ -17,8 +17,6 @@ export function ExtractionFailure({ error, children }) {
       illustration={<StatusIllustration icon={FileX} tone="error" />}
       title={t('extracting.failedTitle')}
       message={message}
-    >
-      {children}
-    </EmptyState>
+    />
   );
 }

@@ -1,15 +1,19 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useShowDialog } from '../../context/DialogContext';
+import { useTheme } from '../../context/ThemeContext';
 import { getSharedItemExcerpt, getSharedItemTitle } from '../../domain/sharedItems';
 import { spacing } from '../../theme/metrics';
 import { SourceRow } from '../sources/SourceRow';
 import { Button } from '../ui/Button';
 
-export function SharedItemRow({ item, age, importingItemId, onImport, onDelete }) {
+export function SharedItemRow({ item, age, loadingItemId, onImport, onDelete }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const showDialog = useShowDialog();
+  const isLoading = loadingItemId === item.id;
   const kindName = t(`sources.kinds.${item.kind}`);
   const title = getSharedItemTitle(item) ?? kindName;
   const description = item.pageCount ? t('inbox.pageCount', { count: item.pageCount }) : kindName;
@@ -19,21 +23,21 @@ export function SharedItemRow({ item, age, importingItemId, onImport, onDelete }
       title: kindName,
       message: getSharedItemExcerpt(item),
       actions: [
-        { value: onImport, label: t('inbox.import'), disabled: importingItemId !== null },
-        { value: onDelete, label: t('common.delete'), variant: 'destructive' },
+        { value: onImport, label: t('inbox.import'), disabled: loadingItemId !== null },
+        { value: onDelete, label: t('common.delete'), variant: 'secondary', icon: Trash2 },
       ],
     });
     chosenAction?.(item);
   }
 
+  const spinner = <ActivityIndicator color={colors.accent} style={styles.spinner} />;
   const importButton = (
     <Button
       variant="tinted"
       size="small"
       label={t('inbox.import')}
       accessibilityLabel={t('inbox.importItem', { title })}
-      isLoading={importingItemId === item.id}
-      disabled={importingItemId !== null}
+      disabled={loadingItemId !== null}
       style={styles.importButton}
       onPress={() => onImport(item)}
     />
@@ -44,8 +48,8 @@ export function SharedItemRow({ item, age, importingItemId, onImport, onDelete }
       kind={item.kind}
       fileName={item.fileUri}
       title={title}
-      details={[description, item.sourceApp, age]}
-      accessory={importButton}
+      details={isLoading ? [t('inbox.loadingLink')] : [description, item.sourceApp, age]}
+      accessory={isLoading ? spinner : importButton}
       onPress={showDetails}
       onDelete={() => onDelete(item)}
     />
@@ -54,4 +58,5 @@ export function SharedItemRow({ item, age, importingItemId, onImport, onDelete }
 
 const styles = StyleSheet.create({
   importButton: { marginRight: spacing.md },
+  spinner: { marginHorizontal: spacing.xl },
 });

@@ -1,0 +1,14 @@
+const SWIPE_DISTANCE = 120;
+const SWIPE_STEP_COUNT = 8;
+
+export async function swipeLeft(locator) {
+  const { mouse } = locator.page();
+  const { x, y, width, height } = await locator.boundingBox();
+  const startX = x + width - 1;
+  const centerY = y + height / 2;
+
+  await mouse.move(startX, centerY);
+  await mouse.down();
+  await mouse.move(startX - SWIPE_DISTANCE, centerY, { steps: SWIPE_STEP_COUNT });
+  await mouse.up();
+}
