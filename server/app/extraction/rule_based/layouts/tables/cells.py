@@ -1,9 +1,9 @@
 """A table cell, with what the token grammar finds in its text."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from functools import cache
 
-from app.extraction.rule_based.description import split_description
+from app.extraction.rule_based.layouts.tables.cell_descriptions import split_cell_description
 from app.extraction.rule_based.timing import Timing, collect_timing
 from app.extraction.rule_based.tokens.token_types import MonthToken, Token
 from app.extraction.rule_based.tokens.tokenizer import remove_tokens, tokenize
@@ -26,7 +26,7 @@ class TextAnalyzer:
 
     def __init__(self) -> None:
         self.tokenize = cache(tokenize)
-        self.split_description = cache(split_description)
+        self.split_description = cache(split_cell_description)
         self.format_label = cache(_format_label)
         self._analyses: dict[str, _Analysis] = {}
 
@@ -77,6 +77,14 @@ class MatrixCell:
     @property
     def has_only_tokens(self) -> bool:
         return self.analyzer.analyze_text(self.text).has_only_tokens
+
+
+def has_timing(cell: MatrixCell) -> bool:
+    return cell.timing.has_day or cell.timing.has_time
+
+
+def split_cell_lines(cell: MatrixCell) -> list[MatrixCell]:
+    return [replace(cell, text=line.strip()) for line in cell.text.split("\n")]
 
 
 def _format_label(text: str) -> str:

@@ -7,15 +7,24 @@ from dataclasses import dataclass, replace
 from itertools import pairwise
 
 from app.extraction.raw_schedule import RawEvent
-from app.extraction.rule_based.description import Description, join_wrapped_texts
+from app.extraction.rule_based.description import (
+    Description,
+    join_wrapped_texts,
+    merge_descriptions,
+    split_description,
+)
 from app.extraction.rule_based.fields.cleaning import has_content
 from app.extraction.rule_based.fields.event_words import is_day_off
+from app.extraction.rule_based.fields.locations import is_location
 from app.extraction.rule_based.layouts.lines.events import MIN_CONFIDENCE
 from app.extraction.rule_based.layouts.tables.cells import MatrixCell
+from app.extraction.rule_based.layouts.tables.matrix import EMPTY_CELL
+from app.extraction.rule_based.layouts.tables.time_arithmetic import subtract_times
 from app.extraction.rule_based.timing import Timing, build_event, collect_timing
 from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.extraction.rule_based.tokens.token_types import (
     DateToken,
+    DurationToken,
     PeriodToken,
     TimeToken,
     TimeZoneToken,
@@ -28,25 +37,45 @@ from app.schemas import WarningCode
 
 TokenTypes = tuple[type[Token], ...]
 
-TIME_TOKEN_TYPES: TokenTypes = (TimeToken, TimeZoneToken)
+TIME_TOKEN_TYPES: TokenTypes = (TimeToken, TimeZoneToken, DurationToken)
 DATED_TOKEN_TYPES: TokenTypes = (*TIME_TOKEN_TYPES, DateToken)
 TERM_TOKEN_TYPES: TokenTypes = (*TIME_TOKEN_TYPES, WeekNumbersToken, WeekParityToken, PeriodToken)
 
+_MAX_BREAK_MINUTES = 30
 _VACANCY_PATTERN = compile_pattern(r"free(?:[ ]period)? | n/?a | nil | none | empty | x+ | 空")
 _ENTRY_SEPARATOR_PATTERN = re.compile(r"\n\s*\n|[-_=]{4,}")
+# A letter, or a number too long to be a day or a count, such as the film "1917".
+_TITLE_PATTERN = re.compile(r"[^\W\d_]|^\d{4,}$")
 _BRACKETED_PATTERN = re.compile(r"[(（][^()（）]{1,80}[)）]")
 _CLAUSE_SEPARATOR_PATTERN = re.compile(r"[;；,，]| [/&+] ")
 
 
 @dataclass(frozen=True)
 class Entry:
+    """An event being read. `cell` is the source of its title."""
+
     timing: Timing
     description: Description
-    confidence: float = 1.0
+    cell: MatrixCell = EMPTY_CELL
+    is_doubtful: bool = False
+
+    def is_continued_by(self, other: "Entry") -> bool:
+        """Return whether `other` is in the next period, or follows after at most a short break."""
+        end_time, next_start_time = self.timing.end_time, other.timing.start_time
+        if end_time and next_start_time:
+            return 0 <= subtract_times(next_start_time, end_time) <= _MAX_BREAK_MINUTES
+        codes = (*self.timing.slot_codes[-1:], *other.timing.slot_codes[:1])
+        periods = [int(code) for code in codes if code.isdecimal()]
+        return len(periods) > 1 and periods[1] == periods[0] + 1
+
+    def extend_to(self, other: "Entry") -> "Entry":
+        slot_codes = self.timing.slot_codes + other.timing.slot_codes
+        timing = replace(self.timing, end_time=other.timing.end_time, slot_codes=slot_codes)
+        return replace(self, timing=timing)
 
     def to_event(self) -> RawEvent:
         event = build_event(self.timing, self.description)
-        if self.confidence >= MIN_CONFIDENCE:
+        if self.cell.confidence >= MIN_CONFIDENCE and not self.is_doubtful:
             return event
         return replace(event, warnings=(*event.warnings, WarningCode.LOW_CONFIDENCE))
 
@@ -70,9 +99,25 @@ def read_entries(cell: MatrixCell, token_types: TokenTypes) -> list[Entry]:
             tokens = _find_tokens(cell, text, token_types)
             description = cell.analyzer.split_description(remove_tokens(text, tokens))
             timing = collect_timing(tokens)
-            if timing.has_time or description.location or has_letters(description.title or ""):
-                entries.append(Entry(timing, description, cell.confidence))
+            has_title = _TITLE_PATTERN.search(description.title or "")
+            if has_title or timing.has_time or description.location:
+                entries.append(Entry(timing, description, cell))
     return entries
+
+
+def apply_label(description: Description, label: str) -> Description:
+    """Use the name of a track or a row as a missing title, as a missing room, or as a note."""
+    if not label:
+        return description
+    label_description = split_description(label)
+    if description.title is None:
+        return merge_descriptions([description, label_description])
+    if label_description.location:
+        details = Description(None, label_description.location, label_description.title)
+        return merge_descriptions([description, details])
+    if description.location is None and is_location(label):
+        return replace(description, location=label)
+    return append_notes(description, label)
 
 
 def append_notes(description: Description, *notes: str | None) -> Description:

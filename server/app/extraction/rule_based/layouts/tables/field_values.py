@@ -8,7 +8,6 @@ from app.extraction.rule_based.layouts.tables.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.fields import Field
 from app.extraction.rule_based.segments.token_groups import collect_group_timings, group_tokens
 from app.extraction.rule_based.timing import Timing, collect_timing
-from app.extraction.rule_based.tokens.clock import MINUTES_PER_HOUR
 from app.extraction.rule_based.tokens.named_dates import DAY_NUMBER, ORDINAL_SUFFIX
 from app.extraction.rule_based.tokens.rule import RANGE_SEPARATOR, compile_pattern
 from app.extraction.rule_based.tokens.term_units import parse_week_numbers
@@ -20,10 +19,7 @@ _DAY_NUMBERS_PATTERN = compile_pattern(
     rf"({DAY_NUMBER}){_DAY_SUFFIX}(?:{RANGE_SEPARATOR}({DAY_NUMBER}){_DAY_SUFFIX})?"
 )
 _DATE_SEPARATOR_PATTERN = re.compile(r"(?<=\d)\.(?=\d)|(?<=^\d\d)-(?=\d\d$)")
-_DURATION_PATTERN = compile_pattern(r"""
-    (?: (?P<hours>\d\d?(?:\.\d\d?)?) [ ]? (?:hours?|hrs?|h|小时|:) )? [ ]?
-    (?: (?P<minutes>\d{2,3}) [ ]? (?:minutes?|mins?|m|分钟?)? )?
-""")
+_BARE_MINUTES_PATTERN = re.compile(r"(?<=\d\d) ?m?$")
 
 
 def read_field_timing(cell: MatrixCell, field: Field) -> Timing:
@@ -39,6 +35,8 @@ def read_field_timings(cell: MatrixCell, field: Field) -> list[Timing]:
         return [date_timing]
     if field is Field.WEEKS and not timing.has_day and not timing.week_parity:
         return [Timing(week_numbers=parse_week_numbers(cell.label))]
+    if field is Field.DURATION:
+        return [Timing(duration_minutes=_read_as(cell, format_duration(cell)).duration_minutes)]
     if cell.tokens:
         return _split_timings(cell)
     return [_read_bare_value(cell, field)]
@@ -49,12 +47,9 @@ def read_day_number(cell: MatrixCell) -> int | None:
     return int(match[1]) if match and not match[2] else None
 
 
-def read_duration_minutes(cell: MatrixCell) -> int:
-    """Read "1h 30m", "1:30", "90" or 2小时. Return 0 for any other text."""
-    match = _DURATION_PATTERN.fullmatch(cell.label)
-    if match is None:
-        return 0
-    return round(float(match["hours"] or 0) * MINUTES_PER_HOUR) + int(match["minutes"] or 0)
+def format_duration(cell: MatrixCell) -> str:
+    """Rewrite "1h 30m", "1:30" or "90" as a statement of a duration that the grammar reads."""
+    return f"Duration: {_BARE_MINUTES_PATTERN.sub(' min', cell.label, 1).replace(':', 'h ')}"
 
 
 def read_header_time_zone(header: MatrixCell) -> str | None:

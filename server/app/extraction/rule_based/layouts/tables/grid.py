@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from dataclasses import replace
 
 from app.extraction.raw_schedule import RawSchedule, SlotDefinition
-from app.extraction.rule_based.description import Description, merge_descriptions, split_description
+from app.extraction.rule_based.description import Description
 from app.extraction.rule_based.fields.locations import is_location
 from app.extraction.rule_based.layouts.table_context import TableContext
 from app.extraction.rule_based.layouts.tables.day_labels import (
@@ -23,7 +23,7 @@ from app.extraction.rule_based.layouts.tables.entries import (
     TIME_TOKEN_TYPES,
     Entry,
     TokenTypes,
-    append_notes,
+    apply_label,
     read_entries,
 )
 from app.extraction.rule_based.layouts.tables.grid_blocks import Block, collect_blocks
@@ -38,7 +38,6 @@ from app.extraction.rule_based.timing import Timing, merge_timings
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
 _ALL_DAY_PATTERN = compile_pattern(r"(?:all[ -]day|全天)?")
-_MAX_BREAK_MINUTES = 30
 _MAX_AXIS_DEVIATION_MINUTES = 60
 # Matched without spaces, since a break is often lettered across the days: L, U, N, C, H.
 _BREAK_PATTERN = compile_pattern(r"""
@@ -89,16 +88,20 @@ def _read_day_entries(day: Day, slots: list[Slot], context: TableContext) -> lis
     is_timed = any(slot.timing.has_time for slot in slots)
     token_types = _choose_token_types(day, is_timed=is_timed)
     entries: list[Entry] = []
-    entry_indexes: dict[tuple[Timing, str, int], int] = {}
+    entry_indexes: dict[tuple[Timing, str, int, int], int] = {}
     for block in collect_blocks(day, slots):
         for cell_entry in read_entries(block.cell, token_types):
             entry = _apply_axes(cell_entry, block, day, slots, context)
             if not _is_event(entry, slots[block.first_slot_index], is_timed=is_timed):
                 continue
-            content = (cell_entry.timing, _fold_description(cell_entry.description))
+            content = (
+                cell_entry.timing,
+                _fold_description(cell_entry.description),
+                block.lane_index,
+            )
             index = entry_indexes.get((*content, block.first_slot_index - 1))
-            if index is not None and _is_adjacent(entries[index].timing, entry.timing):
-                entries[index] = _extend_entry(entries[index], entry.timing)
+            if index is not None and entries[index].is_continued_by(entry):
+                entries[index] = entries[index].extend_to(entry)
             else:
                 index = len(entries)
                 entries.append(entry)
@@ -128,11 +131,13 @@ def _apply_axes(
     if timing.date is None:
         week_numbers = timing.week_numbers or first_slot.timing.week_numbers
         timing = resolve_weekdays(replace(timing, week_numbers=week_numbers), context)
-    return Entry(timing, _apply_slot_name(entry.description, first_slot, context), entry.confidence)
+    return Entry(timing, _apply_slot_name(entry.description, first_slot, context), entry.cell)
 
 
 def _merge_times(cell_timing: Timing, slot_timing: Timing) -> Timing:
     """A time in a cell overrides the axis, which in turn tells whether that time is am or pm."""
+    if cell_timing.duration_minutes:
+        slot_timing = replace(slot_timing, end_time=None)
     slot_start = slot_timing.start_time
     if slot_start and cell_timing.is_half_day_assumed:
         earliest_time = add_minutes(slot_start, -_MAX_AXIS_DEVIATION_MINUTES)
@@ -145,18 +150,13 @@ def _merge_times(cell_timing: Timing, slot_timing: Timing) -> Timing:
 
 
 def _apply_slot_name(description: Description, slot: Slot, context: TableContext) -> Description:
-    """A row's name titles a cell of only a time and a room. Otherwise it is a room or a remark."""
+    """In the row of an activity, a cell such as "6-8pm (Main Pool)" has no title of its own."""
     name = "" if is_day_part(slot.name) else slot.name
     is_activity_row = bool(name) and not slot.timing.has_time and not is_location(name)
     if is_activity_row and description.location is None and is_location(description.title or ""):
         description = Description(None, description.title, description.notes)
-    if description.title is None:
-        return merge_descriptions(
-            [description, split_description(name), Description(context.heading)]
-        )
-    if description.location is None and is_location(name):
-        return replace(description, location=name)
-    return append_notes(description, name)
+    description = apply_label(description, name)
+    return description if description.title else replace(description, title=context.heading)
 
 
 def _is_event(entry: Entry, slot: Slot, *, is_timed: bool) -> bool:
@@ -170,16 +170,3 @@ def _is_event(entry: Entry, slot: Slot, *, is_timed: bool) -> bool:
 def _fold_description(description: Description) -> str:
     """Drop case, spaces and punctuation, in which two readings of the same text may differ."""
     return "".join(filter(str.isalnum, f"{description.title}{description.location}".casefold()))
-
-
-def _is_adjacent(timing: Timing, next_timing: Timing) -> bool:
-    if timing.end_time and next_timing.start_time:
-        return subtract_times(next_timing.start_time, timing.end_time) <= _MAX_BREAK_MINUTES
-    slot_codes = timing.slot_codes + next_timing.slot_codes
-    return timing.start_time is None and bool(slot_codes) and all(map(str.isdecimal, slot_codes))
-
-
-def _extend_entry(entry: Entry, next_timing: Timing) -> Entry:
-    slot_codes = tuple(dict.fromkeys(entry.timing.slot_codes + next_timing.slot_codes))
-    timing = replace(entry.timing, end_time=next_timing.end_time, slot_codes=slot_codes)
-    return replace(entry, timing=timing)

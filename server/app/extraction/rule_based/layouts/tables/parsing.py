@@ -5,6 +5,7 @@ from dataclasses import replace
 from app.extraction.raw_schedule import RawEvent, RawSchedule, WeekdayDate
 from app.extraction.rule_based.document import Table
 from app.extraction.rule_based.layouts.table_context import TableContext
+from app.extraction.rule_based.layouts.tables.column_groups import find_column_groups
 from app.extraction.rule_based.layouts.tables.day_sections import find_day_sections
 from app.extraction.rule_based.layouts.tables.grid import parse_grid
 from app.extraction.rule_based.layouts.tables.legend_table import parse_legend_table
@@ -20,9 +21,7 @@ from app.extraction.rule_based.layouts.tables.month_calendar import (
 )
 from app.extraction.rule_based.layouts.tables.roster import parse_roster
 from app.extraction.rule_based.layouts.tables.row_groups import (
-    find_column_groups,
     find_row_groups,
-    has_field_column,
     is_list_header,
 )
 from app.extraction.rule_based.layouts.tables.row_list import parse_row_list
@@ -52,7 +51,7 @@ def parse_table(table: Table, context: TableContext) -> RawSchedule | None:
 def _parse_matrix(matrix: Matrix, context: TableContext) -> RawSchedule | None:
     """Try the families from the most to the least distinctive."""
     return (
-        _parse_event_columns(matrix, context)
+        parse_row_list(find_column_groups(matrix), context)
         or parse_month_calendar(matrix, context)
         or parse_year_planner(matrix)
         or _parse_day_columns(matrix, context)
@@ -67,10 +66,6 @@ def _remove_weekly_repeat(event: RawEvent) -> RawEvent:
     if event.date or event.week_numbers or len(weekdays) != 1:
         return event
     return replace(event, date=WeekdayDate(weekdays[0]), recurrence=None)
-
-
-def _parse_event_columns(matrix: Matrix, context: TableContext) -> RawSchedule | None:
-    return parse_row_list(find_column_groups(matrix), context) if has_field_column(matrix) else None
 
 
 def _parse_day_columns(matrix: Matrix, context: TableContext) -> RawSchedule | None:

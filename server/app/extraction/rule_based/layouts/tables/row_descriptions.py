@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from app.extraction.rule_based.description import Description, split_description
+from app.extraction.rule_based.description import Description
 from app.extraction.rule_based.fields.cleaning import clean_field
 from app.extraction.rule_based.fields.event_words import COURSE_CODE
 from app.extraction.rule_based.fields.locations import is_location, is_placeholder
@@ -12,6 +12,7 @@ from app.extraction.rule_based.layouts.tables.entries import (
     Entry,
     TokenTypes,
     append_notes,
+    apply_label,
     has_letters,
     is_vacant,
     read_entries,
@@ -138,20 +139,12 @@ def _add_details(description: Description, details: Description) -> Description:
 
 def _read_track_entries(row: Row, columns: list[Column], token_types: TokenTypes) -> list[Entry]:
     """The header of a track is its room or its name. A cell across tracks belongs to none."""
-    headers_by_cell: dict[MatrixCell, set[str]] = {}
+    headers_by_cell: dict[MatrixCell, set[MatrixCell]] = {}
     for column in columns:
-        headers_by_cell.setdefault(row[column.index], set()).add(column.header.label)
+        headers_by_cell.setdefault(row[column.index], set()).add(column.header)
     entries = []
     for cell, headers in headers_by_cell.items():
-        header = headers.pop() if len(headers) == 1 else ""
+        header = headers.pop() if len(headers) == 1 else EMPTY_CELL
         for entry in read_entries(cell, token_types):
-            entries.append(replace(entry, description=_add_track(entry.description, header)))
+            entries.append(replace(entry, description=apply_label(entry.description, header.text)))
     return entries
-
-
-def _add_track(description: Description, header: str) -> Description:
-    if description.title is None:
-        return replace(description, title=split_description(header).title)
-    if description.location is None and is_location(header):
-        return replace(description, location=header)
-    return append_notes(description, header)

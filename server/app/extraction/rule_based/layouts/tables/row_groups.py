@@ -1,11 +1,10 @@
 """Rearranges a table into groups of one header and the rows below it, one event a row."""
 
 from dataclasses import dataclass, replace
-from itertools import chain, pairwise
+from itertools import pairwise
 
-from app.extraction.rule_based.layouts.tables.cells import MatrixCell
-from app.extraction.rule_based.layouts.tables.day_rows import is_date_label, is_weekday_label
-from app.extraction.rule_based.layouts.tables.field_values import read_day_number
+from app.extraction.rule_based.layouts.tables.cells import MatrixCell, has_timing
+from app.extraction.rule_based.layouts.tables.day_rows import is_date_label
 from app.extraction.rule_based.layouts.tables.fields import (
     TIMING_FIELDS,
     TITLE_FIELDS,
@@ -16,14 +15,9 @@ from app.extraction.rule_based.layouts.tables.matrix import (
     EMPTY_CELL,
     Matrix,
     Row,
-    has_majority,
-    join_cells,
     list_filled_cells,
-    transpose_matrix,
 )
-from app.extraction.rule_based.tokens.rule import compile_pattern
-
-_FIELD_NAME_PATTERN = compile_pattern(r"\S+(?:[ ](?:time|date|name):?)?")
+from app.extraction.rule_based.layouts.tables.row_shapes import normalize_rows
 
 
 @dataclass(frozen=True)
@@ -41,7 +35,7 @@ class RowGroup:
 
 def find_row_groups(matrix: Matrix, previous_matrix: Matrix) -> list[RowGroup]:
     """`previous_matrix` supplies the header and the date of a table that continues across pages."""
-    matrix = _join_stacked_dates(matrix)
+    matrix = normalize_rows(matrix)
     header_index = _find_first_header(matrix)
     if header_index is None:
         matrix, header_index = [_find_continued_header(matrix, previous_matrix), *matrix], 0
@@ -54,15 +48,6 @@ def find_row_groups(matrix: Matrix, previous_matrix: Matrix) -> list[RowGroup]:
     return groups
 
 
-def has_field_column(matrix: Matrix) -> bool:
-    """Detect a table of one event a column, whose first column names the fields."""
-    cells = list_filled_cells(row[0] for row in matrix)
-    labels = [line for cell in cells for line in _split_lines(cell)]
-    fields = [_classify_label(label) for label in labels]
-    is_labelled = has_majority(fields, lambda field: field is not Field.UNKNOWN)
-    return is_labelled and len(set(fields)) > 1 and not TIMING_FIELDS.isdisjoint(fields[1:])
-
-
 def is_list_header(row: Row) -> bool:
     """Return whether `row` names a title field as well as a timing field."""
     return _is_named_header(row) and any(
@@ -70,59 +55,10 @@ def is_list_header(row: Row) -> bool:
     )
 
 
-def find_column_groups(matrix: Matrix) -> list[RowGroup]:
-    """Transpose each block of field rows. A label that repeats, or a day, starts another block."""
-    blocks: list[dict[str, Row]] = [{}]
-    for row in chain.from_iterable(map(_split_row_lines, matrix)):
-        label = row[0]
-        if label.text and (label.text in blocks[-1] or label.timing.has_day):
-            blocks.append({})
-        blocks[-1].setdefault(label.text, row)
-    groups = []
-    for block in filter(None, blocks):
-        header, *rows = transpose_matrix(list(block.values()))
-        groups.append(RowGroup(header, rows, _find_day_cell(header)))
-    return groups
-
-
-def _join_stacked_dates(matrix: Matrix) -> Matrix:
-    """Join the two rows of a date that shows its weekday above its number, as apps do."""
-    rows = [matrix[0]]
-    for row in matrix[1:]:
-        if is_weekday_label(rows[-1][0]) and read_day_number(row[0]) and len(row) == 2:
-            rows[-1] = [join_cells(cells) for cells in zip(rows[-1], row, strict=True)]
-        else:
-            rows.append(row)
-    return rows
-
-
-def _split_lines(cell: MatrixCell) -> list[MatrixCell]:
-    return [replace(cell, text=line.strip()) for line in cell.text.split("\n")]
-
-
-def _split_row_lines(row: Row) -> Matrix:
-    """Give each line of a label a row. Shorter cells are aligned with the label's last line."""
-    line_count = len(_split_lines(row[0]))
-    if line_count == 1:
-        return [row]
-    padding = [EMPTY_CELL] * line_count
-    return transpose_matrix([[*padding, *_split_lines(cell)][-line_count:] for cell in row])
-
-
-def _classify_label(cell: MatrixCell) -> Field:
-    """Accept "Day" and "Start time", but not the titles "Labor Day" and "Classes begin"."""
-    is_field_name = _FIELD_NAME_PATTERN.fullmatch(cell.label) and not _has_timing(cell)
-    return classify_header(cell.label) if is_field_name else Field.UNKNOWN
-
-
-def _has_timing(cell: MatrixCell) -> bool:
-    return cell.timing.has_day or cell.timing.has_time
-
-
 def _is_named_header(row: Row) -> bool:
     """Require the names of a timing field and of another field, and no value."""
     cells = list_filled_cells(row)
-    if len(cells) <= 1 or any(cell.label.isdecimal() or _has_timing(cell) for cell in cells):
+    if len(cells) <= 1 or any(cell.label.isdecimal() or has_timing(cell) for cell in cells):
         return False
     fields = [classify_header(cell.label) for cell in cells]
     is_labelled = sum(field is not Field.UNKNOWN for field in fields) > 1
@@ -142,7 +78,7 @@ def _find_first_header(matrix: Matrix) -> int | None:
             break
         if any(cell.has_only_tokens and cell.timing.has_day for cell in cells):
             return row_index if _is_above_times(matrix, row_index) else header_index
-        if not any(map(_has_timing, cells)):
+        if not any(map(has_timing, cells)):
             header_index = row_index
     return header_index
 
@@ -181,7 +117,7 @@ def _split_side_by_side(matrix: Matrix, header: Row) -> list[Matrix]:
 def _split_at_headers(matrix: Matrix, header_index: int) -> list[RowGroup]:
     header = matrix[header_index]
     caption_cells = list_filled_cells(matrix[header_index - 1]) if header_index else []
-    day_cell = _find_day_cell(header) or _find_day_cell(caption_cells)
+    day_cell = find_day_cell(header) or find_day_cell(caption_cells)
     groups = [RowGroup(header, [], day_cell)]
     for row_index in range(header_index + 1, len(matrix)):
         row = matrix[row_index]
@@ -189,11 +125,11 @@ def _split_at_headers(matrix: Matrix, header_index: int) -> list[RowGroup]:
             continue
         has_day_header = len(list_filled_cells(row)) > 1 and _is_above_times(matrix, row_index)
         if has_day_header or _is_named_header(row):
-            groups.append(RowGroup(row, [], _find_day_cell(row)))
+            groups.append(RowGroup(row, [], find_day_cell(row)))
         else:
             groups[-1].rows.append(row)
     return groups
 
 
-def _find_day_cell(row: Row) -> MatrixCell | None:
+def find_day_cell(row: Row) -> MatrixCell | None:
     return next((cell for cell in row if cell.timing.has_day), None)

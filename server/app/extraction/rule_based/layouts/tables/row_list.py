@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass, field, replace
 
 from app.extraction.raw_schedule import RawSchedule
-from app.extraction.rule_based.description import split_description
+from app.extraction.rule_based.description import Description, merge_descriptions, split_description
 from app.extraction.rule_based.layouts.table_context import TableContext
 from app.extraction.rule_based.layouts.tables.columns import (
     Column,
@@ -56,7 +56,7 @@ def parse_row_list(groups: list[RowGroup], context: TableContext) -> RawSchedule
 def _read_group(group: RowGroup, cursor: TimingCursor) -> Iterator[Entry]:
     columns = identify_columns(group.header, group.rows)
     if group.day_cell is not None:
-        cursor.start_day(group.day_cell.timing)
+        cursor.read_day_heading(group.day_cell)
     elif group.continued_day_cell is not None and select_columns(columns, Field.DATE):
         cursor.start_day(group.continued_day_cell.timing)
     occasion_columns = list_occasion_columns(columns)
@@ -79,6 +79,7 @@ class _RowReader:
     cursor: TimingCursor
     default_title: str | None
     entries: list[Entry] = field(default_factory=list)
+    entry_indexes: dict[object, int] = field(default_factory=dict)
 
     def read_rows(self, rows: Matrix) -> list[Entry]:
         for row in rows:
@@ -91,7 +92,7 @@ class _RowReader:
             return
         self.cursor.read_captions(row)
         if self._is_day_heading(row, cells):
-            self.cursor.start_day(cells[0].timing)
+            self.cursor.read_day_heading(cells[0])
             return
         for timing in read_row_timings(row, self.columns):
             if timing.has_day or timing.has_time or self._is_parallel_event(row):
@@ -128,14 +129,24 @@ class _RowReader:
         timing = self.cursor.complete_timing(row_timing)
         has_tracks = bool(select_columns(self.columns, Field.TRACK))
         token_types = TIME_TOKEN_TYPES if has_tracks or not timing.has_time else ()
-        is_illegible = has_illegible_timing(row, self.columns, row_timing)
-        confidence = 0 if is_illegible else min(cell.confidence for cell in row)
+        is_doubtful = has_illegible_timing(row, self.columns, row_timing)
+        defaults = Description(self.default_title, self.cursor.venue)
         entries = read_row_entries(row, self.columns, token_types)
         for entry in entries or self._read_untitled_row(row, timing):
-            description = entry.description
-            if description.title is None:
-                description = replace(description, title=self.default_title)
-            self.entries.append(Entry(merge_timings(entry.timing, timing), description, confidence))
+            description = merge_descriptions([entry.description, defaults])
+            entry_timing = merge_timings(entry.timing, timing)
+            self._append_entry(Entry(entry_timing, description, entry.cell, is_doubtful))
+
+    def _append_entry(self, entry: Entry) -> None:
+        """A title cell that is merged across consecutive times of one day is one event."""
+        timing = entry.timing
+        key = (entry.cell, entry.description, timing.date, timing.weekdays, timing.week_numbers)
+        index = self.entry_indexes.get(key) if entry.cell.text else None
+        if index is not None and self.entries[index].is_continued_by(entry):
+            self.entries[index] = self.entries[index].extend_to(entry)
+        else:
+            self.entry_indexes[key] = len(self.entries)
+            self.entries.append(entry)
 
     def _read_untitled_row(self, row: Row, timing: Timing) -> list[Entry]:
         """Use text beside the time, the title of the course above, or the table's heading."""

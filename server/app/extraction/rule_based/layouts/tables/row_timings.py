@@ -6,6 +6,8 @@ from functools import reduce
 from itertools import islice, product
 
 from app.extraction.raw_schedule import CalendarDate, RawDate
+from app.extraction.rule_based.description import split_description
+from app.extraction.rule_based.layouts.lines.events import MIN_CONFIDENCE
 from app.extraction.rule_based.layouts.table_context import TableContext
 from app.extraction.rule_based.layouts.tables.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.columns import Column, select_columns
@@ -18,7 +20,6 @@ from app.extraction.rule_based.layouts.tables.day_labels import (
 )
 from app.extraction.rule_based.layouts.tables.entries import is_vacant
 from app.extraction.rule_based.layouts.tables.field_values import (
-    read_duration_minutes,
     read_field_timing,
     read_field_timings,
     read_header_time_zone,
@@ -26,7 +27,6 @@ from app.extraction.rule_based.layouts.tables.field_values import (
 from app.extraction.rule_based.layouts.tables.fields import TIMING_FIELDS, Field
 from app.extraction.rule_based.layouts.tables.matrix import Row
 from app.extraction.rule_based.layouts.tables.time_arithmetic import (
-    add_minutes,
     resolve_half_day,
 )
 from app.extraction.rule_based.timing import Timing, merge_timings
@@ -54,6 +54,8 @@ def has_illegible_timing(row: Row, columns: list[Column], timing: Timing) -> boo
     for column in select_columns(columns, *TIMING_FIELDS):
         cell = row[column.index]
         is_day_column = column.field in (Field.DATE, Field.WEEKDAY)
+        if cell.confidence < MIN_CONFIDENCE:
+            return True
         if is_day_column and not (timing.has_day or cell.tokens or is_vacant(cell.label)):
             return True
         if cell.timing.start_time and _CLOCK_DIGITS_PATTERN.search(cell.remainder):
@@ -69,10 +71,8 @@ def _apply_column(timing: Timing, column: Column, cell: MatrixCell) -> Timing:
         end = read_field_timing(cell, column.field)
         end_time = timing.end_time or (end.start_time if timing.start_time else None)
         return replace(timing, end_time=end_time, end_date=timing.end_date or end.date)
-    if column.field is Field.DURATION and timing.start_time and timing.end_time is None:
-        minute_count = read_duration_minutes(cell)
-        if minute_count:
-            return replace(timing, end_time=add_minutes(timing.start_time, minute_count))
+    if column.field is Field.DURATION:
+        return merge_timings(timing, read_field_timing(cell, column.field))
     if column.field in (Field.TIME, Field.START) and timing.time_zone is None:
         time_zone = read_header_time_zone(column.header)
         return replace(timing, time_zone=time_zone) if time_zone else timing
@@ -85,11 +85,16 @@ def _select_day(timing: Timing) -> Timing:
 
 @dataclass
 class TimingCursor:
-    """The month, day and time in force while the rows are read from top to bottom."""
+    """The month, day, time and venue in force while the rows are read from top to bottom."""
 
     context: TableContext
     day: Timing | None = None
     time: Timing = field(default_factory=Timing)
+    venue: str | None = None
+
+    def read_day_heading(self, cell: MatrixCell) -> None:
+        self.start_day(cell.timing)
+        self.venue = split_description(cell.remainder).location
 
     def read_captions(self, row: Row) -> None:
         """Apply a month, or a day counter such as "Day 2", at the start of `row`."""

@@ -31,7 +31,7 @@ def read_shift_entries(cell: MatrixCell) -> list[Entry]:
     """Any text without hours becomes a slot code, whose times a legend or the user supplies."""
     if working_hours := read_working_hours(cell):
         description = split_description(cell.remainder) if cell.tokens else Description()
-        return [Entry(timing, description, cell.confidence) for timing in working_hours]
+        return [Entry(timing, description, cell) for timing in working_hours]
     if not has_content(cell.label):
         return []
-    return [Entry(Timing(slot_codes=(cell.label,)), Description(cell.label), cell.confidence)]
+    return [Entry(Timing(slot_codes=(cell.label,)), Description(cell.label), cell)]

@@ -7,11 +7,13 @@ from statistics import median_low
 
 from app.extraction.rule_based.layouts.tables.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.day_sections import DaySection
+from app.extraction.rule_based.layouts.tables.entries import is_vacant
 from app.extraction.rule_based.layouts.tables.field_values import (
+    format_duration,
     read_field_timing,
 )
 from app.extraction.rule_based.layouts.tables.fields import Field, classify_header
-from app.extraction.rule_based.layouts.tables.matrix import Row, list_filled_cells
+from app.extraction.rule_based.layouts.tables.matrix import EMPTY_CELL, Row, list_filled_cells
 from app.extraction.rule_based.layouts.tables.time_arithmetic import (
     add_minutes,
     resolve_half_day,
@@ -54,7 +56,7 @@ def read_slots(section: DaySection) -> list[Slot]:
     for row, labels in zip(section.rows, label_rows, strict=True):
         new_labels = [cell for cell in list_filled_cells(labels) if cell not in previous_labels]
         if slots and labels and all(map(_is_attribute_label, new_labels)):
-            slots[-1].rows.append(row)
+            slots[-1].rows.append(_label_cells(row, new_labels[-1]) if new_labels else row)
         else:
             slots.append(_read_slot(row, labels, fields))
         previous_labels = labels
@@ -65,8 +67,18 @@ def read_slots(section: DaySection) -> list[Slot]:
 
 
 def _is_attribute_label(cell: MatrixCell) -> bool:
-    """Detect the label of a row that holds the rooms or teachers of the row above."""
-    return classify_header(cell.label) in (Field.LOCATION, Field.PERSON)
+    """Detect the label of a row that holds the rooms, teachers or lengths of the row above."""
+    return classify_header(cell.label) in (Field.LOCATION, Field.PERSON, Field.DURATION)
+
+
+def _label_cells(row: Row, label_cell: MatrixCell) -> Row:
+    """Put the row's label before each value, so that "12" is read as "Room: 12"."""
+    is_duration = classify_header(label_cell.label) is Field.DURATION
+    labelled_cells = {}
+    for cell in list_filled_cells(row):
+        text = format_duration(cell) if is_duration else f"{label_cell.label}: {cell.label}"
+        labelled_cells[cell] = EMPTY_CELL if is_vacant(cell.label) else replace(cell, text=text)
+    return [labelled_cells.get(cell, cell) for cell in row]
 
 
 def _choose_label_field(header: MatrixCell, labels: Row) -> Field:
@@ -93,6 +105,10 @@ def _read_slot(row: Row, labels: Row, fields: list[Field]) -> Slot:
             timing = merge_timings(timing, Timing(slot_codes=period_codes))
         elif name:
             names.append(name)
+    if timing.has_time:
+        # Beside a time, a date or a labelled value belongs to a caption above the header.
+        timing = replace(timing, date=None)
+        names = [name for name in names if ":" not in name]
     [timing] = apply_half_day_words([timing], " ".join(names))
     return Slot(timing, " ".join(names), [row])
 
