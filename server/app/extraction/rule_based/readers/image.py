@@ -1,14 +1,11 @@
 """Reads a photo, a screenshot or a scanned page with OCR."""
 
-import math
 import re
 import statistics
 import time
 from dataclasses import replace
 from itertools import takewhile
 
-import cv2
-import numpy as np
 from PIL import Image
 
 from app.extraction.decoders.image import decode_image
@@ -20,30 +17,21 @@ from app.extraction.rule_based.readers.geometry.text_rows import (
     group_text_rows,
     list_words,
 )
+from app.extraction.rule_based.readers.image_preparation import prepare_image
 from app.extraction.rule_based.readers.image_words import (
     compute_text_box,
     measure_text_size,
     recognize_word,
     split_at_rules,
 )
-from app.extraction.rule_based.readers.ocr import detect_text, is_upside_down
 from app.extraction.rule_based.readers.raster.arrays import (
     Pixels,
-    Quads,
-    crop_quad,
-    is_vertical_quad,
-    measure_quad,
-    scale_pixels,
 )
-from app.extraction.rule_based.readers.raster.rectification import rectify_page
 from app.extraction.rule_based.readers.raster.rules import detect_rules
 
 # Leaves time for queueing, the page in progress and parsing within the extraction timeout.
 OCR_TIME_BUDGET_SECONDS = 30
 
-MAX_SHORT_SIDE_LENGTH = 1800
-MAX_PIXEL_COUNT = 16_000_000
-MIN_SIDE_LENGTH = 16
 
 # The height of a detected segment varies by this fraction with its ascenders and descenders.
 TEXT_SIZE_TOLERANCE = 0.22
@@ -61,14 +49,10 @@ def read_image(content: bytes) -> Document:
 
 def recognize_page(image: Image.Image, deadline: float) -> Page:
     """Read `image` from the top, and truncate the page at the `time.monotonic` `deadline`."""
-    pixels = _convert_to_pixels(image)
-    if min(pixels.shape[:2]) < MIN_SIDE_LENGTH:
-        return Page(height=len(pixels))
-    pixels, quads = _detect_upright_text(pixels)
+    pixels, quads = prepare_image(image)
     if len(quads) == 0:
         return Page(height=len(pixels))
 
-    pixels, quads = rectify_page(pixels, quads)
     text_size = statistics.median(measure_text_size(quad) for quad in quads)
     rules = detect_rules(pixels, [compute_text_box(quad) for quad in quads], text_size)
     cell_quads = [part for quad in quads for part in split_at_rules(pixels, quad, rules.vertical)]
@@ -84,35 +68,6 @@ def _clean_words(words: list[Word], pixels: Pixels) -> tuple[Word, ...]:
         return ()
     body_size = compute_body_size(words)
     return tuple(_unify_body_size(word, body_size) for word in _remove_status_bar(words, pixels))
-
-
-def _convert_to_pixels(image: Image.Image) -> Pixels:
-    scale = min(
-        MAX_SHORT_SIDE_LENGTH / min(image.size),
-        math.sqrt(MAX_PIXEL_COUNT / (image.width * image.height)),
-        1,
-    )
-    return cv2.cvtColor(scale_pixels(np.asarray(image), scale), cv2.COLOR_RGB2BGR)
-
-
-def _detect_upright_text(pixels: Pixels) -> tuple[Pixels, Quads]:
-    """Rotate `pixels` by the multiple of 90 degrees that makes the text upright."""
-    quads = detect_text(pixels)
-    if _is_sideways(quads):
-        pixels = cv2.rotate(pixels, cv2.ROTATE_90_CLOCKWISE)
-        quads = detect_text(pixels)
-    if is_upside_down([crop_quad(pixels, quad) for quad in quads]):
-        height, width = pixels.shape[:2]
-        pixels = cv2.rotate(pixels, cv2.ROTATE_180)
-        # The last segment becomes the first, and each bottom right corner the top left.
-        quads = np.array([width, height]) - np.roll(quads[::-1], 2, axis=1)
-    return pixels, quads
-
-
-def _is_sideways(quads: Quads) -> bool:
-    lengths = [max(measure_quad(quad)) for quad in quads]
-    vertical_lengths = [max(measure_quad(quad)) for quad in quads if is_vertical_quad(quad)]
-    return sum(vertical_lengths) > sum(lengths) / 2
 
 
 def _unify_body_size(word: Word, body_size: float) -> Word:

@@ -30,7 +30,6 @@ ENGINE_PARAMETERS = {
     "EngineConfig.onnxruntime.intra_op_num_threads": 2,
 }
 
-MAX_DETECTION_PIXEL_COUNT = 1_500_000
 MIN_DETECTION_PIXEL_COUNT = 600_000
 MAX_DETECTION_SCALE = 2.0
 MAX_TILE_ASPECT_RATIO = 2.5
@@ -49,21 +48,29 @@ def load_ocr_engine() -> Callable[..., Any]:
     return engine
 
 
-def detect_text(pixels: Pixels) -> Quads:
+def detect_text(pixels: Pixels, max_pixel_count: int) -> Quads:
     """Return the corners of each text segment. A long screenshot is processed in tiles."""
-    height, width = pixels.shape[:2]
-    max_tile_height = max(width * MAX_TILE_ASPECT_RATIO, MAX_DETECTION_PIXEL_COUNT / width)
-    tile_height = math.ceil(height / math.ceil(height / max_tile_height))
+    scale = compute_detection_scale(pixels, max_pixel_count)
+    if min(pixels.shape[:2]) * scale < MIN_INPUT_SIDE_LENGTH:
+        return np.empty((0, 4, 2))
+    tile_height = _compute_tile_height(pixels, max_pixel_count)
     overlap = round(tile_height * TILE_OVERLAP_RATIO)
 
     tile_quads = []
-    for top in range(0, height, tile_height):
+    for top in range(0, len(pixels), tile_height):
         padded_top = max(top - overlap, 0)
-        quads = _detect_in_tile(pixels[padded_top : top + tile_height + overlap])
+        quads = _detect_in_tile(pixels[padded_top : top + tile_height + overlap], scale)
         quads[:, :, 1] += padded_top
         center_y = quads[:, :, 1].mean(axis=1)
         tile_quads.append(quads[(top <= center_y) & (center_y < top + tile_height)])
     return np.concatenate(tile_quads)
+
+
+def compute_detection_scale(pixels: Pixels, max_pixel_count: int) -> float:
+    """Return the scale at which `detect_text` passes each tile to the detector."""
+    pixel_count = _compute_tile_height(pixels, max_pixel_count) * pixels.shape[1]
+    target_pixel_count = min(max(pixel_count, MIN_DETECTION_PIXEL_COUNT), max_pixel_count)
+    return min(math.sqrt(target_pixel_count / pixel_count), MAX_DETECTION_SCALE)
 
 
 def recognize_text(crop: Pixels) -> tuple[str, float]:
@@ -83,10 +90,13 @@ def is_upside_down(crops: list[Pixels]) -> bool:
     return labels.count("180") > labels.count("0")
 
 
-def _detect_in_tile(tile: Pixels) -> Quads:
-    pixel_count = tile.shape[0] * tile.shape[1]
-    target_pixel_count = min(max(pixel_count, MIN_DETECTION_PIXEL_COUNT), MAX_DETECTION_PIXEL_COUNT)
-    scale = min(math.sqrt(target_pixel_count / pixel_count), MAX_DETECTION_SCALE)
+def _compute_tile_height(pixels: Pixels, max_pixel_count: int) -> int:
+    width: int = pixels.shape[1]
+    max_tile_height = max(width * MAX_TILE_ASPECT_RATIO, max_pixel_count / width)
+    return math.ceil(len(pixels) / math.ceil(len(pixels) / max_tile_height))
+
+
+def _detect_in_tile(tile: Pixels, scale: float) -> Quads:
     scaled_tile = scale_pixels(tile, scale)
     result = load_ocr_engine()(scaled_tile, use_det=True, use_cls=False, use_rec=False)
     if result.boxes is None:

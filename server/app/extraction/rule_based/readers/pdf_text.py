@@ -15,6 +15,7 @@ from app.extraction.rule_based.readers.characters import normalize_characters
 # In line heights.
 MAX_CHARACTER_GAP = 0.25
 
+MAX_TILT_DEGREES = 25
 MAX_UNMAPPED_CHARACTER_RATIO = 0.3
 REPLACEMENT_CHARACTER = "\ufffd"
 
@@ -57,9 +58,12 @@ def read_text_layer(page: pypdfium2.PdfPage, scale: float) -> TextLayer:
 
 def _read_characters(text_page: pypdfium2.PdfTextPage) -> Iterator[Character]:
     for index in range(text_page.count_chars()):
-        angle = math.degrees(pdfium.FPDFText_GetCharAngle(text_page, index))
-        box = _convert_rectangle(text_page.get_charbox(index, loose=True))
-        yield Character(_read_character_text(text_page, index), box, round(-angle / 90) * 90 % 360)
+        angle = -math.degrees(pdfium.FPDFText_GetCharAngle(text_page, index))
+        rotation = round(angle / 90) * 90
+        # Diagonal text is a watermark.
+        if abs(angle - rotation) <= MAX_TILT_DEGREES:
+            box = _convert_rectangle(text_page.get_charbox(index, loose=True))
+            yield Character(_read_character_text(text_page, index), box, rotation % 360)
 
 
 def _read_character_text(text_page: pypdfium2.PdfTextPage, index: int) -> str:

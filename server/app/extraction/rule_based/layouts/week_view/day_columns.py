@@ -7,6 +7,7 @@ from itertools import pairwise
 
 from app.extraction.rule_based.document import Box, Rule, merge_boxes
 from app.extraction.rule_based.layouts.table_context import TableContext
+from app.extraction.rule_based.layouts.tables.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.day_labels import is_next_day
 from app.extraction.rule_based.layouts.tables.day_rows import (
     is_date_label,
@@ -14,11 +15,12 @@ from app.extraction.rule_based.layouts.tables.day_rows import (
     read_weekday_row,
 )
 from app.extraction.rule_based.layouts.tables.field_values import read_day_number
-from app.extraction.rule_based.layouts.tables.matrix import MatrixCell
 from app.extraction.rule_based.readers.geometry.text_rows import TextRow, measure_gap
 from app.extraction.rule_based.tokens.weekdays import DAYS_PER_WEEK, ENGLISH_PREFIXES
 
 MIN_DAY_COUNT = 3
+WEEKDAY_NAMES = tuple(prefix.title() for prefix in ENGLISH_PREFIXES)
+TUESDAY_NAME = WEEKDAY_NAMES[1]
 
 # In line heights: the gap between a weekday and its date.
 MAX_DATE_GAP = 2.0
@@ -47,8 +49,14 @@ def find_day_headers(rows: Sequence[TextRow]) -> Iterator[DayHeader]:
     """Yield each row of days. One may belong to the month picker beside the week."""
     for row in rows:
         labels = _read_labels(row) if len(row.phrases) >= MIN_DAY_COUNT else []
-        if len(labels) >= MIN_DAY_COUNT:
-            yield _attach_dates(_add_missing_weekdays(labels), row, rows)
+        if len(labels) < MIN_DAY_COUNT:
+            continue
+        labels = _add_missing_weekdays(labels)
+        if labels[0].name == TUESDAY_NAME:
+            # The detector takes the single stroke of 一 (Monday) for a rule.
+            monday = _shift_label(labels[0], -1, _measure_pitch(labels))
+            yield _attach_dates([monday, *labels], row, rows)
+        yield _attach_dates(labels, row, rows)
 
 
 def find_column_edges(header: DayHeader, axis_right: float, rules: Sequence[Rule]) -> list[float]:
@@ -77,8 +85,7 @@ def _read_labels(row: TextRow) -> list[DayLabel]:
         if index in dates:
             labels.append(DayLabel(phrase.text, phrase.box))
         elif index in weekdays:
-            name = ENGLISH_PREFIXES[weekdays[index].weekdays[0]].title()
-            labels.append(DayLabel(name, phrase.box))
+            labels.append(DayLabel(WEEKDAY_NAMES[weekdays[index].weekdays[0]], phrase.box))
     return labels
 
 
@@ -88,15 +95,19 @@ def _add_missing_weekdays(labels: list[DayLabel]) -> list[DayLabel]:
     pitch = _measure_pitch(labels)
     for previous, label in pairwise(labels):
         column_count = round((label.box.center_x - previous.box.center_x) / pitch)
-        if column_count == 2 and previous.name.lower() in ENGLISH_PREFIXES:
-            weekday = (ENGLISH_PREFIXES.index(previous.name.lower()) + 1) % DAYS_PER_WEEK
-            box = replace(
-                previous.box, left=previous.box.left + pitch, right=previous.box.right + pitch
-            )
-            if ENGLISH_PREFIXES[weekday] != label.name.lower():
-                completed_labels.append(DayLabel(ENGLISH_PREFIXES[weekday].title(), box))
+        if column_count == 2 and previous.name in WEEKDAY_NAMES:
+            missing_label = _shift_label(previous, 1, pitch)
+            if missing_label.name != label.name:
+                completed_labels.append(missing_label)
         completed_labels.append(label)
     return completed_labels
+
+
+def _shift_label(label: DayLabel, day_count: int, pitch: float) -> DayLabel:
+    weekday = (WEEKDAY_NAMES.index(label.name) + day_count) % DAYS_PER_WEEK
+    distance = day_count * pitch
+    box = replace(label.box, left=label.box.left + distance, right=label.box.right + distance)
+    return DayLabel(WEEKDAY_NAMES[weekday], box)
 
 
 def _attach_dates(labels: list[DayLabel], name_row: TextRow, rows: Sequence[TextRow]) -> DayHeader:

@@ -2,7 +2,7 @@
 
 import statistics
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from itertools import combinations, pairwise
 from typing import NamedTuple
 
@@ -35,6 +35,7 @@ class HourAxis:
     labels: list[HourLabel]
     minutes_per_unit: float
     midnight_y: float
+    has_labels_on_gridlines: bool = False
 
     def convert_position(self, y: float) -> float:
         """Return the minutes after midnight at `y`."""
@@ -55,7 +56,8 @@ def fit_hour_axis(rows: Sequence[TextRow], horizontal_rules: Sequence[Rule]) -> 
     if len(inliers) < max(MIN_INLIER_RATIO * len(labels), MIN_LABEL_COUNT):
         return None
     offset = _measure_gridline_offset(inliers, horizontal_rules)
-    return replace(axis, labels=inliers, midnight_y=axis.midnight_y + offset)
+    is_on_gridline = abs(offset) < inliers[0].box.height / 2
+    return HourAxis(inliers, axis.minutes_per_unit, axis.midnight_y + offset, is_on_gridline)
 
 
 def convert_to_minutes(time: RawTime) -> int:

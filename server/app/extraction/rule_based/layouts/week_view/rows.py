@@ -87,14 +87,14 @@ def build_period_rows(blocks: Sequence[Block], axis_rows: Sequence[TextRow]) -> 
 
 
 def _is_positioned_by_time(blocks: Sequence[Block], axis: HourAxis) -> bool:
-    if has_majority(blocks, lambda block: block.is_floating):
-        return True
     if not has_majority(blocks, lambda block: block.frame):
         return has_majority(blocks, find_printed_time)
-    label_minutes = {label.minutes for label in axis.labels}
+    if axis.has_labels_on_gridlines or has_majority(blocks, lambda block: block.is_floating):
+        return True
+    first_minutes = axis.labels[0].minutes
+    row_minutes = math.gcd(*(label.minutes - first_minutes for label in axis.labels)) or 1
     starts = [compute_block_minutes(block, axis)[0] for block in blocks]
-    step = math.gcd(*(minutes - min(label_minutes) for minutes in label_minutes))
-    off_grid_count = sum((start - min(label_minutes)) % step != 0 for start in starts)
+    off_grid_count = sum((start - first_minutes) % row_minutes != 0 for start in starts)
     return off_grid_count >= MIN_OFF_GRID_RATIO * len(blocks)
 
 

@@ -85,6 +85,8 @@ def _is_leading_cell_line(previous_range: list[TextRow], aligned_rows: list[Text
     line, phrases = previous_range[0], aligned_rows[-1].phrases
     if len(previous_range) > 1 or len(phrases) == 1:
         return False
+    if _is_date_badge(line, aligned_rows[0]):
+        return True
     is_adjacent = measure_gap(line, aligned_rows[0]) < MAX_WRAPPED_LINE_GAP
     is_in_one_column = len(list_stacked_phrases(line, aligned_rows[-1])) == 1
     return is_adjacent and is_in_one_column and line.box.left > phrases[0].box.right
@@ -104,13 +106,24 @@ def _continues_range(aligned_rows: list[TextRow], row: TextRow, next_row: TextRo
         return open_count > MIN_OPEN_GUTTER_RATIO * (len(gutters) + len(row_gutters))
 
     first_column_end = gutters[0].left
-    is_row_label = next_row is not None and next_row.box.left > first_column_end
+    is_row_label = next_row is not None and (
+        next_row.box.left > first_column_end or _is_date_badge(row, next_row)
+    )
     is_heading = row.box.left < first_column_end and gap > MAX_WRAPPED_LINE_GAP and not is_row_label
     return open_count == len(gutters) and not is_heading
 
 
 def _have_similar_size(rows: Sequence[TextRow], row: TextRow) -> bool:
-    return any(1 / MAX_SIZE_RATIO < row.size / other.size < MAX_SIZE_RATIO for other in rows)
+    size, *other_sizes = (max(phrase.size for phrase in item.phrases) for item in (row, *rows))
+    return any(1 / MAX_SIZE_RATIO < size / other < MAX_SIZE_RATIO for other in other_sizes)
+
+
+def _is_date_badge(upper: TextRow, lower: TextRow) -> bool:
+    """Detect a weekday or month stacked on a day number, in either order."""
+    first, second = upper.phrases[0], lower.phrases[0]
+    is_stacked = bool(list_stacked_phrases(first, second)) and measure_gap(first, second) < 1
+    has_day_number = first.text.isdecimal() != second.text.isdecimal()
+    return is_stacked and has_day_number and bool(first.tokens or second.tokens)
 
 
 def _find_phrase_gutters(rows: Sequence[TextRow], text_size: float) -> list[Gutter]:

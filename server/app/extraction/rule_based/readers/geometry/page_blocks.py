@@ -1,7 +1,9 @@
 """Arranges the words of one page as lines and tables in reading order."""
 
+import math
 import statistics
 from collections.abc import Iterator, Sequence
+from itertools import pairwise
 
 from app.extraction.rule_based.document import Line, Page, Rule, Table
 from app.extraction.rule_based.readers.geometry.aligned_columns import (
@@ -32,7 +34,7 @@ MIN_PARAGRAPH_SPACING = 0.35
 MAX_LINE_GAP = 1.0
 MAX_LABEL_WIDTH = 9
 
-PHRASE_SEPARATOR = "\t"
+MIN_DISPLAY_PROMINENCE = 1.5
 
 
 def build_page_blocks(page: Page) -> list[Line | Table]:
@@ -40,17 +42,18 @@ def build_page_blocks(page: Page) -> list[Line | Table]:
         return []
     body_size = compute_body_size(page.words)
     items = list(_arrange_page(page, body_size))
-    gaps = [
-        _measure_spacing(previous, item)
-        for previous, item in zip([None, *items], items, strict=False)
-    ]
-    max_line_gap = _estimate_line_gap(gaps) + MIN_PARAGRAPH_SPACING
-    return [
-        _build_line(item, body_size, starts_paragraph=gap is None or gap > max_line_gap)
-        if isinstance(item, TextRow)
-        else item
-        for item, gap in zip(items, gaps, strict=True)
-    ]
+    gaps = [math.inf, *(_measure_spacing(*pair) for pair in pairwise(items))]
+    body_gap = _estimate_line_gap(gaps) + MIN_PARAGRAPH_SPACING
+
+    blocks: list[Line | Table] = []
+    for item, gap in zip(items, gaps, strict=True):
+        if isinstance(item, Table):
+            blocks.append(item)
+            continue
+        # The lines of a poster's title are often set wider apart than those of its body.
+        max_gap = MAX_LINE_GAP if item.size >= MIN_DISPLAY_PROMINENCE * body_size else body_gap
+        blocks.append(_build_line(item, body_size, starts_paragraph=gap > max_gap))
+    return blocks
 
 
 def _arrange_page(page: Page, body_size: float) -> Iterator[TextRow | Table]:
@@ -86,23 +89,23 @@ def _is_label(row: TextRow) -> bool:
     return row.box.width <= MAX_LABEL_WIDTH * row.size and not row.tokens
 
 
-def _measure_spacing(previous: TextRow | Table | None, item: TextRow | Table) -> float | None:
-    """Return the gap in line heights, or None unless both are rows and `item` is the lower."""
-    if not isinstance(previous, TextRow) or not isinstance(item, TextRow):
-        return None
-    return measure_gap(previous, item) if item.box.center_y > previous.box.bottom else None
+def _measure_spacing(previous: TextRow | Table, item: TextRow | Table) -> float:
+    """Return the gap in line heights, which is infinite beside a table or at a column's start."""
+    if isinstance(previous, Table) or isinstance(item, Table):
+        return math.inf
+    return measure_gap(previous, item) if item.box.center_y > previous.box.bottom else math.inf
 
 
-def _estimate_line_gap(gaps: Sequence[float | None]) -> float:
+def _estimate_line_gap(gaps: Sequence[float]) -> float:
     """Return the usual gap between the lines of one paragraph."""
-    line_gaps = [max(gap, 0) for gap in gaps if gap is not None and gap < MAX_LINE_GAP]
+    line_gaps = [max(gap, 0) for gap in gaps if gap < MAX_LINE_GAP]
     return statistics.median_low(line_gaps) if line_gaps else 0
 
 
 def _build_line(row: TextRow, body_size: float, starts_paragraph: bool) -> Line:
     prominence = row.size / body_size
     return Line(
-        text=PHRASE_SEPARATOR.join(phrase.text for phrase in row.phrases),
+        text=row.separated_text,
         prominence=1.0 if abs(prominence - 1) < BODY_SIZE_TOLERANCE else round(prominence, 2),
         confidence=compute_confidence(row.words),
         starts_paragraph=starts_paragraph,

@@ -6,6 +6,7 @@ from collections.abc import Iterable, Sequence
 from typing import NamedTuple
 
 from app.extraction.rule_based.document import Box, Cell, Rules, Table, Word, merge_boxes
+from app.extraction.rule_based.readers.geometry.merged_cells import WordsByCell, split_merged_cells
 from app.extraction.rule_based.readers.geometry.rule_grids import find_grids
 from app.extraction.rule_based.readers.geometry.text_rows import (
     compute_confidence,
@@ -17,8 +18,6 @@ MIN_ROW_COUNT = 2
 MIN_COLUMN_COUNT = 2
 MIN_UNRULED_ROW_COUNT = 4
 MIN_SINGLE_ROW_SIZE = 3
-
-WordsByCell = dict[Box, list[Word]]
 
 
 class RuledTable(NamedTuple):
@@ -35,7 +34,8 @@ def find_ruled_tables(
     for cell_boxes in sorted(find_grids(rules, text_size), key=len, reverse=True):
         grid_cells = _drop_unruled_rows(_assign_words(remaining_words, cell_boxes))
         for cells in filter(_is_table, _split_stacked_tables(grid_cells)):
-            tables.append(RuledTable(_build_table(cells), merge_boxes(list(cells))))
+            table = _build_table(split_merged_cells(cells))
+            tables.append(RuledTable(table, merge_boxes(list(cells))))
             table_words = {word for cell_words in cells.values() for word in cell_words}
             remaining_words = [word for word in remaining_words if word not in table_words]
     return tables, remaining_words
@@ -62,7 +62,15 @@ def _drop_unruled_rows(cells: WordsByCell) -> WordsByCell:
         # A date or time in a cell further left applies to the whole list, so that row stays.
         if box.top in list_tops and any(row.tokens for row in group_text_rows(cells[box])):
             has_list_by_top.setdefault(box.top, _is_unruled_list(cells[box]))
-    return {box: words for box, words in cells.items() if not has_list_by_top.get(box.top)}
+    return {
+        box: words
+        for box, words in cells.items()
+        if not has_list_by_top.get(box.top) or _is_row_heading(box, cells)
+    }
+
+
+def _is_row_heading(box: Box, cells: WordsByCell) -> bool:
+    return box.left == min(other.left for other in cells) and len(group_text_rows(cells[box])) == 1
 
 
 def _is_unruled_list(words: list[Word]) -> bool:

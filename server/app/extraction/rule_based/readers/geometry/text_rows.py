@@ -20,6 +20,7 @@ MIN_ROW_OVERLAP = 0.55
 MIN_PHRASE_GAP = 0.8
 MIN_WIDE_CHARACTER_SPACE = 0.3
 
+PHRASE_SEPARATOR = "\t"
 DESCRIPTION_PATTERN = re.compile(r"[^\W\d]{3}|[\u4e00-\u9fff]{2}")
 
 
@@ -44,6 +45,10 @@ class TextRow:
     def phrases(self) -> list["TextRow"]:
         """The parts of the row between gaps that are wider than a space."""
         return [TextRow(tuple(words)) for words in split_between(self.words, _is_phrase_gap)]
+
+    @property
+    def separated_text(self) -> str:
+        return PHRASE_SEPARATOR.join(phrase.text for phrase in self.phrases)
 
     @cached_property
     def size(self) -> float:

@@ -37,11 +37,11 @@ class SlopeModel(NamedTuple):
     convergence: float
 
 
-def rectify_page(pixels: Pixels, quads: Quads) -> tuple[Pixels, Quads]:
-    """Warp `pixels` and `quads` so that text rows are horizontal and columns are vertical."""
+def rectify_page(pixels: Pixels, quads: Quads) -> tuple[Pixels, Quads] | None:
+    """Make the rows horizontal and the columns vertical. Return None if no warp is needed."""
     homography = _estimate_homography(pixels, quads)
     if homography is None:
-        return pixels, quads
+        return None
 
     homography, size = _fit_output_bounds(homography, pixels, quads)
     warped_pixels = cv2.warpPerspective(pixels, homography, size, borderMode=cv2.BORDER_REPLICATE)

@@ -13,14 +13,13 @@ from app.extraction.rule_based.document import Box, Rule, Rules
 from app.extraction.rule_based.readers.raster.arrays import Pixels, slice_box
 
 MIN_EDGE_CONTRAST = 8
+MAX_EDGE_RADIUS_PIXELS = 2
 MAX_TEXT_COVERAGE = 0.7
 
 # In line heights.
 MIN_HORIZONTAL_LENGTH = 1.5
 MIN_VERTICAL_LENGTH = 0.9
-
-# The difference between the pixels below and above, each averaged over 3 columns.
-EDGE_KERNEL = np.array([[-1, -1, -1], [0, 0, 0], [1, 1, 1]]) / 3
+EDGE_RADIUS = 0.07
 
 
 def detect_rules(pixels: Pixels, text_boxes: Sequence[Box], text_size: float) -> Rules:
@@ -29,21 +28,31 @@ def detect_rules(pixels: Pixels, text_boxes: Sequence[Box], text_size: float) ->
     for box in text_boxes:
         slice_box(text_mask, box).fill(1)
 
+    kernel = _build_edge_kernel(text_size)
     horizontal_rules = _detect_horizontal_rules(
-        pixels, text_mask, MIN_HORIZONTAL_LENGTH * text_size
+        pixels, text_mask, kernel, MIN_HORIZONTAL_LENGTH * text_size
     )
     vertical_rules = _detect_horizontal_rules(
-        cv2.transpose(pixels), text_mask.T, MIN_VERTICAL_LENGTH * text_size
+        cv2.transpose(pixels), text_mask.T, kernel, MIN_VERTICAL_LENGTH * text_size
     )
     return Rules(horizontal_rules, vertical_rules)
 
 
+def _build_edge_kernel(text_size: float) -> Pixels:
+    """Subtract the pixels above from those below, averaged along the rule against noise."""
+    radius = min(max(round(EDGE_RADIUS * text_size), 1), MAX_EDGE_RADIUS_PIXELS)
+    length = 4 * radius - 1
+    kernel = np.zeros((2 * radius + 1, length))
+    kernel[0], kernel[-1] = -1 / length, 1 / length
+    return kernel
+
+
 def _detect_horizontal_rules(
-    pixels: Pixels, text_mask: Pixels, min_length: float
+    pixels: Pixels, text_mask: Pixels, kernel: Pixels, min_length: float
 ) -> tuple[Rule, ...]:
     edge_mask = cv2.bitwise_or(
-        _mask_long_edges(pixels, EDGE_KERNEL, min_length),
-        _mask_long_edges(pixels, -EDGE_KERNEL, min_length),
+        _mask_long_edges(pixels, kernel, min_length),
+        _mask_long_edges(pixels, -kernel, min_length),
     )
     contours, _ = cv2.findContours(edge_mask, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_NONE)
 

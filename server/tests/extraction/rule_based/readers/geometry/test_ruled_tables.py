@@ -1,0 +1,102 @@
+from app.extraction.rule_based.readers.geometry.page_blocks import build_page_blocks
+from tests.support.pages import build_page, read_drawing
+
+MERGED_CELLS_DRAWING = """
+    +=======+=======+=======+
+    | Time  | Mon   | Tue   |
+    +=======+=======+=======+
+    | 9:00  | Art   | Math  |
+    +=======+       +=======+
+    | 10:00 |       | Music |
+    +=======+=======+=======+
+    | 11:00 | Assembly      |
+    +=======+===============+
+"""
+
+
+def test_missing_borders_become_spans():
+    [table] = build_page_blocks(build_page(MERGED_CELLS_DRAWING))
+
+    spans = {cell.text: (cell.row_span, cell.column_span) for cell in table.cells}
+
+    assert (spans["Art"], spans["Assembly"], spans["Math"]) == ((2, 1), (1, 2), (1, 1))
+
+
+def test_table_without_outer_border_keeps_its_outer_cells():
+    assert read_drawing("""
+              |      |
+        Time  | Mon  | Tue
+        ======+======+======
+        9:00  | Art  | Math
+        ======+======+======
+        10:00 | Law  | Music
+              |      |
+    """) == [[["Time", "Mon", "Tue"], ["9:00", "Art", "Math"], ["10:00", "Law", "Music"]]]
+
+
+def test_separate_texts_without_a_border_between_them_are_separate_cells():
+    assert read_drawing("""
+        +=======+=======+
+        | 9:00  | Art   |
+        |       |       |
+        +=======+       |
+        | 10:00 | Music |
+        |       |       |
+        +=======+=======+
+        | 11:00 | Math  |
+        +=======+=======+
+    """) == [[["9:00", "Art"], ["10:00", "Music"], ["11:00", "Math"]]]
+
+
+def test_table_with_only_column_rules_has_a_row_for_each_time():
+    [rows] = read_drawing("""
+        +=======+=======+
+        | Time  | Class |
+        +=======+=======+
+        | 09:00 | Art   |
+        | 10:00 | Music |
+        | 11:00 | Math  |
+        | 12:00 | Law   |
+        +=======+=======+
+    """)
+
+    assert rows[:3] == [["Time", "Class"], ["09:00", "Art"], ["10:00", "Music"]]
+
+
+def test_frame_around_text_is_no_table():
+    assert read_drawing("""
+        +=============+
+        | Book fair   |
+        | 3 March     |
+        +=============+
+    """) == ["Book fair", "3 March"]
+
+
+def test_tables_side_by_side_each_follow_their_heading():
+    assert read_drawing("""
+        Monday              Tuesday
+        +=======+=====+     +=======+======+
+        | 09:00 | Art |     | 09:00 | Math |
+        +=======+=====+     +=======+======+
+        | 10:00 | Law |     | 10:00 | Yoga |
+        +=======+=====+     +=======+======+
+    """) == [
+        "Monday",
+        [["09:00", "Art"], ["10:00", "Law"]],
+        "Tuesday",
+        [["09:00", "Math"], ["10:00", "Yoga"]],
+    ]
+
+
+def test_touching_tables_with_different_columns_are_separate():
+    assert read_drawing("""
+        +===========+=====+
+        | 09:00     | AR  |
+        +===========+=====+
+        | 10:00     | MU  |
+        +=====+=====+=====+
+        | AR  | Art       |
+        +=====+===========+
+        | MU  | Music     |
+        +=====+===========+
+    """) == [[["09:00", "AR"], ["10:00", "MU"]], [["AR", "Art"], ["MU", "Music"]]]

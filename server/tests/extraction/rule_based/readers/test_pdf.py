@@ -1,0 +1,100 @@
+from io import BytesIO
+
+import pypdfium2
+import pytest
+from reportlab.lib.utils import ImageReader
+from reportlab.pdfgen.canvas import Canvas
+from reportlab.platypus import Table
+
+from app.extraction.rule_based.readers import pdf
+from app.extraction.rule_based.readers.pdf import read_pdf
+from tests.support.pages import list_contents
+from tests.support.upload_files import build_text_pdf, draw_text_image
+
+ROWS = [["Time", "Monday", "Tuesday"], ["9:00", "Art\nRoom 2", "Math"], ["10:00", "", "Law"]]
+GRID_STYLE = [("GRID", (0, 0), (-1, -1), 0.5, "black"), ("SPAN", (1, 1), (1, 2))]
+
+
+def build_table_pdf(content_angle=0):
+    canvas = Canvas(BytesIO())
+    canvas.translate(300, 400)
+    canvas.rotate(content_angle)
+    table = Table(ROWS, style=GRID_STYLE)
+    table.wrapOn(canvas, 0, 0)
+    table.drawOn(canvas, 0, 0)
+    return canvas.getpdfdata()
+
+
+def build_scanned_pdf(caption=""):
+    canvas = Canvas(BytesIO(), pagesize=(500, 150))
+    canvas.drawImage(ImageReader(draw_text_image("Book fair")), 0, 0, 500, 100)
+    canvas.drawString(20, 110, caption)
+    return canvas.getpdfdata()
+
+
+def edit_pdf(content, edit_document):
+    buffer = BytesIO()
+    with pypdfium2.PdfDocument(content) as document:
+        edit_document(document)
+        document.save(buffer)
+    return buffer.getvalue()
+
+
+def read_contents(content):
+    return list_contents(read_pdf(content).blocks)
+
+
+def list_merged_texts(content):
+    [table] = read_pdf(content).blocks
+    return [cell.text for cell in table.cells if cell.row_span > 1]
+
+
+def test_pages_are_read_in_order():
+    content = build_text_pdf(["Book fair\n3 March", "Quiz night"])
+
+    assert read_contents(content) == ["Book fair", "3 March", "Quiz night"]
+
+
+@pytest.mark.parametrize("content_angle", [0, 90, 180, 270])
+@pytest.mark.parametrize("page_rotation", [0, 90])
+def test_table_is_read_in_any_rotation(content_angle, page_rotation):
+    content = edit_pdf(
+        build_table_pdf(content_angle), lambda document: document[0].set_rotation(page_rotation)
+    )
+
+    assert read_contents(content) == [ROWS]
+    assert list_merged_texts(content) == ["Art\nRoom 2"]
+
+
+def test_rules_match_the_words_on_a_cropped_page():
+    content = edit_pdf(
+        build_table_pdf(), lambda document: document[0].set_cropbox(200, 300, 550, 600)
+    )
+
+    assert list_merged_texts(content) == ["Art\nRoom 2"]
+
+
+def test_diagonal_watermark_is_dropped():
+    canvas = Canvas(BytesIO())
+    canvas.drawString(100, 400, "Book fair on 3 March")
+    canvas.rotate(40)
+    canvas.drawString(330, 230, "DRAFT")
+
+    assert read_contents(canvas.getpdfdata()) == ["Book fair on 3 March"]
+
+
+@pytest.mark.parametrize(
+    ("caption", "expected"), [("", ["Book fair"]), ("Notice", ["Notice", "Book fair"])]
+)
+def test_scanned_page_is_read_with_ocr(caption, expected):
+    assert read_contents(build_scanned_pdf(caption)) == expected
+
+
+def test_scan_past_the_time_budget_is_skipped_and_text_pages_are_kept(monkeypatch):
+    monkeypatch.setattr(pdf, "OCR_TIME_BUDGET_SECONDS", 0)
+    text_document = pypdfium2.PdfDocument(build_text_pdf(["Quiz night"]))
+    content = edit_pdf(build_scanned_pdf(), lambda document: document.import_pages(text_document))
+
+    document = read_pdf(content)
+
+    assert (list_contents(document.blocks), document.is_truncated) == (["Quiz night"], True)
