@@ -36,6 +36,9 @@ GENERIC_HEADING_PATTERN = compile_pattern(r"""
     | (?:重要|会议|活动|讲座|温馨)?(?:通知|公告|提示|提醒|预告|日程|议程|安排|日程安排) | 课程?表 | 邀请函
     | (?:各[位学部单班]|尊敬的|亲爱的|@?所有人).{0,12}
 """)
+CLASS_BREAK_PATTERN = compile_pattern(
+    r"\b(?:no[ ](?:class|lecture)|holiday|break\b|recess|half.term)|[放寒暑]假|停课"
+)
 DAY_OFF_PATTERN = compile_pattern(r"""
     (?:day[ ])?off | closed | rest(?:[ ]day)? | not[ ](?:scheduled|working|available) | unavailable
     | no[ ](?:shifts?|events?)(?:[ ]\w+)? | 休息? | 无课?
@@ -54,6 +57,10 @@ def is_course_heading(text: str) -> bool:
 def is_generic_heading(text: str) -> bool:
     """Return whether `text` is a greeting or a heading that names no event."""
     return GENERIC_HEADING_PATTERN.fullmatch(text.rstrip("!！")) is not None
+
+
+def is_class_break(text: str) -> bool:
+    return CLASS_BREAK_PATTERN.search(text) is not None
 
 
 def is_day_off(text: str) -> bool:

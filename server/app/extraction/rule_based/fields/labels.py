@@ -45,7 +45,7 @@ LABELS_BY_ROLE = {
     Role.NOTE: r"notes? | details | description | cost | price | fee | bring | contact | 备注 | 说明 | 注",
     Role.METADATA: r"""
         sent | status | (?:last[ ])?(?:updated|modified|revised)(?:[ ]on)?
-        | (?:date[ ])?(?:posted|published|printed|issued|created|generated)(?:[ ]on)?
+        | (?:date[ ])?(?:posted|published|printed|issued|created|exported|generated)(?:[ ]on)?
         | (?:发布|发送|更新|打印|制表|发文)(?:时间|日期)
     """,
 }

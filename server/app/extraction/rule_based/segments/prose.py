@@ -119,7 +119,7 @@ def _find_title(sentence: str) -> str | None:
 
 def _read_title(match: re.Match[str]) -> str:
     title = clean_field(remove_trailing_connector(match["title"]))
-    return title + (match.groupdict().get("state") or "")
+    return title[:1].upper() + title[1:] + (match.groupdict().get("state") or "")
 
 
 def _find_location(sentence: str) -> str | None:

@@ -58,14 +58,16 @@ class Segment:
 
     @property
     def is_only_location(self) -> bool:
-        return self.description.location is not None and self.title in (
-            None,
-            self.description.location,
-        )
+        location = self.description.location
+        return location is not None and self.title in (None, location)
+
+    @property
+    def has_own_title(self) -> bool:
+        return self.title is not None and not self.is_only_location
 
     @property
     def starts_section(self) -> bool:
-        return self.is_heading or (self.line.text.endswith((":", "：")) and not self.is_prose)
+        return self.is_heading or self.line.text.endswith((":", "："))
 
     @property
     def month(self) -> MonthToken | None:

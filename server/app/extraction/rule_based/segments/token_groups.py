@@ -24,6 +24,7 @@ CONNECTING_TEXT_PATTERN = compile_pattern(
     r"(?:[^\w一-鿿]|\b(?:and|or|on|at|from|also)\b|[和及与或])*+"
 )
 SEPARATOR_PATTERN = compile_pattern(r"[,;，；。]|\.[ ]|\band\b")
+OPEN_BRACKET_PATTERN = compile_pattern(r"[(（][^()（）]*$")
 SERIES_BOUND_CUE_PATTERN = compile_pattern(r"(?:start\w*|begin\w*|from|[,，自从])(?:[ ]on)?\s*$")
 END_TIME_CUE_PATTERN = compile_pattern(
     r"\b(?:until|till?|to|(?:end|finish)(?:s|es|ing)?(?:[ ](?:at|by))?):?[ ]$"
@@ -36,7 +37,7 @@ def is_connecting_text(text: str) -> bool:
 
 
 def group_tokens(text: str, tokens: list[Token]) -> list[list[Token]]:
-    """Start a group at each repeated kind of token, and leave out a repeat in parentheses."""
+    """Start a group at each repeated kind of token, and leave out tokens that are part of a title."""
     groups: list[list[Token]] = []
     for token in tokens:
         if not groups or len(groups[-1]) >= MAX_GROUP_SIZE:
@@ -45,7 +46,7 @@ def group_tokens(text: str, tokens: list[Token]) -> list[list[Token]]:
             continue
         elif not _is_repeat(text, groups[-1], token):
             groups[-1].append(token)
-        elif not _is_aside(text, groups[-1][-1], token):
+        elif not _is_aside(text[groups[-1][-1].end : token.start]):
             split_index = _find_split_index(text, groups[-1], token)
             groups[-1:] = [groups[-1][:split_index], [*groups[-1][split_index:], token]]
     return groups
@@ -107,10 +108,16 @@ def _is_boundary(gap: str) -> bool:
     return bool(SEPARATOR_PATTERN.search(gap)) and not is_connecting_text(gap)
 
 
-def _is_aside(text: str, previous: Token, token: Token) -> bool:
-    gap = text[previous.end : token.start][-MAX_ASIDE_LENGTH:]
-    is_exception = gap.lower().endswith(("except ", "except on "))
-    return is_exception or gap.count("(") + gap.count("（") > gap.count(")") + gap.count("）")
+def _is_aside(gap: str) -> bool:
+    """Return whether the token after `gap` only qualifies the title: "(due 9 May)", "for 5 June"."""
+    gap = gap[-MAX_ASIDE_LENGTH:].lower()
+    if gap.endswith(("except ", "except on ")) or OPEN_BRACKET_PATTERN.search(gap):
+        return True
+    return (
+        gap.endswith((" for ", " of "))
+        and not _is_boundary(gap)
+        and not RESCHEDULING_PATTERN.search(gap)
+    )
 
 
 def _find_split_index(text: str, group: list[Token], token: Token) -> int:

@@ -7,7 +7,6 @@ from app.extraction.raw_schedule import CalendarDate, NumericDate, RawDate, Rela
 from app.extraction.rule_based.fields.labels import Role
 from app.extraction.rule_based.segments.half_days import apply_half_day_words
 from app.extraction.rule_based.segments.segment import Segment
-from app.extraction.rule_based.tokens.named_dates import YEAR
 from app.extraction.rule_based.tokens.numbers import SMALL_NUMBER, parse_number
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
@@ -16,7 +15,7 @@ FIRST_AUTUMN_MONTH = 8
 
 # "2025-26" names two years, and "Room 2017" or "Class of 2029" none.
 YEAR_PATTERN = compile_pattern(
-    rf"(?<![\w/.:$\#–—-])(?<!\d[ ][-–][ ]){YEAR}(?![ ]?[-–—/~][ ]?\d|[a-z级届])"
+    r"(?<![\w/.:$\#–—-])(?<!\d[ ][-–][ ])20[1-4]\d(?!\d|[ ]?[-–—/~][ ]?\d|[a-z级届])"
 )
 UNRELATED_YEAR_PATTERN = compile_pattern(r"""
     © | \b(?:copyright|since|est|established|founded|class[ ]of|batch|room|hall|suite|box|edition)\b

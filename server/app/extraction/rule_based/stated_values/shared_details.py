@@ -4,6 +4,7 @@ from dataclasses import replace
 from itertools import takewhile
 
 from app.extraction.raw_schedule import RawEvent
+from app.extraction.rule_based.fields.event_words import is_class_break
 from app.extraction.rule_based.fields.labels import Role
 from app.extraction.rule_based.segments.segment import Segment
 from app.extraction.rule_based.tokens.rule import compile_pattern
@@ -13,9 +14,7 @@ MIN_CLASS_MEETING_COUNT = 4
 
 CLASS_TIME_PATTERN = compile_pattern(r"\b(?:class(?:es)?|lectures?|meets?|meetings?|times?)\b|时间")
 ALL_EVENTS_PATTERN = compile_pattern(r"^(?:(?:all|each)[ ]|times?:|(?:上课)?时间[:：])")
-NOT_A_MEETING_PATTERN = compile_pattern(
-    r"\b(?:no[ ](?:class|lecture)|holiday|break|recess|final[ ]exam|deadline)|^[^,;(]*\bdue$|放假|停课"
-)
+OWN_TIME_PATTERN = compile_pattern(r"\b(?:final[ ]exam|deadline)|^[^,;(]*\bdue$")
 
 
 def find_time_zone(segments: list[Segment]) -> str | None:
@@ -65,7 +64,8 @@ def _states_class_time(segment: Segment) -> bool:
 def _is_class_meeting(event: RawEvent) -> bool:
     if event.start_time or event.slot_codes or event.end_date or event.recurrence:
         return False
-    return not NOT_A_MEETING_PATTERN.search(event.title or "")
+    title = event.title or ""
+    return not (is_class_break(title) or OWN_TIME_PATTERN.search(title))
 
 
 def _add_class_time(event: RawEvent, statement: Segment) -> RawEvent:

@@ -4,6 +4,7 @@ from dataclasses import replace
 from itertools import islice, product, zip_longest
 
 from app.extraction.raw_schedule import CalendarDate, NumericDate, WeekdayDate
+from app.extraction.rule_based.fields.event_words import is_class_break
 from app.extraction.rule_based.layouts.lines.entries import Entry
 from app.extraction.rule_based.timing import Timing, merge_timings
 from app.limits import MAX_EVENT_COUNT
@@ -11,16 +12,24 @@ from app.limits import MAX_EVENT_COUNT
 
 def apply_day_headings(entries: list[Entry]) -> list[Entry]:
     """Return the entries that are events, each with the day that applies to it."""
+    entry_pairs = _pair_with_next(_apply_period_headings(entries))
+    is_calendar = _is_calendar(entry_pairs)
     events = []
     day_entry: Entry | None = None
-    for entry, next_entry in _pair_with_next(_apply_period_headings(entries)):
+    for entry, next_entry in entry_pairs:
         if day_entry and _takes_day_from(entry, day_entry):
             _inherit_day(entry, day_entry, next_entry)
         elif entry.timing.has_day:
             day_entry = entry
-        if not (next_entry and _is_day_heading(entry, next_entry)):
+        if not _is_day_heading(entry, next_entry) or (is_calendar and entry.has_own_title):
             events.append(entry)
     return events
+
+
+def _is_calendar(entry_pairs: list[tuple[Entry, Entry | None]]) -> bool:
+    """Where most days have no time under them, a titled day is an event even if one follows."""
+    day_pairs = [pair for pair in entry_pairs if not pair[0].timing.has_time]
+    return sum(_is_day_heading(*pair) for pair in day_pairs) < len(day_pairs) / 2
 
 
 def _pair_with_next(entries: list[Entry]) -> list[tuple[Entry, Entry | None]]:
@@ -48,15 +57,15 @@ def _is_period_heading(entry: Entry, next_entry: Entry) -> bool:
         return False
     if entry.is_week_heading:
         return True
+    if is_class_break(entry.description.title or ""):
+        return False
     if timing.end_date:
         is_untitled = entry.description.title is None
         precedes_day_heading = next_entry.timing.has_day and not next_entry.description.title
         return next_entry.timing.has_bare_weekdays or (
             is_untitled and precedes_day_heading and not next_entry.following
         )
-    return (
-        bool(timing.week_numbers or timing.week_parity or timing.frequency) and not timing.has_day
-    )
+    return not timing.has_day
 
 
 def _apply_period(timing: Timing, period: Timing) -> Timing:
@@ -68,7 +77,7 @@ def _apply_period(timing: Timing, period: Timing) -> Timing:
 
 def _takes_day_from(entry: Entry, day_entry: Entry) -> bool:
     if not entry.timing.has_day:
-        return True
+        return entry.timing.has_time
     # A date on one line, and its weekday at the start of the next.
     is_bare_date = day_entry.timing == Timing(date=day_entry.timing.date)
     is_adjacent = entry.preceding is day_entry.following and not entry.preceding
@@ -76,13 +85,16 @@ def _takes_day_from(entry: Entry, day_entry: Entry) -> bool:
     return is_bare_date and is_adjacent and has_one_weekday and not day_entry.description.title
 
 
-def _is_day_heading(entry: Entry, next_entry: Entry) -> bool:
-    return entry.timing.has_day and not entry.timing.has_time and _takes_day_from(next_entry, entry)
+def _is_day_heading(entry: Entry, next_entry: Entry | None) -> bool:
+    if next_entry is None or entry.timing.has_time:
+        return False
+    return entry.timing.has_day and _takes_day_from(next_entry, entry)
 
 
 def _inherit_day(entry: Entry, day_entry: Entry, next_entry: Entry | None) -> None:
     days = [
-        replace(day, start_time=None, end_time=None, slot_codes=()) for day in day_entry.timings
+        replace(day, start_time=None, end_time=None, duration_minutes=None, slot_codes=())
+        for day in day_entry.timings
     ]
     pairs = islice(product(days, entry.timings), MAX_EVENT_COUNT)
     entry.timings = [merge_timings(timing, day) for day, timing in pairs]

@@ -48,7 +48,7 @@ class Entry:
 
     @property
     def has_own_title(self) -> bool:
-        return any(anchor.title and not anchor.is_only_location for anchor in self.anchors)
+        return any(anchor.has_own_title for anchor in self.anchors)
 
     @property
     def description(self) -> Description:
@@ -64,7 +64,7 @@ def collect_entries(segments: list[Segment]) -> list[Entry]:
         if timings:
             entries[-1].anchors.append(segment)
             entries[-1].timings = timings
-        elif segment.timings and not (entries and _is_arrival_time(entries[-1], segment)):
+        elif _starts_entry(segment, entries[-1] if entries else None):
             if gap and _heads_paragraph(gap[-1], segment):
                 section_heading = gap[-1]
             entries.append(Entry([segment], segment.timings, gap, section_heading, course_title))
@@ -74,6 +74,13 @@ def collect_entries(segments: list[Segment]) -> list[Entry]:
             section_heading = segment if segment.starts_section else section_heading
             course_title = segment.title if is_course_heading(segment.line.text) else course_title
     return entries
+
+
+def _starts_entry(segment: Segment, previous_entry: Entry | None) -> bool:
+    timing = segment.timing
+    if timing.has_time:
+        return not (previous_entry and _is_arrival_time(previous_entry, segment))
+    return bool(timing.has_day or timing.until_date or timing.week_numbers or timing.week_parity)
 
 
 def _heads_paragraph(segment: Segment, next_segment: Segment) -> bool:
@@ -92,7 +99,7 @@ def _extend_timings(entry: Entry, segment: Segment) -> list[Timing] | None:
         return [_add_end(timing, segment.timing) for timing in entry.timings]
     if _is_restatement(entry, segment) or _is_remark(entry, segment):
         return [merge_timings(timing, segment.timing) for timing in entry.timings]
-    if segment.title and not segment.is_only_location:
+    if segment.has_own_title:
         return None
     if _is_further_occurrence(entry, segment):
         return entry.timings + segment.timings
@@ -107,11 +114,7 @@ def _is_end(entry: Entry, segment: Segment) -> bool:
     """Detect an "End:" label, and an end time printed directly under its start time."""
     if segment.role is Role.END:
         return not segment.timing.date or any(anchor.role is Role.START for anchor in entry.anchors)
-    if (
-        entry.following
-        or len(entry.anchors) > 1
-        or (segment.title and not segment.is_only_location)
-    ):
+    if entry.following or len(entry.anchors) > 1 or segment.has_own_title:
         return False
     ends_with_time = entry.anchors[0].remainder.endswith(FIELD_SEPARATOR)
     return ends_with_time and _is_single_time(entry.timing) and _is_single_time(segment.timing)
@@ -151,6 +154,7 @@ def _is_arrival_time(entry: Entry, segment: Segment) -> bool:
 
 
 def _is_further_occurrence(entry: Entry, segment: Segment) -> bool:
+    """Detect "Wed 7pm" directly under "Mon 6pm"."""
     are_complete = all(
         timing.has_day and timing.has_time for timing in (entry.timing, segment.timing)
     )
@@ -158,6 +162,7 @@ def _is_further_occurrence(entry: Entry, segment: Segment) -> bool:
 
 
 def _is_completion(entry: Entry, segment: Segment) -> bool:
+    """Detect a line with a part that `entry` lacks. `apply_day_headings` joins days to times."""
     timing, addition = entry.timing, segment.timing
     if addition.has_time:
         is_period_time = bool(timing.slot_codes) and not addition.slot_codes

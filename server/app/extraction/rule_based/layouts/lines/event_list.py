@@ -21,6 +21,8 @@ from app.extraction.rule_based.timing import merge_timings
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
 MAX_DETAIL_LINE_COUNT = 6
+# Times without any day are a programme only where they make up much of the text.
+MAX_SEGMENT_COUNT_PER_UNDATED_ENTRY = 6
 
 COURSE_COMPONENT_PATTERN = compile_pattern(r"""
     (?: lec(?:ture)? | lab(?:oratory)? | tut(?:orial)? | dis(?:cussion)? | rec(?:itation)? | sem(?:inar)?
@@ -31,6 +33,9 @@ COURSE_COMPONENT_PATTERN = compile_pattern(r"""
 
 def parse_event_list(segments: list[Segment], document_title: str | None) -> list[RawEvent]:
     entries = _assign_missing_days(apply_day_headings(collect_entries(segments)))
+    is_sparse = len(segments) > len(entries) * MAX_SEGMENT_COUNT_PER_UNDATED_ENTRY
+    if is_sparse and not any(map(_has_day, entries)):
+        return []
     return _parse_entries(entries, segments, document_title)
 
 

@@ -20,7 +20,11 @@ def is_announcement(timing: Timing, title: str | None) -> bool:
     """Return whether a sentence plans something, rather than only mentioning a day or an hour."""
     if timing.has_day and timing.has_time:
         return True
-    return title is not None and (timing.has_printed_date or has_event_noun(title))
+    if title is None:
+        return False
+    return timing.has_printed_date or (
+        (timing.has_day or timing.has_time) and has_event_noun(title)
+    )
 
 
 def build_events(

@@ -142,8 +142,7 @@ def _rank_entry(entry: Entry) -> tuple[int, ...]:
 
 
 def _is_event(main_entry: Entry, timing: Timing, title: str | None) -> bool:
-    if main_entry.has_own_title and not main_entry.is_prose:
-        is_whole_source = not main_entry.preceding and not main_entry.following
-        if timing.has_time or (timing.has_day and is_whole_source):
-            return True
+    is_whole_source = not main_entry.preceding and not main_entry.following
+    if is_whole_source and main_entry.has_own_title and not main_entry.is_prose:
+        return timing.has_day or timing.has_time
     return is_announcement(timing, title)

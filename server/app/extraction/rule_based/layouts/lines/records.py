@@ -21,7 +21,7 @@ class Record:
 def build_records(entries: list[Entry]) -> list[Record]:
     is_title_above = _detect_title_above(entries)
     later_leads = [_find_lead(entry, entry.preceding, is_title_above) for entry in entries[1:]]
-    # The text above the first entry also holds the list's heading, so its lead is limited in length.
+    # The list's heading is also above the first entry, whose lead is thus no longer than the rest.
     max_lead_length = max(map(len, later_leads), default=0)
     leads = [
         _find_lead(entry, entry.preceding[-max_lead_length:], is_title_above)
@@ -68,9 +68,10 @@ def _find_lead(entry: Entry, segments: list[Segment], is_title_above: bool) -> l
     if entry.has_own_title or not is_title_above:
         return []
     indexes = [index for index, segment in enumerate(segments) if segment.is_title_line]
-    return segments[
-        max(indexes, key=lambda index: _rank_title(segments[index], index), default=len(segments)) :
-    ]
+    if not indexes:
+        return []
+    title_index = max(indexes, key=lambda index: _rank_title(segments[index], index))
+    return segments[title_index:]
 
 
 def _rank_title(segment: Segment, index: int) -> tuple[int, ...]:
