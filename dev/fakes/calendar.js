@@ -51,6 +51,12 @@ export function createFakeCalendar() {
     }
   }
 
+  function assertCalendarExists(calendarId) {
+    if (!calendars.some(({ id }) => id === calendarId)) {
+      throw new AppError('calendar_unavailable', `No calendar has calendarId=${calendarId}`);
+    }
+  }
+
   function addEvent(calendarId, event) {
     createdEventCount += 1;
     const deviceEventId = `device-event-${createdEventCount}`;
@@ -94,6 +100,7 @@ export function createFakeCalendar() {
     },
     async createEvent(calendarId, event) {
       assertPermission();
+      assertCalendarExists(calendarId);
       writeFaults.countCall();
       return addEvent(calendarId, event);
     },

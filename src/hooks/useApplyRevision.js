@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../context/ServicesContext';
@@ -34,7 +34,7 @@ export function useApplyRevision({ earlier, revised, today }) {
     showToast({ message: t(`revision.result.${resultName}`, { count: changeCount }) });
   }
 
-  return useExclusiveAction(async (changes) => {
+  const [applyChanges, isApplying] = useExclusiveAction(async (changes) => {
     const result = await runCalendarOperation(earlier.id, (dependencies) =>
       applyRevision(earlier, { revised, changes, today, createUuid }, dependencies),
     );
@@ -46,4 +46,13 @@ export function useApplyRevision({ earlier, revised, today }) {
     }
     showResult(changes.length, result);
   });
+
+  // Back is blocked while applying, because popTo would replace whichever screen was on top.
+  usePreventRemove(isApplying, ({ data }) => {
+    if (data.action.type === 'POP_TO') {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return [applyChanges, isApplying];
 }

@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import { getTimeZoneCity } from '../domain/timeZones';
 import { useEventFormatters } from './useEventFormatters';
+import { useFormatTimeZone } from './useFormatTimeZone';
 
 /** Words for a revision change: its `title`, unchanged `details`, `differences` and `label`. */
 export function useChangeDescription({ previousDraft, nextDraft, changedFields }) {
   const { t } = useTranslation();
   const { formatEventDateTime, formatEventTitle, formatRepeat, joinPhrases } = useEventFormatters();
+  const formatTimeZone = useFormatTimeZone();
   const draft = nextDraft ?? previousDraft;
 
   const properties = [
     { fields: ['title'], format: formatEventTitle },
     { fields: ['date', 'time'], format: formatEventDateTime, isDetail: true },
-    { fields: ['timeZone'], format: ({ timeZone }) => getTimeZoneCity(timeZone) },
+    { fields: ['timeZone'], format: ({ timeZone }) => formatTimeZone(timeZone) },
     { fields: ['repeat'], format: formatRepeat, isDetail: true },
     { fields: ['location'], format: ({ location }) => location, isDetail: true },
     { fields: ['notes'], format: ({ notes }) => notes },

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useRequestCalendarAccess } from '../../hooks/useCalendarAccess';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
-import { StatusIllustration } from '../illustrations/StatusIllustration';
+import { CalendarIllustration } from '../illustrations/CalendarIllustration';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
@@ -27,7 +27,7 @@ export function CalendarAccessState({ permissionStatus }) {
   return (
     <>
       <EmptyState
-        illustration={<StatusIllustration icon={icon} tone={tone} />}
+        illustration={<CalendarIllustration icon={icon} tone={tone} />}
         title={t(`calendar.access.${name}.title`)}
         message={t(`calendar.access.${name}.message`)}
       />

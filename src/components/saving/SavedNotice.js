@@ -1,5 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useShowDialog } from '../../context/DialogContext';
 import { useShowToast } from '../../context/ToastContext';
@@ -8,8 +9,9 @@ import { isInDeviceCalendar } from '../../domain/drafts/updates';
 import { useReportedMutation } from '../../hooks/useErrorReporting';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { useRemoveFromCalendar } from '../../hooks/useRemoveFromCalendar';
-import { Button } from '../ui/Button';
+import { spacing } from '../../theme/metrics';
 import { NoticeCard } from '../ui/NoticeCard';
+import { TextButton } from '../ui/TextButton';
 
 export function SavedNotice({ capture }) {
   const { t } = useTranslation();
@@ -46,13 +48,19 @@ export function SavedNotice({ capture }) {
       title={t('calendar.saved.title', { count })}
       message={outdatedCount > 0 && t('calendar.saved.outdated', { count: outdatedCount })}
     >
-      <Button
-        variant="raised"
-        size="small"
-        label={t(removal.isPending ? 'calendar.saved.removing' : 'calendar.saved.remove')}
-        isLoading={removal.isPending}
-        onPress={confirmRemoval}
-      />
+      <View style={styles.action}>
+        <TextButton
+          variant="secondary"
+          label={t(removal.isPending ? 'calendar.saved.removing' : 'calendar.saved.remove')}
+          disabled={removal.isPending}
+          onPress={confirmRemoval}
+        />
+      </View>
     </NoticeCard>
   );
 }
+
+const styles = StyleSheet.create({
+  // The button's touch target overlaps the card's padding.
+  action: { alignItems: 'flex-start', margin: -spacing.md },
+});
