@@ -32,7 +32,10 @@ LOCATION_PREPOSITION_PATTERN = compile_pattern(
 SENTENCE_END_PATTERN = re.compile(
     r"(?<=[a-z]{3})(?<!Prof)(?<!Chap)\. (?=[A-Z])|。|，(?=其中|共\d|请)"
 )
-REMARK_PATTERN = compile_pattern(r"\d:\d|^.{30}")
+# Short parentheses belong to a title; long ones, and those with a time, are a remark.
+REMARK_PATTERN = compile_pattern(
+    r"[(（]([^()（）]{30,200}|[^()（）]{0,30}\d:\d[^()（）]{0,30})[)）]"
+)
 COUNTER_PATTERN = compile_pattern(r"[(\#]?\d{1,2}[.)]?")
 TITLE_PREFIX_PATTERN = compile_pattern(r"[a-z]{2,9}[ -]?\#?\d{1,4}[a-z]?")
 
@@ -153,7 +156,10 @@ def _add_detail(value: str, parts: _Parts) -> None:
 
 def _split_title(text: str) -> _Parts:
     """Move the location, the people and any further sentences out of one field."""
-    sentence, *later_sentences = SENTENCE_END_PATTERN.split(text, maxsplit=1)
+    remarks = REMARK_PATTERN.findall(text)
+    sentence, *later_sentences = SENTENCE_END_PATTERN.split(
+        REMARK_PATTERN.sub("", text), maxsplit=1
+    )
     head, *separated = PART_BOUNDARY_PATTERN.split(sentence)
     parts = _Parts(titles=[head])
     if separated and is_person(head) and not _is_detail(separated[1]):
@@ -162,13 +168,12 @@ def _split_title(text: str) -> _Parts:
         _add_title_part(separator, part, parts)
     title, location = _split_inline_location("".join(parts.titles))
     locations = [location, *parts.locations] if location else parts.locations
-    return _Parts([title], locations, [*parts.notes, *later_sentences])
+    return _Parts([title], locations, [*parts.notes, *remarks, *later_sentences])
 
 
 def _add_title_part(separator: str, part: str, parts: _Parts) -> None:
     value = clean_field(part)
-    is_remark = separator.endswith(("(", "（")) and REMARK_PATTERN.search(value)
-    if is_remark or is_person(value) or _is_speaker(separator, value, parts):
+    if is_person(value) or _is_speaker(separator, value, parts):
         parts.notes.append(value)
     elif location := read_location(value):
         parts.locations.append(location)

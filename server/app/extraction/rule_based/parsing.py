@@ -21,7 +21,6 @@ from app.extraction.rule_based.stated_values.shared_details import (
 )
 from app.extraction.rule_based.stated_values.term import find_term, read_term_statement
 from app.extraction.rule_based.stated_values.title import find_document_title
-from app.extraction.rule_based.tokens.tokenizer import FIELD_SEPARATOR
 
 Value = TypeVar("Value")
 
@@ -77,7 +76,7 @@ def _remove_term_statements(sections: list[Section]) -> list[Section]:
 
 
 def _is_term_caption(segment: Segment) -> bool:
-    is_list_item = segment.remainder.startswith(FIELD_SEPARATOR) and not segment.timing.week_numbers
+    is_list_item = segment.starts_with_token and not segment.timing.week_numbers
     return not is_list_item and read_term_statement(segment) is not None
 
 

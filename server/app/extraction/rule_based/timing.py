@@ -139,12 +139,20 @@ def _is_series(timing: Timing) -> bool:
         return False
     if timing.frequency:
         return True
-    if not timing.weekdays:
+    if not timing.weekdays or _are_weekdays_of_range(timing):
         return False
     if timing.is_recurring or timing.end_date or timing.until_date:
         return True
     has_term_units = timing.week_numbers or timing.week_parity or timing.slot_codes
     return timing.date is None and bool(has_term_units or len(timing.weekdays) > 1)
+
+
+def _are_weekdays_of_range(timing: Timing) -> bool:
+    """Detect "Nov 24-26, Wed-Fri", which is one all-day event."""
+    match timing:
+        case Timing(date=CalendarDate() as first, end_date=CalendarDate() as last, start_time=None):
+            return first.month == last.month and last.day - first.day + 1 == len(timing.weekdays)
+    return False
 
 
 def _add_series(event: RawEvent, timing: Timing) -> RawEvent:

@@ -14,7 +14,8 @@ FRAGMENTS = """
     0;1;3;12;24;31;99;2027;0700;9:30;24:00;6.30;3/4;2027-02-30;1st;am;pm;noon;midnight;half past
     Mon;Friday;Tuesdays;MWF;F;Mar;May;tomorrow;next;every;other;month;daily;until;to;from;at;and;the
     week;Week of;period;Day 2;Term;UTC+;ET;for 2 hours;moved to;We meet;is;Room;Lab;Dr;CS 101 Intro
-    Start:;End:;When:;Where:;Title:;N =;月;日;年;周;周一;第;节;单;双;十;二十;点;半;下午;每;至;将于;时间：;，;。
+    Start:;End:;When:;Where:;Title:;N =
+    月;日;年;周;周一;第;节;单;双;十;二十;点;半;下午;每;至;将于;时间：;，;。
     -;–;~;/;.;,;:;(;);@;|;#;İ;²;📍;\t;\x01;\x02
 """
 fragments = st.sampled_from(

@@ -48,6 +48,8 @@ def test_wording_decides_first_date_and_recurrence(text, date, recurrence):
     [
         ("Piano 20 Jan 4:30pm for 45 minutes", "2027-01-20 16:30-17:15 Piano"),
         ("Piano 20 Jan 4pm (1.5 hours)", "2027-01-20 16:00-17:30 Piano"),
+        ("Workshop 12 & 13 March", "2027-03-12..2027-03-13 Workshop"),
+        ("Recess Nov 24-26, Wed-Fri", "2027-11-24..2027-11-26 Recess"),
         ("Summit 3 Mar 9:00 - 5 Mar 17:00", "2027-03-03..2027-03-05 09:00-17:00 Summit"),
     ],
 )

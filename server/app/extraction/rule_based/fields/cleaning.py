@@ -5,14 +5,17 @@ import re
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
 EDGE_CHARACTERS = " \t,;:.-–—―~|｜/\\·•*+=_>…，；：。、"
-BRACKET_PAIRS = ("()", "[]", "（）", "【】")
+BRACKET_PAIRS = (("(", ")"), ("[", "]"), ("（", "）"), ("【", "】"))
 MAX_CONNECTOR_LENGTH = 30
 
 EMOJI_PATTERN = re.compile(
     "[\U0001f000-\U0001faff\u2300-\u23ff\u25a0-\u27bf\u2b00-\u2bff\ufe0f\u200d]"
 )
 ALPHANUMERIC_PATTERN = re.compile(r"[^\W_]")
-CONNECTOR = r"(?:on|at|from|by|between|and|every|is|are|ko|w/c|commencing|starting|beginning|until|around|of|for|in|the|to)"
+CONNECTOR = r"""(?:
+    on | at | from | by | between | until | around | of | for | in | to | and | the | every | is
+    | are | starting | beginning | commencing | w/c | ko
+)"""
 TRAILING_CONNECTOR_PATTERN = compile_pattern(
     rf"(?:(?:^|[ ,]+)(?<!check[ ])(?<!sign[ ])(?:{CONNECTOR}|[@&]))+$|[将定]?于$|^[从在自至到起]$"
 )

@@ -4,18 +4,20 @@ from app.extraction.rule_based.tokens.rule import compile_pattern
 
 EVENT_NOUN = r"""\b(?:
     meeting | meet-?up | appointment | interview | call | session | class(?:es)? | lesson | lecture
-    | seminar | webinar | workshop | training | tutorial | talk | keynote | panel | presentation | demo
-    | review | conference | symposium | summit | hackathon | exam | midterm | quiz | test | orientation
-    | party | dinner | lunch | brunch | breakfast | drinks | coffee | picnic | bbq | barbecue | potluck
-    | reception | ceremony | wedding | celebration | gala | social | fundraiser | festival | fair | sale
-    | concert | recital | rehearsal | audition | performance | show | screening | movie | exhibition
-    | practice | game | match | tournament | race | tryout | trip | tour | hike | retreat | reunion
-    | event | night | open[ ](?:house|day|evening) | flight | reservation | booking | check-?up | delivery
-    | stand-?up | sync | retro | kick-?off | launch | assembly | agm | shift | deadline | break
+    | seminar | webinar | workshop | training | tutorial | talk | keynote | panel | presentation
+    | demo | review | conference | symposium | summit | hackathon | exam | midterm | quiz | test
+    | orientation | party | dinner | lunch | brunch | breakfast | drinks | coffee | picnic | bbq
+    | barbecue | potluck | reception | ceremony | wedding | celebration | gala | social | fundraiser
+    | festival | fair | sale | concert | recital | rehearsal | audition | performance | show
+    | screening | movie | exhibition | practice | game | match | tournament | race | tryout | trip
+    | tour | hike | retreat | reunion | event | night | open[ ](?:house|day|evening) | flight
+    | reservation | booking | check-?up | delivery | stand-?up | sync | retro | kick-?off | launch
+    | assembly | agm | shift | deadline | break
 )s?\b"""
 CHINESE_EVENT_NOUN = r"""(?:
-    会议 | 讲座 | 报告 | 活动 | 考试 | 测验 | 比赛 | [大决初]赛 | 培训 | 典礼 | 仪式 | 沙龙 | 论坛 | 面试 | 答辩
-    | 门诊 | 聚餐 | 体检 | 演出 | 彩排 | 团建 | 放假 | [春秋]游 | [上补]课 | [开例班年晚大聚长动讨谈讲享乐聘员审结周组]会
+    会议 | 讲座 | 报告 | 活动 | 考试 | 测验 | 比赛 | [大决初]赛 | 培训 | 典礼 | 仪式 | 沙龙 | 论坛
+    | 面试 | 答辩 | 门诊 | 聚餐 | 体检 | 演出 | 彩排 | 团建 | 放假 | [春秋]游 | [上补]课
+    | [开例班年晚大聚长动讨谈讲享乐聘员审结周组]会
 )(?![室厅楼])"""
 COURSE_CODE = (
     r"(?!week|room|hall|unit|day|year)(?-i:[A-Z]{2,5})[ -]?(?!20[1-3]\d)\d{2,4}[a-z]{0,2}\b"
@@ -28,13 +30,14 @@ COURSE_HEADING_PATTERN = compile_pattern(rf"""
 """)
 GENERIC_HEADING_PATTERN = compile_pattern(r"""
     (?:(?:my|your|our|the|full|weekly|daily|upcoming|important|key|event|class|course|work)[ ]){0,3}
-    (?: schedule | timetable | agenda | program(?:me)? | calendar | itinerary | events | dates | notice
+    (?: schedule | timetable | agenda | program(?:me)? | calendar | itinerary | events | dates
+    | notice
         | announcement | reminder | invitation | details | week | plans? | fixtures | times )
     | (?:notice|skip)[ ]to[ ].{1,30} | .{0,20}confirmation
     | (?:hi|hello|hey|dear)\b.{0,30} | save[ ]the[ ]date | you(?:['’]re|[ ]are)[ ]invited(?:[ ]to)?
     | (?:please[ ])?join[ ]us(?:[ ]for)?
-    | (?:重要|会议|活动|讲座|温馨)?(?:通知|公告|提示|提醒|预告|日程|议程|安排|日程安排) | 课程?表 | 邀请函
-    | (?:各[位学部单班]|尊敬的|亲爱的|@?所有人).{0,12}
+    | (?:重要|会议|活动|讲座|温馨)?(?:通知|公告|提示|提醒|预告|日程|议程|安排|日程安排) | 课程?表
+    | 邀请函 | (?:各[位学部单班]|尊敬的|亲爱的|@?所有人).{0,12}
 """)
 CLASS_BREAK_PATTERN = compile_pattern(
     r"\b(?:no[ ](?:class|lecture)|holiday|break\b|recess|half.term)|[放寒暑]假|停课"

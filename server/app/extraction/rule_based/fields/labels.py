@@ -21,10 +21,13 @@ MAX_LABEL_LENGTH = 30
 TIMING_ROLES = (Role.START, Role.END, Role.WHEN, Role.METADATA)
 
 QUALIFIER = r"(?:(?:event|class|course|meeting|exam|appointment|talk|session|seminar)[ ]){0,2}"
-CHINESE_QUALIFIER = r"(?:活动|会议|讲座|报告|上课|授课|考试|比赛|培训|演出|课程|举办|直播|面试|答辩|宣讲|就诊|预约)?"
+CHINESE_QUALIFIER = r"""(?:
+    活动|会议|讲座|报告|[上授]课|[考面]试|比赛|培训|演出|课程|举办|直播|答辩|宣讲|就诊|预约
+)?"""
 LABELS_BY_ROLE = {
     Role.TITLE: rf"""
-        {QUALIFIER}(?:title|topic|subject) | what | (?:event|course|module|class|activity)(?:[ ]name)?
+        {QUALIFIER}(?:title|topic|subject) | what
+        | (?:event|course|module|activity)(?:[ ]name)?
         | {CHINESE_QUALIFIER}(?:主\s*题|题\s*目|标题|名称|科目) | 课程 | 活动 | 事项
     """,
     Role.START: r"(?:starts?|begins?|departs)(?:[ ](?:date|time))? | from | 开始(?:时间|日期)?",
@@ -42,7 +45,9 @@ LABELS_BY_ROLE = {
             |panell?ist|coach|organi[sz]er|facilitator)s?
         | (?:主讲|报告|主持|演讲|分享)(?:人|嘉宾)? | (?:{HAN}{{2}})?(?:教师|老师) | 讲师 | 嘉宾
     """,
-    Role.NOTE: r"notes? | details | description | cost | price | fee | bring | contact | 备注 | 说明 | 注",
+    Role.NOTE: r"""
+        notes? | details | description | cost | price | fee | bring | contact | 备?注 | 说明
+    """,
     Role.METADATA: r"""
         sent | status | (?:last[ ])?(?:updated|modified|revised)(?:[ ]on)?
         | (?:date[ ])?(?:posted|published|printed|issued|created|exported|generated)(?:[ ]on)?

@@ -13,26 +13,33 @@ NUMBERED_ROOM = r"""\b
 ROOM_CODE = r"(?:[a-z]{1,6}\d?[.-]?\d{1,4}(?:[.-]\d{1,4})?[a-z]?|\d{1,2}[a-z]-?\d{2,4})"
 BUILDING_AND_NUMBER = r"(?-i:[A-Z][A-Z0-9]{1,7}(?:[ ][A-Z])?[ ][A-Z]?\d{1,4}(?:[.-]\d{1,4})?[A-Z]?)"
 VENUE_NOUN = r"""(?:
-    (?:class|board|ball|show|tap)?room | hall | cent(?:er|re) | library | auditorium | gym(?:nasium)?
-    | (?:amphi)?theat(?:er|re) | stadium | arena | park | fields? | grounds? | courts? | pitch | pool
+    (?:class|board|ball|show|tap)?room | hall | cent(?:er|re) | library | auditorium
+    | (?:amphi)?theat(?:er|re) | gym(?:nasium)? | stadium | arena | park
+    | fields? | grounds? | courts? | pitch | pool
     | rink | church | chapel | cathedral | temple | mosque | hotel | inn | caf[eéÉ] | cafeteria
     | canteen | restaurant | pub | bar | tavern | brewery | kitchen | museum | gallery | cinema
-    | studio | building | campus | lounge | lobby | foyer | atrium | plaza | square | gardens? | lawn
-    | quad | courtyard | terrace | rooftop | beach | pavilion | (?:club|boat)house | office | floor
-    | clinic | hospital | airport | stage | playground | union | commons | hq | school | store
+    | studio | building | campus | lounge | lobby | foyer | atrium | plaza | square | gardens?
+    | lawn | quad | courtyard | terrace | rooftop | beach | pavilion | (?:club|boat)house | office
+    | floor | clinic | hospital | airport | stage | playground | union | commons | hq | school
+    | store
 )"""
 STREET_ADDRESS = r"""\b\d{1,5}[a-z]?,?[ ](?:[\w.'’]++[ ]){1,3}
-    (?:st|street|ave|avenue|rd|road|blvd|boulevard|dr|drive|lane|ln|way|place|hwy|pkwy)\b
+    (?:st|street|ave|avenue|rd|road|blvd|boulevard|drive|lane|ln|way|place|hwy|pkwy
+        |dr(?!\.?[ ][a-z]{3}))\b
 """
 ONLINE_SERVICE = r"""(?:
     online | virtual | zoom | (?:microsoft[ ]|ms[ ])?teams | google[ ]meet | webex | discord
     | tencent[ ]meeting | 线上 | 腾讯会议 | 钉钉 | 飞书
 )"""
 CHINESE_VENUE = rf"""(?:
-    {HAN}(?:[楼室馆厅]|中心|公园|酒店|大厦|剧[场院]|医院) | [操广球会动育径]场 | [礼食]堂 | 机房 | 校区 | 门口
-    | [东西南北正校]门 | \d[楼层室]
+    {HAN}(?:[楼室馆厅]|中心|公园|酒店|大厦|剧[场院]|医院) | [操广球会动育径]场
+    | [礼食]堂 | 机房 | 校区 | 门口 | [东西南北正校]门 | \d[楼层室]
 )"""
-CHINESE_ROOM = rf"(?:{CHINESE_VENUE}|[教区栋座院阶综])[ ]?[(（]?[东西南北中一二三四五六七八九]?[a-z]?-?\d[\w-]*+(?![级届年人次])"
+CHINESE_ROOM = rf"""
+    (?:{CHINESE_VENUE}|[教区栋座院阶综]) [ ]? [(（]? [东西南北中一二三四五六七八九]?
+    [a-z]?-?\d[\w-]*+ (?![级届年人次])
+"""
+NAME_AND_NUMBER = r"[a-z]{3,}+[ ][a-z]?(?!20[1-3]\d)\d{3,4}[a-z]?"
 
 # A field is a location if one of its comma-separated parts matches.
 LOCATION_PATTERN = compile_pattern(rf"""
@@ -43,7 +50,7 @@ LOCATION_PATTERN = compile_pattern(rf"""
     ) [ ]? (?:$|[,(/])
     | {STREET_ADDRESS}
     | {CHINESE_VENUE}[a-z]?(?:$|[(（]) | {CHINESE_ROOM} | [路街]\d+号
-    | ^(?!\w2[a-z]$)(?:{ROOM_CODE}|{BUILDING_AND_NUMBER}|[a-z]{{3,}}+[ ][a-z]?(?!20[1-3]\d)\d{{3,4}}[a-z]?|\d{{3}}[a-z]?)$
+    | ^(?!\w2[a-z]$)(?:{ROOM_CODE}|{BUILDING_AND_NUMBER}|{NAME_AND_NUMBER}|\d{{3}}[a-z]?)$
 """)
 # Within running text only these forms mark where a location starts.
 TRAILING_LOCATION_PATTERN = compile_pattern(rf"""

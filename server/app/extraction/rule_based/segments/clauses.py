@@ -15,10 +15,10 @@ from app.extraction.rule_based.tokens.tokenizer import split_around_tokens, toke
 MAX_TITLE_LENGTH = 90
 SENTENCE_PUNCTUATION = tuple(".!,:。！，：")
 
-SENTENCE_END_PATTERN = compile_pattern(r"""
-    [.!?] (?<!\.\.)(?<!\bdr\.)(?<!\bm[rs]\.)(?<!\bmrs\.)(?<!\bprof\.)(?<!\bst\.)(?<!\bvs\.)(?<!\brm\.)(?<![ ][a-z]\.)
-    \s++(?-i:(?=[A-Z])) | [。！？]
-""")
+NOT_AN_ABBREVIATION = r"(?<!\b(?:dr|mr|ms|st|vs|rm)\.)(?<!\bmrs\.)(?<!\bprof\.)(?<![ ][a-z]\.)"
+SENTENCE_END_PATTERN = compile_pattern(
+    rf"[.!?](?<!\.\.){NOT_AN_ABBREVIATION}\s++(?-i:(?=[A-Z]))|[。！？]"
+)
 # In order of strength.
 CLAUSE_END_PATTERNS = (
     compile_pattern(r"[;；]"),

@@ -10,9 +10,10 @@ from app.extraction.rule_based.tokens.rule import compile_pattern
 MAX_PROGRAMME_GAP_MINUTES = 210
 
 AM_WORD_PATTERN = compile_pattern(r"\b(?:morning|breakfast|sunrise|wake)\b|上午|早[餐饭操读]|起床")
-PM_WORD_PATTERN = compile_pattern(
-    r"\b(?:afternoon|evening|tonight|night(?![ ]shift)|dinner|supper|drinks)\b|下午|晚[上餐饭会宴自]"
-)
+PM_WORD_PATTERN = compile_pattern(r"""
+    \b(?:afternoon|evening|tonight|night(?![ ]shift)|dinner|supper|drinks)\b
+    | 下午 | 晚[上餐饭会宴自]
+""")
 
 
 def apply_half_day_words(timings: list[Timing], text: str) -> list[Timing]:

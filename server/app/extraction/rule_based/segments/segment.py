@@ -13,7 +13,8 @@ from app.extraction.rule_based.fields.people import is_person
 from app.extraction.rule_based.segments.clauses import Clause, split_clauses
 from app.extraction.rule_based.segments.date_badges import join_date_badges
 from app.extraction.rule_based.segments.month_headings import prefix_month_names
-from app.extraction.rule_based.segments.prose import describe_sentence, describes_no_event
+from app.extraction.rule_based.segments.prose import describes_no_event
+from app.extraction.rule_based.segments.sentences import describe_sentence
 from app.extraction.rule_based.segments.timestamps import remove_timestamps
 from app.extraction.rule_based.segments.token_groups import collect_group_timings, group_tokens
 from app.extraction.rule_based.segments.wrapping import join_wrapped_lines
@@ -28,8 +29,8 @@ MIN_MEASURED_HEADING_PROMINENCE = 1.25
 
 WORD_PATTERN = compile_pattern(rf"{LETTER}|{HAN}|[^\x00-\u036f\u2000-\u2bff]")
 FILLER_PATTERN = compile_pattern(r"""
-    day[ ]?\w{1,5}(?<!off) | 第.天 | all[ -]day | 全天 | [上下]午 | 晚上 | morning | afternoon | evening
-    | [\d.]+[ ]?(?:hours?|hrs?|h|min(?:ute)?s?) | week
+    day[ ]?(?:\d\d?|one|two|three) | 第.天 | week | all[ -]day | 全天
+    | morning | afternoon | evening | [上下]午 | 晚上 | [\d.]+[ ]?(?:hours?|hrs?|h|min(?:ute)?s?)
 """)
 
 
@@ -66,6 +67,10 @@ class Segment:
         return self.title is not None and not self.is_only_location
 
     @property
+    def starts_with_token(self) -> bool:
+        return not has_content(self.remainder.partition(FIELD_SEPARATOR)[0])
+
+    @property
     def starts_section(self) -> bool:
         return self.is_heading or self.line.text.endswith((":", "："))
 
@@ -96,7 +101,7 @@ class Segment:
 
     def _read_as_location(self) -> Description | None:
         """Text such as "Gym" stays a title too, where its position allows one."""
-        if self.timings and has_content(self.remainder.partition(FIELD_SEPARATOR)[0]):
+        if self.timings and not self.starts_with_token:
             return None
         text = clean_field(self.remainder)
         location = read_location(text)

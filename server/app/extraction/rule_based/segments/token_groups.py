@@ -37,7 +37,7 @@ def is_connecting_text(text: str) -> bool:
 
 
 def group_tokens(text: str, tokens: list[Token]) -> list[list[Token]]:
-    """Start a group at each repeated kind of token, and leave out tokens that are part of a title."""
+    """Start a group at each repeated kind of token. Tokens inside a title are left out."""
     groups: list[list[Token]] = []
     for token in tokens:
         if not groups or len(groups[-1]) >= MAX_GROUP_SIZE:
@@ -109,7 +109,7 @@ def _is_boundary(gap: str) -> bool:
 
 
 def _is_aside(gap: str) -> bool:
-    """Return whether the token after `gap` only qualifies the title: "(due 9 May)", "for 5 June"."""
+    """Return whether the token after `gap` is part of the title: "(due 9 May)", "for 5 June"."""
     gap = gap[-MAX_ASIDE_LENGTH:].lower()
     if gap.endswith(("except ", "except on ")) or OPEN_BRACKET_PATTERN.search(gap):
         return True

@@ -73,6 +73,8 @@ def _is_wrapped(first: Line, second: Line) -> bool:
     line_end = first.text[-MIN_WRAPPED_LINE_SIZE:]
     if OPEN_END_PATTERN.search(line_end):
         return True
+    if first.box and second.text[:1].islower() and is_prose(first.text):
+        return True
     size = len(first.text.encode(errors="replace"))
     if size < MIN_WRAPPED_LINE_SIZE or SENTENCE_END_PATTERN.match(first.text[-1]):
         return False

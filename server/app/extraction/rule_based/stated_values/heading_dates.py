@@ -11,6 +11,8 @@ from app.extraction.rule_based.tokens.numbers import SMALL_NUMBER, parse_number
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
 MAX_HEADING_LENGTH = 120
+MAX_HEADING_WORD_COUNT = 5
+MAX_WORD_LENGTH = 12
 FIRST_AUTUMN_MONTH = 8
 
 # "2025-26" names two years, and "Room 2017" or "Class of 2029" none.
@@ -40,7 +42,7 @@ class HeadingDates:
     first_date: CalendarDate | NumericDate | None = None
 
     def complete_segments(self, segments: list[Segment]) -> list[Segment]:
-        completed_segments = []
+        completed_segments: list[Segment] = []
         for segment, next_segment in zip_longest(segments, segments[1:]):
             self._read_heading(segment)
             if segment.timing.date:
@@ -52,8 +54,8 @@ class HeadingDates:
 
     def _read_heading(self, segment: Segment) -> None:
         year = _read_year(segment)
-        month = segment.month if not (segment.is_prose or segment.timings) else None
-        if month or (year and _heads_section(segment)):
+        month = None if segment.timings else segment.month
+        if (month or year) and _heads_section(segment):
             season = SEASON_PATTERN.search(segment.line.text)
             self.month = month.month if month else None
             self.year = year
@@ -115,7 +117,13 @@ def _is_single_day(segment: Segment) -> bool:
 
 
 def _heads_section(segment: Segment) -> bool:
-    return segment.is_heading or bool(segment.month or SEASON_PATTERN.search(segment.line.text))
+    """Body text may also name a month or a season, in a citation or a biography."""
+    if segment.is_heading:
+        return True
+    if segment.month:
+        return len(segment.remainder.split()) <= 1 and len(segment.remainder) <= MAX_WORD_LENGTH
+    is_short = len(segment.remainder.split()) <= MAX_HEADING_WORD_COUNT
+    return is_short and SEASON_PATTERN.search(segment.remainder) is not None
 
 
 def _read_year(segment: Segment) -> int | None:

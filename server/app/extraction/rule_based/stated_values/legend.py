@@ -8,14 +8,20 @@ from app.extraction.rule_based.fields.cleaning import clean_field
 from app.extraction.rule_based.segments.segment import Segment
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
-LEGEND_LABEL = r"(?:(?:key|legend|codes|shifts|(?:shift|period)[ ](?:times|codes)|作息时间|节次时间|班次|注)[:：]?[ ]?)"
+LEGEND_LABEL = r"""(?:
+    (?:key|legend|codes|shifts|(?:shift|period)[ ](?:times|codes)|作息时间|节次时间|班次|注)
+    [:：]?[ ]?
+)"""
 SHIFT_NAME = (
     r"(?:(?:long[ ])?day|night|early|late|morning|afternoon|evening|mid|twilight)s?(?:[ ]shift)?"
 )
 SHIFT_CODE_PATTERN = compile_pattern(rf"{SHIFT_NAME}|[den]|ld?|[早中晚白夜]班")
 LEGEND_TEXT_PATTERN = compile_pattern(rf"""
     {LEGEND_LABEL}?
-    (?: p?(?P<number>\d\d?) | (?P<code>{SHIFT_NAME}|[a-z]{{1,2}}\d?|[早中晚白夜]班?) (?:[ =:(–-]+{SHIFT_NAME}\)?)? )?
+    (?:
+        p?(?P<number>\d\d?)
+        | (?P<code>{SHIFT_NAME}|[a-z]{{1,2}}\d?|[早中晚白夜]班?) (?:[ =:(–-]+{SHIFT_NAME}\)?)?
+    )?
 """)
 
 

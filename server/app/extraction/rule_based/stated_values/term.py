@@ -12,7 +12,8 @@ MAX_STATEMENT_LENGTH = 60
 TERM = r"(?:term|semester|quarter|trimester|classes|instruction|teaching|lectures)"
 SEASON = r"(?:spring|summer|fall|autumn|winter)"
 TERM_START_PATTERN = compile_pattern(rf"""
-    \b{TERM}(?:[ ]\d)?[ ](?:start|begin|commence|run) | \b(?:first[ ]day|start)[ ]of[ ](?:the[ ])?{TERM}
+    \b{TERM}(?:[ ]\d)?[ ](?:start|begin|commence|run)
+    | \b(?:first[ ]day|start)[ ]of[ ](?:the[ ])?{TERM}
     | ^(?:effective|valid)\b | 学期开始 | 开学(?!典礼) | 开始上课 | 正式上课
 """)
 TERM_END_PATTERN = compile_pattern(rf"""

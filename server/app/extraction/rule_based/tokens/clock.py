@@ -3,8 +3,8 @@
 from dataclasses import dataclass, replace
 
 from app.extraction.raw_schedule import RawTime
-from app.extraction.rule_based.tokens.numbers import CHINESE_NUMBER, parse_number
-from app.extraction.rule_based.tokens.rule import compile_pattern
+from app.extraction.rule_based.tokens.numbers import CHINESE_NUMBER, SMALL_NUMBER, parse_number
+from app.extraction.rule_based.tokens.rule import NUMBER_END, SPACE, WORD_END, compile_pattern
 
 NOON_HOUR = 12
 HOURS_PER_DAY = 24
@@ -16,6 +16,31 @@ LAST_AMBIGUOUS_HOUR = 7
 LAST_MIDDAY_HOUR = 2
 LAST_NIGHT_HOUR = 3
 MINUTE_WORDS = {"half": 30, "quarter": 15, "半": 30, "一刻": 15, "三刻": 45}
+
+DAY_PART = r"(?:[上中下]午|早[上晨]?|[凌清]晨|傍晚|晚[上间]?|夜[里间])"
+MERIDIEM = rf"""(?:
+    [ ]{{0,2}} (?:[ap]\.[ ]?m\.?|[ap]m|noon|midnight|in\sthe\s(?:morning|afternoon|evening))
+    {WORD_END}
+    | (?:(?-i:[ap])|(?<=:\d\d)[ap]){WORD_END}
+)"""
+# "8.25 hours" is a duration.
+HOUR_UNIT = rf"[ ]?(?:hrs|h|(?<!\.\d\d[ ])hours){WORD_END}"
+MINUTES = r"(?:[ ]?:[ ]?[0-5]\d(?::00)?|[.h][0-5]\d)(?![\d%]|[./]\d)"
+CHINESE_CLOCK = rf"""
+    (?<![下第这]) {SMALL_NUMBER} [ ]? (?:[点點](?!要求|建议|意见|说明)钟?|时(?![间期代]))
+    (?: 半 | 整 | [一三]刻 | [ ]?{SMALL_NUMBER}[ ]?分 | [0-5]\d(?!\d) | (?=.?十){CHINESE_NUMBER} )?
+"""
+CLOCK = rf"""(?:
+    (?:次日)? (?:{DAY_PART}{SPACE})?
+    (?:
+        {CHINESE_CLOCK}
+        | (?:half|quarter)[ ]past[ ]\d\d?\b
+        | \d\d? {MINUTES} (?:{MERIDIEM}|{HOUR_UNIT})?
+        | \d\d? (?:[0-5]\d(?=[ ]?[ap]m))? (?:[ ]o'?clock)? {MERIDIEM}
+        | \d\d? (?:[ ]o'?clock)? {NUMBER_END} {WORD_END}
+    )
+    | (?:noon|midday|midnight){WORD_END}
+)"""
 
 CLOCK_PARTS_PATTERN = compile_pattern(rf"""
     (?P<hour>\d\d?(?=(?:\d\d)?(?!\d))|{CHINESE_NUMBER})
@@ -38,7 +63,7 @@ class ClockReading:
 
 
 def parse_clock_reading(text: str) -> ClockReading | None:
-    """Parse one end of a time range; None if the hour or the minute is out of range."""
+    """Parse a match of CLOCK; None if the hour or the minute is out of range."""
     parts = CLOCK_PARTS_PATTERN.search(text)
     hour_text, minute_text = parts.group("hour", "minute") if parts else (str(NOON_HOUR), None)
     hour = parse_number(hour_text)

@@ -39,8 +39,11 @@ TRAILING_YEAR = (
 DAY_SEPARATOR = rf"(?:{RANGE_SEPARATOR}|{LIST_SEPARATOR})"
 # The second number is not a day in "March 3, 9-11am", "March 3 - 5 April" and "March 3, 12 Elm St".
 LATER_DAY = rf"""(?:
-    (?: {SPACE},{SPACE} {DAY} (?![ ](?!and|at|from|in\b)[a-z]) | (?!{SPACE},{SPACE}\d){DAY_SEPARATOR}{DAY} )
-    {WORD_END} (?!{RANGE_SEPARATOR}(?:\d|noon)) (?!{SPACE}{MONTH_NAME}) (?!/\d)
+    (?:
+        {SPACE},{SPACE} {DAY} (?![ ](?!and|at|from|in\b)[a-z])
+        | (?!{SPACE},{SPACE}\d) {DAY_SEPARATOR} {DAY}
+    )
+    {WORD_END} (?! {RANGE_SEPARATOR}(?:\d|noon) | {SPACE}{MONTH_NAME} | /\d )
 )"""
 
 HYPHENATED_PATTERN = compile_pattern(
@@ -57,8 +60,10 @@ DAY_FIRST_PATTERN = compile_pattern(rf"""
 """)
 # In "Mon 3 Mar 9-10" the month belongs to the 3; in "Lecture 3 Mar 9" it belongs to the 9.
 DAY_BEFORE_PATTERN = compile_pattern(rf"""
-    (?: \d{ORDINAL_SUFFIX}(?:\sof)? | (?:^|[,;:(-]|\bon|\bto|{ENGLISH_WEEKDAY}\.?){SPACE}{DAY_NUMBER} )
-    [ -]?$
+    (?:
+        \d{ORDINAL_SUFFIX}(?:\sof)?
+        | (?:^|[,;:(-]|\bon|\bto|{ENGLISH_WEEKDAY}\.?) {SPACE} {DAY_NUMBER}
+    )[ -]?$
 """)
 # In "Week 1 - 5 March" and "Room 2, 5 March" the first number is not a day.
 LABEL_NUMBER_PATTERN = compile_pattern(r"\d\d?(?:[ ]+-|,)[ ]+(?=\D*\d+\D*$)")
@@ -73,7 +78,8 @@ CHINESE_MONTH = rf"(?<!\d)(?P<month>{SMALL_NUMBER}){SPACE}月"
 CHINESE_DATE_PATTERN = compile_pattern(rf"""
     {CHINESE_YEAR}? {CHINESE_MONTH} {SPACE}
     (?P<days>
-        (?:{SMALL_NUMBER}{SPACE}[日号號]?{DAY_SEPARATOR}){{0,9}} {SMALL_NUMBER}{SPACE}[日号號](?![楼馆厅线])
+        (?:{SMALL_NUMBER}{SPACE}[日号號]?{DAY_SEPARATOR}){{0,9}}
+            {SMALL_NUMBER}{SPACE}[日号號](?![楼馆厅线])
         | {DAY}
     )
 """)

@@ -26,6 +26,7 @@ from app.extraction.rule_based.tokens.token_types import DateToken
 from app.extraction.rule_based.tokens.weekdays import CHINESE_WEEKDAY
 
 MONTH_NUMBER = r"(?:1[0-2]|0?[1-9])"
+SHORT_DATE_SEPARATOR = r"(?:\.|(?<=\d\d)-(?=\d\d))"
 FRACTION_UNIT = r"(?:cups?|tsp|tbsp|price|off|of|inch|miles?|hours?|day|lbs?|stars?)\b"
 
 YEAR_FIRST_PATTERN = compile_pattern(rf"""
@@ -46,21 +47,29 @@ DOTTED_PATTERN = compile_pattern(rf"""
     {NUMBER_END}
 """)
 BEFORE_TIME_PATTERN = compile_pattern(rf"""
-    {NUMBER_START} (?<!\d-) (?P<first>{DAY_NUMBER}) (?:\.|(?<=\d\d)-(?=\d\d)) (?P<second>{DAY_NUMBER})
+    {NUMBER_START} (?<!\d-) (?P<first>{DAY_NUMBER}) {SHORT_DATE_SEPARATOR} (?P<second>{DAY_NUMBER})
     (?=[ ]{{1,2}}\d\d?:\d\d)
 """)
 # Chinese puts the month first: 3.4(周四), 03-04 周四.
 BEFORE_CHINESE_WEEKDAY_PATTERN = compile_pattern(rf"""
-    {NUMBER_START} (?P<month>{MONTH_NUMBER}) (?:\.|(?<=\d\d)-(?=\d\d)) (?P<day>{DAY_NUMBER})
+    {NUMBER_START} (?P<month>{MONTH_NUMBER}) {SHORT_DATE_SEPARATOR} (?P<day>{DAY_NUMBER})
     (?: [日号] | (?=[ (]{{0,2}}(?:{CHINESE_WEEKDAY}|[上中下]午|晚上)) )
 """)
 DAY_OF_MONTH_PATTERN = compile_pattern(rf"""
-    (?<={WEEKDAY_MASK}) [.,]?{SPACE}(?:the\s)? ({DAY_NUMBER})(?:{ORDINAL_SUFFIX}(?!\s(?:floor|grade|period))|[日号])?
-        {NUMBER_END}{WORD_END}(?!{HAN}|[-,]\d)
+    # "Mon 11", "Monday the 11th"
+    (?<={WEEKDAY_MASK}) [.,]? {SPACE} (?:the\s)? ({DAY_NUMBER})
+        (?: {ORDINAL_SUFFIX}(?!\s(?:floor|grade|period)) | [日号] )?
+        {NUMBER_END} {WORD_END} (?!{HAN}|[-,]\d)
+    # "11 Mon"
     | ^{SPACE} ({DAY_NUMBER})(?:{ORDINAL_SUFFIX})? (?=[\s,(]{{1,3}}{WEEKDAY_MASK})
-    | (?:(?<=\bon\s)|(?<=\bby\s)|(?<=\bto\s)|(?<=from\s)|(?<=til\s)) the\s ({DAY_NUMBER}){ORDINAL_SUFFIX} (?!\s(?!at\b|from\b|in\b|for\b|to\b|and\b)[a-z])
+    # "on the 11th", but not "on the 11th floor"
+    | (?:(?<=\b(?:on|by|to)\s)|(?<=from\s)|(?<=until\s)) the\s ({DAY_NUMBER}){ORDINAL_SUFFIX}
+        (?!\s(?!(?:at|from|in|for|to|and)\b)[a-z])
+    # "11th at 7pm"
     | (?:\bthe\s)? {NUMBER_START} ({DAY_NUMBER}){ORDINAL_SUFFIX} (?=,?\s(?:at\s|from\s)?{TIME_MASK})
-    | {NUMBER_START} ({DAY_NUMBER}) (?:日(?!{HAN})|[日号](?=[\s,(]{{0,2}}[{WEEKDAY_MASK}{TIME_MASK}]))
+    # 11日, 11号下午三点
+    | {NUMBER_START} ({DAY_NUMBER})
+        (?: 日(?!{HAN}) | [日号](?=[\s,(]{{0,2}}[{WEEKDAY_MASK}{TIME_MASK}]) )
 """)
 
 

@@ -27,16 +27,18 @@ ADVERB_END = (
 
 UNSUPPORTED_PATTERN = compile_pattern(rf"""
     \b(?:
-        (?:every[ ]|the[ ])? (?:{ORDINAL_WEEKDAY}|{ORDINAL}(?:[ ]day)?) [ ](?:of|in)[ ](?:each|every|the)[ ]month\b
+        (?:every[ ]|the[ ])? (?:{ORDINAL_WEEKDAY}|{ORDINAL}(?:[ ]day)?)
+            [ ](?:of|in)[ ](?:each|every|the)[ ]month\b
         | every[ ](?!second[ ]{ENGLISH_WEEKDAY}){ORDINAL_WEEKDAY}\b
         | (?:every|each|once[ ]a|twice[ ]a)[ ](?:\w{{1,5}}[ ])?(?:month|year|quarter)s?\b
         | (?:monthly|yearly|annually|quarterly){ADVERB_END}
     )
     | 每个?(?:月|年|季度) (?:的?(?:第.|最后一)个?{CHINESE_WEEKDAY}|(?<=月)\d\d?[日号])?
 """)
-MONTHLY_DAY_PATTERN = compile_pattern(
-    rf"(?P<number>{'|'.join(ORDINAL_WORDS)}|\d++(?![ ])|(?<=第)[一二三四])(?:.*?(?P<weekday>{WEEKDAY}))?"
-)
+MONTHLY_DAY_PATTERN = compile_pattern(rf"""
+    (?P<number> {"|".join(ORDINAL_WORDS)} | \d++(?![ ]) | (?<=第)[一二三四] )
+    (?: .*? (?P<weekday>{WEEKDAY}) )?
+""")
 FORTNIGHTLY_PATTERN = compile_pattern(rf"""
     \b(?:
         fortnightly\b | bi-?weekly\b | every[ ]fortnight\b | alternate[ ]weeks\b
@@ -47,7 +49,8 @@ FORTNIGHTLY_PATTERN = compile_pattern(rf"""
 FREQUENCY_PATTERN = compile_pattern(rf"""
     \b(?:every|each)[ ](?:(?P<interval>[1-9]|{"|".join(INTERVAL_WORDS)})[ ])?(?:day|week)s?\b
     | \b(?:daily|nightly|weekly){ADVERB_END}
-    | 每(?P<chinese_interval>[2-4两二三四])?(?:[天日]|(?=[晚早])|(?!{CHINESE_WEEKDAY}|周末)周(?:一次)?)
+    | 每(?P<chinese_interval>[2-4两二三四])?
+        (?:[天日]|(?=[晚早])|(?!{CHINESE_WEEKDAY}|周末)周(?:一次)?)
 """)
 
 

@@ -8,20 +8,23 @@ from app.extraction.rule_based.tokens.token_types import DateToken
 from app.extraction.rule_based.tokens.weekdays import (
     CHINESE_WEEKDAY,
     ENGLISH_WEEKDAY,
+    PART_OF_DAY,
     parse_weekday,
 )
 
 WEEK_OFFSETS = {"this": 0, "next": 1, "本": 0, "这": 0, "下": 1, "下下": 2}
 
-# Group n holds the words for n - 1 days after the capture date. The 晚 of 今晚7点 stays with the time.
+# Group n holds the words for n - 1 days after the capture date.
+# The 晚 of 今晚7点 stays with the time.
 RELATIVE_DAY_PATTERN = compile_pattern(rf"""
     ( \b(?:today|tonight|this\s(?:morning|afternoon|evening))\b | 今[天日] | 今(?=[晚早]) )
-    | ( \b(?:tomorrow|tmrw?)\b | 明[天日] | (?<![说证文聪])明(?=[晚早]) )
+    | ( \b(?:tomorrow|tmrw?)\b{PART_OF_DAY}? | 明[天日] | (?<![说证文聪])明(?=[晚早]) )
     | ( \b(?:the\s)?day\safter\stomorrow{WORD_END} | 后天 )
     | ( 大后天 )
 """)
 ENGLISH_WEEKDAY_PATTERN = compile_pattern(rf"""
-    {WORD_START} (?P<week>this\scoming|this|next|coming) \s (?P<weekday>{ENGLISH_WEEKDAY}) {WORD_END}
+    {WORD_START} (?P<week>this\scoming|this|next|coming) \s
+    (?P<weekday>{ENGLISH_WEEKDAY}) {WORD_END}
 """)
 WEEK_AFTER_WEEKDAY_PATTERN = compile_pattern(
     rf"{WORD_START}(?P<weekday>{ENGLISH_WEEKDAY}),?\s(?:of\s)?(?P<week>this|next)\sweek\b"

@@ -32,13 +32,15 @@ PARITY = r"(?:[ ]?[(\[][单双]周?[)\]]|[ ]?[单双]周|[单双](?![一-鿿]))"
 # The 周 of "3-4 周一" starts a weekday, and 20周年 is an anniversary.
 WEEK_UNIT = r"(?:[ ]?周(?![一二三四五六日天](?![教楼])|[年岁末])|\(周\))"
 WEEK_GROUP = rf"""
-    (?:第[ ]?)? (?:{SMALL_NUMBER}周{DASH}第?)? {NUMBER_LIST} (?:{WEEK_UNIT}{PARITY}?|(?<=\d){PARITY}周?)
+    (?:第[ ]?)? (?:{SMALL_NUMBER}周{DASH}第?)? {NUMBER_LIST}
+    (?:{WEEK_UNIT}{PARITY}?|(?<=\d){PARITY}周?)
 """
 
 WEEK_GROUP_PATTERN = compile_pattern(WEEK_GROUP)
 # 共16周 and 两周 are durations.
 CHINESE_WEEKS_PATTERN = compile_pattern(rf"""
-    (?:(?=第)|(?=\d){NUMBER_START}(?<![共期续每前])(?<!\d-)(?<!\b\d,)(?<!\b\d\d,)) {WEEK_GROUP} (?:[,、][ ]?{WEEK_GROUP}){{0,9}}
+    (?:(?=第)|(?=\d){NUMBER_START}(?<![共期续每前])(?<!\d-)(?<!\b\d,)(?<!\b\d\d,))
+    {WEEK_GROUP} (?:[,、][ ]?{WEEK_GROUP}){{0,9}}
 """)
 LABELLED_WEEKS_PATTERN = compile_pattern(rf"""
     (?:\b(?:(?:odd|even)[ ])?(?:weeks?|wks?\.?)|周次) :?[ ]? {ENGLISH_NUMBER_LIST}
@@ -47,7 +49,8 @@ LABELLED_WEEKS_PATTERN = compile_pattern(rf"""
 WEEK_PARITY_PATTERN = compile_pattern(r"(?<!单)[单双]周|\b(?:odd|even)[ ]weeks?(?:[ ]only)?\b")
 PERIODS_PATTERN = compile_pattern(rf"""
     (?:第[ ]?|{NUMBER_START}(?<![共每这那上下])(?<!\d[-,])(?!.节))
-    {SMALL_NUMBER} (?:(?:节?{DASH}第?|[,、]|(?=[二四六八十])){SMALL_NUMBER}){{0,5}} {SPACE} (?:[大小]?节课?|\(节\))
+        {SMALL_NUMBER} (?:(?:节?{DASH}第?|[,、]|(?=[二四六八十])){SMALL_NUMBER}){{0,5}}
+        {SPACE} (?:[大小]?节课?|\(节\))
     | \bperiods?[ ]{ENGLISH_NUMBER_LIST}
     | \b\d(?:st|nd|rd|th)[ ]period\b
     | 节次:[ ]?{ENGLISH_NUMBER_LIST}节?

@@ -5,20 +5,20 @@ from dataclasses import replace
 
 from app.extraction.raw_schedule import RawTime
 from app.extraction.rule_based.tokens.clock import (
+    CLOCK,
+    DAY_PART,
+    HOUR_UNIT,
+    MERIDIEM,
     NOON_HOUR,
     parse_clock_reading,
     resolve_time,
     resolve_time_range,
 )
-from app.extraction.rule_based.tokens.numbers import CHINESE_NUMBER, SMALL_NUMBER
 from app.extraction.rule_based.tokens.rule import (
     DATE_MASK,
-    NUMBER_END,
     NUMBER_START,
     RANGE_SEPARATOR,
-    SPACE,
     WEEKDAY_MASK,
-    WORD_END,
     Rule,
     compile_pattern,
     is_followed_by,
@@ -30,49 +30,32 @@ MAX_LISTED_HOUR_COUNT = 4
 END_OF_DAY = RawTime(23, 59)
 
 DAY_MASK = rf"[{DATE_MASK}{WEEKDAY_MASK}]"
-DAY_PART = r"(?:[上中下]午|早[上晨]?|[凌清]晨|傍晚|晚[上间]?|夜[里间])"
-MERIDIEM = rf"""(?:(?:
-    [ ]{{0,2}}(?:[ap]\.[ ]?m\.?|[ap]m|noon|midnight|in\sthe\s(?:morning|afternoon|evening))
-    | (?-i:[ap])
-){WORD_END})"""
-HOUR_UNIT = rf"[ ]?(?:hrs|h|(?<!\.\d\d[ ])hours){WORD_END}"
-CHINESE_CLOCK = rf"""
-    (?<![下第这]) {SMALL_NUMBER} [ ]? (?:[点點](?!要求|建议|意见|说明)钟?|时(?![间期代]))
-    (?: 半 | 整 | [一三]刻 | [ ]?{SMALL_NUMBER}[ ]?分 | [0-5]\d(?!\d) | (?=.?十){CHINESE_NUMBER} )?
-"""
-CLOCK = rf"""(?:
-    (?:次日)? (?:{DAY_PART}{SPACE})?
-    (?:
-        {CHINESE_CLOCK}
-        | (?:half|quarter)[ ]past[ ]\d\d?\b
-        | \d\d? (?: [ ]?:[ ]?[0-5]\d(?::00)? | [.h][0-5]\d ) (?![\d%]|[./]\d) (?:{MERIDIEM}|{HOUR_UNIT})?
-        | \d\d? (?:[0-5]\d(?=[ ]?[ap]m))? (?:[ ]o'?clock)? {MERIDIEM}
-        | \d\d? (?:[ ]o'?clock)? {NUMBER_END} {WORD_END}
-    )
-    | (?:noon|midday|midnight){WORD_END}
-)"""
 CLOCK_START = rf"(?:(?=[\dnmhq]){NUMBER_START}|(?=[次上中下早凌清傍晚夜零一二两三四五六七八九十]))"
-
-# "1: 08:00" is a label and a time, and "Lab 1 - 14:00-15:00" a number and a range.
-NOT_A_LABEL = rf"(?!\d\d?:[ ]\d\d?[:.]\d|(?<=[a-z][ ])\d\d?:[ ]1[0-2]|\d\d?[ ]-[ ]\d\d?(?::\d\d)?{MERIDIEM}?{RANGE_SEPARATOR}\d)"
+ITEM_NUMBER = rf"""
+    \d\d?:[ ]\d\d?[:.]\d                                           # the 1 of "1: 08:00"
+    | (?<=[a-z][ ]) \d\d?:[ ]1[0-2]                                # "Heat 1: 10am"
+    | \d\d?[ ]-[ ] \d\d?(?::\d\d)?{MERIDIEM}? {RANGE_SEPARATOR}\d  # "Heat 1 - 2:00-3:00"
+"""
 TIME_RANGE_PATTERN = compile_pattern(rf"""
-    (?P<between>\bbetween\s)? {CLOCK_START} {NOT_A_LABEL} (?P<start>{CLOCK})
+    (?P<between>\bbetween\s)? {CLOCK_START} (?!{ITEM_NUMBER}) (?P<start>{CLOCK})
     (?(between) (?:\sand\s|{RANGE_SEPARATOR}) | {RANGE_SEPARATOR} ) (?P<end>{CLOCK})
 """)
-SINGLE_TIME_PATTERN = compile_pattern(rf"{CLOCK_START}{NOT_A_LABEL}{CLOCK}")
+SINGLE_TIME_PATTERN = compile_pattern(rf"{CLOCK_START}(?!{ITEM_NUMBER}){CLOCK}")
 
 MILITARY_CLOCK = r"(?:[01]\d|2[0-4])[0-5][05](?!\d)"
-# "2020-2025" is a range of years.
+YEAR_RANGE = r"20[12]\d\D{1,4}20[1-3]\d"
 MILITARY_RANGE_PATTERN = compile_pattern(rf"""
-    {NUMBER_START} (?<!\d-) (?!20[12]\d\D{{1,4}}20[1-3]\d)
+    {NUMBER_START} (?<!\d-) (?!{YEAR_RANGE})
     (?P<start>{MILITARY_CLOCK}) (?:{HOUR_UNIT})? {RANGE_SEPARATOR}
     (?P<end>{MILITARY_CLOCK}) (?:{HOUR_UNIT})? (?!-\d)
 """)
 MILITARY_TIME_PATTERN = compile_pattern(rf"""
-    {NUMBER_START}
-    (?: {MILITARY_CLOCK}[ ]?h(?:rs)?\b | (?:(?<=\bat[ ])|(?<={DAY_MASK}[ ]))(?=0|\d{{4}}\W*$){MILITARY_CLOCK} )
+    {NUMBER_START} {MILITARY_CLOCK} [ ]?h(?:rs)?\b
+    # "at 0900" and "Friday 1400", but not "at 1400 Main Street"
+    | (?:(?<=\bat[ ])|(?<={DAY_MASK}[ ])) (?=0|\d{{4}}\W*$) {MILITARY_CLOCK}
 """)
 
+# CLOCK also matches bare numbers. These patterns tell which of its matches are times.
 EXPLICIT_TIME_PATTERN = compile_pattern(rf"\d:\d|[a-z]|{DAY_PART}|\d[ ]?[点點时]|[点點].")
 DOTTED_TIME_PATTERN = compile_pattern(r"(?!0\.)\d\d?(?:\.|[ ]?:[ ]?)[0-5][05]")
 TIME_CUE_BEFORE_PATTERN = compile_pattern(
@@ -82,32 +65,35 @@ TIME_CUE_AFTER_PATTERN = compile_pattern(rf",?[ ](?:on[ ])?{DAY_MASK}")
 HOUR_CUE_BEFORE_PATTERN = compile_pattern(r"(?:\b(?:at|around)[ ]|@[ ]?)$")
 CAPITALIZED_WORD_AFTER_PATTERN = compile_pattern(r":?[ ](?-i:[A-Z])")
 ITEM_END_PATTERN = compile_pattern(r"[,;]|$")
-LINE_START_PATTERN = compile_pattern(r"^\W*$")
-# A bare number before these words is a quantity or a street number: "9-12 years", "at 12 Elm St".
+LINE_START_PATTERN = compile_pattern(r"^[\s(•·*-]*$")
 UNIT_AFTER_PATTERN = compile_pattern(r"""
-    [ ]?(?: (?:years?|yrs?|people|players|students|hours?|hrs?|min(?:ute)?s?|days?|weeks?|months?
-                |percent|pages|points|dollars|euros|pounds|km|miles|each|per)\b | [%元人岁个名天号楼] | -\d )
+    [ ]? (?:
+        (?: (?:year|yr|month|week|day|hour|hr|minute|min)s? | people | players | students | pages
+            | points | percent | dollars | euros | pounds | km | miles | each | per )\b
+        | [%元人岁个名天号楼] | -\d
+    )
 """)
+# "at 12 Elm Street" and "10:00 - 3 ways to save", but not "at 12 with Sam".
 NOUN_AFTER_PATTERN = compile_pattern(r"""
-    [ ](?!(?:at|in|on|for|with|to|and|or|if|so|then|but|sharp|ish|by|near|outside|please|instead)\b)
+    [ ](?!(?:at|in|on|for|with|to|by|near|outside|and|or|if|so|then|but|sharp|please|instead)\b)
     [a-z]
 """)
 
 
 def _has_time_cue(match: re.Match[str]) -> bool:
-    return is_preceded_by(match, TIME_CUE_BEFORE_PATTERN) or is_followed_by(
-        match, TIME_CUE_AFTER_PATTERN
-    )
+    has_cue_before = is_preceded_by(match, TIME_CUE_BEFORE_PATTERN)
+    return has_cue_before or is_followed_by(match, TIME_CUE_AFTER_PATTERN)
 
 
 def _is_time_range(match: re.Match[str]) -> bool:
     start_text, end_text = match.group("start", "end")
-    if EXPLICIT_TIME_PATTERN.search(start_text):
-        return bool(EXPLICIT_TIME_PATTERN.search(end_text)) or not _is_quantity(match)
     if EXPLICIT_TIME_PATTERN.search(end_text):
         return True
     if _is_quantity(match):
         return False
+    if EXPLICIT_TIME_PATTERN.search(start_text):
+        is_spaced_number = end_text.isdigit() and " - " in match[0]
+        return not (is_spaced_number and is_followed_by(match, NOUN_AFTER_PATTERN))
     is_dotted = any(DOTTED_TIME_PATTERN.fullmatch(text) for text in (start_text, end_text))
     return is_dotted or _has_time_cue(match) or _is_listed_hours(match)
 

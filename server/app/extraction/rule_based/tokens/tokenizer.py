@@ -39,10 +39,14 @@ NUMBER_LABEL = r"""(?:
     | \b(?: room|rm|section|sec|chapter|chap|ch|page|pp|version|v|age|grade|exercise|problem|figure
             |suite|unit|level|gate|platform|score|rated|won|lost )s?\.?
 )"""
-ITEM_LABEL = (
-    r"\b(?:room|hall|lab|group|section|block|building|team|studio|court|day|session|lecture|round)"
-)
-NAMED_WEEKDAY = r"\b(?:(?<!every[ ])last|happy|good|black|ash|palm|easter|cyber|shrove|maundy|giving|mothering)[ ][a-z]{3,6}day\b"
+ITEM_LABEL = r"""\b(?:
+    room|hall|lab|studio|court|block|building|group|team|section|day|session|lecture|round
+    |quiz|part|assignment|homework
+)"""
+NAMED_WEEKDAY = r"""
+    \b(?:(?<!every[ ])last|happy|good|black|ash|palm|easter|cyber|shrove|maundy|giving|mothering)
+    [ ][a-z]{3,6}day\b
+"""
 NON_TOKEN_PATTERN = compile_pattern(rf"""
     {NUMBER_LABEL} [ ]? \d++ (?:[./-]\d++){{0,3}}+ (?!:\d|[ ]?[ap]m\b)      # "Room 3.15", "$12.30"
     | {ITEM_LABEL} [ ] (?: [a-h]\b | \d\d?(?=[ ]-[ ]|:[ ]) )              # "Hall F", "Lab 1 - 2pm"

@@ -34,6 +34,7 @@ WEEKDAY = rf"(?:{WORD_START}{ENGLISH_WEEKDAY}(?:(?<=day)s)?{WORD_END}|{CHINESE_W
 BARE_CHINESE_WEEKDAY = (
     r"(?<!\s)[一二三四五六日](?![、,]?[一二三四五六七八九十]?[点时节大教楼号月年])"
 )
+PART_OF_DAY = r"(?:[ ](?-i:morning|afternoon|evening|night)s?\b(?![ ]shift))"
 EVERY = rf"(?:{WORD_START}(?:every|each)\s{SPACE}|每个?|每?逢)"
 
 WEEKDAY_LIST_PATTERN = compile_pattern(rf"""
@@ -45,7 +46,9 @@ WEEKDAY_LIST_PATTERN = compile_pattern(rf"""
             (?:{WEEKDAY}|{BARE_CHINESE_WEEKDAY})
         ){{0,6}}
     )
+    {PART_OF_DAY}?
 """)
+PLURAL_PATTERN = compile_pattern(r"(?:day|ing|noon|night)s")
 LIST_ITEM_PATTERN = compile_pattern(
     rf"(?P<range>{RANGE_SEPARATOR})?(?P<name>{WEEKDAY}|[一二三四五六日])"
 )
@@ -117,7 +120,7 @@ def _is_ordinary_word(match: re.Match[str]) -> bool:
 def _build_weekday_list(match: re.Match[str]) -> list[WeekdayToken]:
     if _is_ordinary_word(match):
         return []
-    is_recurring = bool(match["every"]) or "days" in match["items"].lower()
+    is_recurring = bool(match["every"] or PLURAL_PATTERN.search(match[0]))
     return [WeekdayToken(*match.span(), _expand_weekday_list(match["items"]), is_recurring)]
 
 

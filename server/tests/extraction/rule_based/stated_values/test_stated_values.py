@@ -79,6 +79,14 @@ def test_other_number_in_heading_is_not_year(heading):
     assert select_fields(extract_text_events(heading, "Fair 4 March"), "date") == ["2027-03-04"]
 
 
+def test_month_in_citation_does_not_give_year():
+    events = extract_text_events(
+        "Reading list", "Lee, Rivers, Acme Press, May 2011", "Fair 4 March"
+    )
+
+    assert select_fields(events, "date") == ["2027-03-04"]
+
+
 def test_month_heading_applies_to_day_numbers():
     events = extract_text_events("January", "18 Open day", "February", "15-19 Winter break")
 

@@ -1,6 +1,6 @@
 """Carries a day, a week or a date range from a heading down to the entries under it."""
 
-from dataclasses import replace
+from dataclasses import astuple, replace
 from itertools import islice, product, zip_longest
 
 from app.extraction.raw_schedule import CalendarDate, NumericDate, WeekdayDate
@@ -12,7 +12,7 @@ from app.limits import MAX_EVENT_COUNT
 
 def apply_day_headings(entries: list[Entry]) -> list[Entry]:
     """Return the entries that are events, each with the day that applies to it."""
-    entry_pairs = _pair_with_next(_apply_period_headings(entries))
+    entry_pairs = _pair_with_next(_apply_period_headings(_remove_mentioned_dates(entries)))
     is_calendar = _is_calendar(entry_pairs)
     events = []
     day_entry: Entry | None = None
@@ -24,6 +24,31 @@ def apply_day_headings(entries: list[Entry]) -> list[Entry]:
         if not _is_day_heading(entry, next_entry) or (is_calendar and entry.has_own_title):
             events.append(entry)
     return events
+
+
+def _remove_mentioned_dates(entries: list[Entry]) -> list[Entry]:
+    """A date in the abstract of a talk does not start a new day of the programme."""
+    remaining_entries: list[Entry] = []
+    for entry, next_entry in _pair_with_next(entries):
+        if not (
+            remaining_entries
+            and next_entry
+            and _is_mention(remaining_entries[-1], entry, next_entry)
+        ):
+            remaining_entries.append(entry)
+    return remaining_entries
+
+
+def _is_mention(previous_entry: Entry, entry: Entry, next_entry: Entry) -> bool:
+    before, after = previous_entry.timing, next_entry.timing
+    if before.has_day or after.has_day or not (before.start_time and after.start_time):
+        return False
+    if entry.timing.has_time or entry.anchors[0].is_heading:
+        return False
+    is_inside_text = not entry.anchors[0].starts_with_token and entry.has_own_title
+    return (entry.is_prose or is_inside_text) and astuple(after.start_time) > astuple(
+        before.start_time
+    )
 
 
 def _is_calendar(entry_pairs: list[tuple[Entry, Entry | None]]) -> bool:

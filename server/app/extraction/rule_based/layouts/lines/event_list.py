@@ -25,8 +25,8 @@ MAX_DETAIL_LINE_COUNT = 6
 MAX_SEGMENT_COUNT_PER_UNDATED_ENTRY = 6
 
 COURSE_COMPONENT_PATTERN = compile_pattern(r"""
-    (?: lec(?:ture)? | lab(?:oratory)? | tut(?:orial)? | dis(?:cussion)? | rec(?:itation)? | sem(?:inar)?
-        | practical | section | classe? | tst | midterm | final(?:[ ]exam)? | exam
+    (?: lec(?:ture)? | lab(?:oratory)? | tut(?:orial)? | dis(?:cussion)? | rec(?:itation)?
+        | sem(?:inar)? | practical | section | classe? | midterm | final(?:[ ]exam)? | exam
     )s?(?:[ ][a-z]?\d{2,3})?
 """)
 
@@ -52,7 +52,14 @@ def _parse_entries(
         entry = record.entry
         if record.above:
             shared_title = record.above[0].title
-        description = _describe_record(record, shared_title)
+        # An untitled first entry above titled ones dates the occasion that the source is about.
+        is_overview = (
+            entry is entries[0]
+            and not is_mostly_untitled
+            and entry.timing.has_time
+            and not entry.day_heading
+        )
+        description = _describe_record(record, document_title if is_overview else shared_title)
         if _is_event(entry, description, is_mostly_untitled):
             description = replace(description, title=description.title or document_title)
             events += build_events(entry.timings, description, entry.anchors)
@@ -104,8 +111,8 @@ def _is_event(entry: Entry, description: Description, is_mostly_untitled: bool) 
 def _describe_record(record: Record, shared_title: str | None) -> Description:
     """`shared_title` is the latest title above an entry, which may head several entries."""
     entry = record.entry
-    headings = filter(None, (entry.day_heading, entry.section_heading))
-    context = merge_descriptions(heading.description for heading in headings)
+    headings = (entry.day_heading, entry.section_heading)
+    context = merge_descriptions(heading.description for heading in headings if heading)
     title = entry.description.title
     if not entry.has_own_title:
         titles_below = (segment.title for segment in record.below if segment.is_title_line)

@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from app.extraction.raw_schedule import RawEvent
+from app.extraction.raw_schedule import CalendarDate, RawEvent
 from app.extraction.rule_based.description import Description, split_description
 from app.extraction.rule_based.fields.event_words import has_event_noun
 from app.extraction.rule_based.segments.segment import Segment
@@ -39,10 +39,19 @@ def build_events(
             description = replace(
                 description, title=split_description(sentences[0].remainder).title
             )
-    events = [build_event(timing, description) for timing in timings]
+    events = [build_event(timing, description) for timing in _join_consecutive_days(timings)]
     if is_doubtful:
         return [replace(event, warnings=(WarningCode.LOW_CONFIDENCE,)) for event in events]
     return events
+
+
+def _join_consecutive_days(timings: list[Timing]) -> list[Timing]:
+    """Read "12 and 13 March", with no time, as one event of two days."""
+    match timings:
+        case [Timing(date=CalendarDate() as first_date) as timing, Timing(date=last_date)]:
+            if not timing.has_time and last_date == replace(first_date, day=first_date.day + 1):
+                return [replace(timing, end_date=last_date)]
+    return timings
 
 
 def _is_doubtful(anchor: Segment) -> bool:

@@ -19,7 +19,7 @@ MIN_NOTICE_SENTENCE_LENGTH = 80
 
 # A date or time beside these words is a detail of the event, not the event's own.
 DETAIL_PATTERN = compile_pattern(r"""
-    \b(?: r\.?s\.?v\.?p | doors | gates | refreshments )\b
+    \b(?: r\.?s\.?v\.?p | doors | gates | refreshments | rain[ ]date )\b
     | \b(?:by|before)[ ]\t | \t之?前
 """)
 # The same holds for these, except in a list, where "Registration opens" is an event.

@@ -12,8 +12,9 @@ from app.extraction.rule_based.tokens.rule import compile_pattern
 
 NAMED_WEEK_PATTERN = compile_pattern(r"\bthis[ ]week\b|[本这]周|(?P<next>\bnext[ ]week\b|下周)")
 TIMETABLE_WORD_PATTERN = compile_pattern(rf"""
-    \b(?: timetable | weekly | term | semester | class | lecture | lesson | tutorial | lab\b | room
-        | practice | training | math | physics | chem | biology | english | history | {COURSE_CODE} )
+    \b(?: timetable | weekly | term | semester | class | lecture | lesson | tutorial | lab\b
+    | practice
+        | training | math | physics | chem | biology | english | history | {COURSE_CODE} )
     | 课
 """)
 SINGLE_OCCASION_PATTERN = compile_pattern(r"""

@@ -14,8 +14,10 @@ from tests.support.normalization import select_fields
         "Pottery\n4 March\n9:00\nRoom 1\nWeaving\n5 March\n10:00\nRoom 2",
         "Pottery\n9:00\n4 March\nRoom 1\n\nWeaving\n10:00\n5 March\nRoom 2",
         "Craft centre\nPottery\n4 March 9:00\nRoom 1\nWeaving\n5 March 10:00\nRoom 2",
-        "Title: Pottery\nWhen: 4 March 9:00\nWhere: Room 1\nTitle: Weaving\nWhen: 5 March 10:00\nWhere: Room 2",
-        "主题：Pottery\n地点：Room 1\n时间：3月4日 9:00\n\n主题：Weaving\n地点：Room 2\n时间：3月5日 10:00",
+        "Title: Pottery\nWhen: 4 March 9:00\nWhere: Room 1\n"
+        "Title: Weaving\nWhen: 5 March 10:00\nWhere: Room 2",
+        "主题：Pottery\n地点：Room 1\n时间：3月4日 9:00\n\n"
+        "主题：Weaving\n地点：Room 2\n时间：3月5日 10:00",
         "4-5 March\nDay 1\n9:00 Pottery, Room 1\nDay 2\n10:00 Weaving, Room 2",
         "4-5 March\nThursday\n9:00 Pottery, Room 1\nFriday\n10:00 Weaving, Room 2",
         "Week of 1 March\nThu 9:00 Pottery, Room 1\nFri 10:00 Weaving, Room 2",
@@ -43,6 +45,13 @@ def test_relative_day_in_title_does_not_change_date():
         ("2027-03-04", "Cities of tomorrow"),
         ("2027-03-04", "Panel"),
     ]
+
+
+@pytest.mark.parametrize("remark", ["Ana will show what changes on June 1.", "Slides due June 1"])
+def test_date_in_remark_does_not_start_new_day(remark):
+    events = extract_text_events("4 March", "9:00 Keynote", remark, "10:00 Panel")
+
+    assert select_fields(events, "date", "title")[-1] == ("2027-03-04", "Panel")
 
 
 def test_portal_paste_takes_title_from_course_heading():
