@@ -31,6 +31,7 @@ export function listTimeZoneOptions({ epochMs, pinnedZones, namesByTimeZone }) {
     const names = [timeZone, getTimeZoneCity(timeZone), ...listTimeZoneAbbreviations(timeZone)];
     return {
       timeZone,
+      aliases,
       offsetMinutes: getUtcOffsetMinutes(epochMs, timeZone),
       searchTerms: [...names, ...aliases].map(normalizeText),
     };
@@ -60,4 +61,12 @@ export function searchTimeZoneOptions(options, query) {
     searchTerms.some((term) => term.includes(normalizedQuery)),
   );
   return [...new Set([...exactMatches, ...partialMatches])];
+}
+
+/** Returns the alias through which `query` matches an option shown as `city`, or else null. */
+export function findMatchedAlias({ aliases }, city, query) {
+  const name = [city, ...aliases].find((text) =>
+    normalizeText(text).includes(normalizeText(query)),
+  );
+  return name === undefined || name === city ? null : name;
 }

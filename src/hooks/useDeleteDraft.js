@@ -10,11 +10,11 @@ import { useRemoveFromCalendar } from './useRemoveFromCalendar';
 
 function listDeleteActions(isSaved, t) {
   if (!isSaved) {
-    return [{ value: 'draft', label: t('common.delete'), variant: 'destructive' }];
+    return [{ value: 'draftOnly', label: t('common.delete'), variant: 'destructive' }];
   }
   return [
-    { value: 'draft_and_events', label: t('home.delete.removeEvents'), variant: 'destructive' },
-    { value: 'draft', label: t('home.delete.keepEvents'), variant: 'secondary' },
+    { value: 'draftOnly', label: t('home.delete.keepEvents'), variant: 'tinted' },
+    { value: 'withEvents', label: t('home.delete.removeEvents'), variant: 'destructive' },
   ];
 }
 
@@ -37,7 +37,7 @@ export function useDeleteDraft(draft, onDeleted) {
     if (scope === null) {
       return;
     }
-    if (scope === 'draft_and_events') {
+    if (scope === 'withEvents') {
       await removeFromCalendar(draft.captureId, [draft.id]);
     }
     await store.captures.updateRecord(draft.captureId, (stored) => deleteDraft(stored, draft.id));

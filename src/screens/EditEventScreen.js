@@ -23,7 +23,7 @@ function EventForm({ title, capture, params: { draftId, occurrenceDate, pickedTi
   }, [pickedTimeZone, setValues]);
 
   const deleteButton = originalDraft && (
-    <DeleteEventButton draft={originalDraft} onDeleted={closeScreen} />
+    <DeleteEventButton draft={editedDraft} onDeleted={closeScreen} />
   );
 
   return (

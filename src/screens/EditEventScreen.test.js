@@ -9,6 +9,7 @@ import {
   renderReview,
   restartApp,
 } from '../testing/renderApp';
+import { saveSelection } from '../testing/savingActions';
 
 async function renderEditEvent(event = buildEvent()) {
   const services = await renderReview({ events: [event] });
@@ -201,8 +202,7 @@ describe('A manual event', () => {
 describe('Deleting an event', () => {
   async function renderSavedEvent() {
     const services = await renderReview({ events: [buildEvent()] });
-    await pressButton(/to Calendar$/);
-    await pressButton('Add 1 event');
+    await saveSelection();
     await pressButton(/^Maths/);
     return services;
   }

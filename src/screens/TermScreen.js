@@ -37,9 +37,9 @@ function TermForm({ capture }) {
         />
       )}
       <TermDatesCard form={form} startTitle={t(`captureOptions.term.${variant}.firstDay`)} />
-      {form.isValid && <TermSummary capture={capture} term={form.values} />}
       <SectionTitle>{t('captureOptions.term.breaks')}</SectionTitle>
       <BreaksCard form={form} />
+      {form.isValid && <TermSummary capture={capture} term={form.values} />}
       {capture.term !== null && (
         <Card>
           <ListRow

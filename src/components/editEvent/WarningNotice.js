@@ -5,13 +5,15 @@ import { confirmDraftWarnings, listConfirmableWarnings } from '../../domain/draf
 import { useUpdateCapture } from '../../hooks/useCapture';
 import { useEventFormatters } from '../../hooks/useEventFormatters';
 import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { NoticeCard } from '../ui/NoticeCard';
 
 /** The warnings of `draft` in words. Confirming them is stored at once, without Save. */
 export function WarningNotice({ draft }) {
   const { t } = useTranslation();
   const { formatWarning } = useEventFormatters();
   const updateCapture = useUpdateCapture(draft.captureId);
-  const confirmableWarnings = listConfirmableWarnings(draft);
+  const messages = listConfirmableWarnings(draft).map(formatWarning);
 
   const confirmAction = {
     label: t('editEvent.confirmWarnings'),
@@ -23,12 +25,18 @@ export function WarningNotice({ draft }) {
       {draft.warnings.includes('title_missing') && (
         <Banner icon={TriangleAlert} message={formatWarning('title_missing')} />
       )}
-      {confirmableWarnings.length > 0 && (
-        <Banner
+      {messages.length === 1 && (
+        <Banner icon={TriangleAlert} message={messages[0]} action={confirmAction} />
+      )}
+      {messages.length > 1 && (
+        <NoticeCard
           icon={TriangleAlert}
-          message={confirmableWarnings.map(formatWarning).join('\n')}
-          action={confirmAction}
-        />
+          tone="warning"
+          title={t('editEvent.warningCount', { count: messages.length })}
+          message={messages.join('\n')}
+        >
+          <Button variant="raised" size="small" {...confirmAction} />
+        </NoticeCard>
       )}
     </>
   );

@@ -1,10 +1,12 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useShowDialog } from '../../context/DialogContext';
 import { getSlotKind } from '../../domain/schedule/slots';
 import { useEventFormatters } from '../../hooks/useEventFormatters';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { spacing } from '../../theme/metrics';
 import { FormRow } from '../form/FormRow';
 import { RowButton } from '../form/RowButton';
 import { DateTimeField } from '../ui/DateTimeField';
@@ -66,12 +68,14 @@ export function SlotRow({ slot, errorCode, clearAction, onStartChange, onChange,
         />
       )}
       {status === 'unknown' ? (
-        <TextButton
-          variant="secondary"
-          label={notWorkingLabel}
-          aria-label={t('common.labelledValue', { label: name, value: notWorkingLabel })}
-          onPress={() => onChange(null)}
-        />
+        <View style={styles.notWorkingButton}>
+          <TextButton
+            variant="secondary"
+            label={notWorkingLabel}
+            aria-label={t('common.labelledValue', { label: name, value: notWorkingLabel })}
+            onPress={() => onChange(null)}
+          />
+        </View>
       ) : (
         <RowButton
           icon={Ellipsis}
@@ -82,3 +86,7 @@ export function SlotRow({ slot, errorCode, clearAction, onStartChange, onChange,
     </FormRow>
   );
 }
+
+const styles = StyleSheet.create({
+  notWorkingButton: { marginRight: -spacing.md },
+});

@@ -1,14 +1,13 @@
 import CircleX from 'lucide-react-native/icons/circle-x';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '../../context/LocaleContext';
 import { addBreak, moveDateRange, removeBreak, replaceBreak } from '../../domain/schedule/termForm';
-import { DateRow } from '../form/DateRow';
 import { FormRow } from '../form/FormRow';
 import { RowButton } from '../form/RowButton';
 import { Card } from '../ui/Card';
 import { DateTimeField } from '../ui/DateTimeField';
+import { AddBreakRow } from './AddBreakRow';
 
 function BreakRow({ number, dateRange, errorCode, onChange, onRemove }) {
   const { t } = useTranslation();
@@ -55,13 +54,9 @@ export function BreaksCard({ form }) {
           onRemove={() => setValues(removeBreak(values, index))}
         />
       ))}
-      <DateRow
-        icon={Plus}
-        title={t('captureOptions.term.break.add')}
-        value={null}
-        initialValue={values.breaks.at(-1)?.endDate ?? values.startDate ?? today}
-        placeholder={t('captureOptions.term.chooseDate')}
-        onChange={(date) => setValues(addBreak(values, date))}
+      <AddBreakRow
+        initialDate={values.breaks.at(-1)?.endDate ?? values.startDate ?? today}
+        onAdd={(date) => setValues(addBreak(values, date))}
       />
     </Card>
   );

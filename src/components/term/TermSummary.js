@@ -6,6 +6,9 @@ import { useLocale } from '../../context/LocaleContext';
 import { summarizeTerm } from '../../domain/schedule/termForm';
 import { Banner } from '../ui/Banner';
 import { NoticeCard } from '../ui/NoticeCard';
+import { WeekBars } from './WeekBars';
+
+const MAX_BAR_COUNT = 53;
 
 /** Shows the classes that a valid `term` gives the capture. */
 export function TermSummary({ capture, term }) {
@@ -28,6 +31,10 @@ export function TermSummary({ capture, term }) {
         range: formatDateRange(summary.dateRange.startDate, summary.dateRange.endDate),
         count: summary.breakOccurrenceCount,
       })}
-    />
+    >
+      {summary.weeklyCounts.length <= MAX_BAR_COUNT && (
+        <WeekBars occurrenceCounts={summary.weeklyCounts} />
+      )}
+    </NoticeCard>
   );
 }

@@ -59,6 +59,7 @@ export function TimeZonePicker({ selectedZone, hint, onSelect }) {
           <CardItem isFirst={index === 0} isLast={index === options.length - 1}>
             <TimeZoneRow
               option={item}
+              query={query}
               epochMs={epochMs}
               isSelected={item.timeZone === selectedZone}
               onSelect={() => onSelect(item.timeZone)}

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../context/LocaleContext';
-import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { radii } from '../../theme/metrics';
 import { Text } from './Text';
+import { ThemedDateTimePicker } from './ThemedDateTimePicker';
 import { Touchable } from './Touchable';
 
 /**
@@ -23,9 +23,8 @@ export function DateTimeField({
   onChange,
 }) {
   const { t } = useTranslation();
-  const { DateTimePicker } = useServices();
-  const { colors, colorScheme } = useTheme();
-  const { formatTime, formatWeekdayDate, uses24HourClock } = useLocale();
+  const { colors } = useTheme();
+  const { formatTime, formatWeekdayDate } = useLocale();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const formatValue = mode === 'date' ? formatWeekdayDate : formatTime;
@@ -48,21 +47,16 @@ export function DateTimeField({
           <Text
             color={hasError ? 'error' : validColor}
             weight={hasError ? 'semibold' : 'regular'}
-            style={styles.value}
+            style={[styles.value, mode === 'time' && styles.time]}
           >
             {text}
           </Text>
         </View>
       </Touchable>
       {isPickerOpen && (
-        <DateTimePicker
+        <ThemedDateTimePicker
           mode={mode}
           value={value ?? initialValue}
-          uses24HourClock={uses24HourClock}
-          accentColor={colors.accent}
-          backgroundColor={colors.card}
-          colorScheme={colorScheme}
-          doneLabel={t('common.done')}
           onChange={onChange}
           onClose={() => setIsPickerOpen(false)}
         />
@@ -75,4 +69,5 @@ const styles = StyleSheet.create({
   target: { justifyContent: 'center' },
   pill: { paddingHorizontal: 10, paddingVertical: 5, borderRadius: radii.tile },
   value: { fontSize: 15 },
+  time: { fontVariant: ['tabular-nums'] },
 });

@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   labels: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
-  multilineLabels: { flexBasis: '50%' },
+  multilineLabels: { flexBasis: '30%' },
   trailing: {
     flexShrink: 1,
     flexDirection: 'row',

@@ -1,9 +1,10 @@
-import { buildDraft, buildPendingCapture } from '../../testing/domainFixtures';
+import { buildDraft, buildPendingCapture, buildTerm } from '../../testing/domainFixtures';
 import {
   createFormValues,
   getFormValues,
   setFormAllDay,
   setFormDateSkipped,
+  setFormRepeat,
   setFormStart,
   validateForm,
 } from './form';
@@ -32,6 +33,11 @@ describe('validateForm', () => {
       'untilDate < startDate',
       { repeat: 'daily', untilDate: '2027-01-10' },
       { untilDate: 'until_before_start' },
+    ],
+    [
+      'an untilDate over 10 years away',
+      { repeat: 'daily', untilDate: '2207-01-10' },
+      { untilDate: 'range_too_long' },
     ],
     ['an unused untilDate', { untilDate: '2027-01-10' }, {}],
     ['long notes', { notes: 'a'.repeat(4001) }, { notes: 'notes_too_long' }],
@@ -87,5 +93,19 @@ describe('form values', () => {
     const values = { ...VALUES, skippedDates: ['2027-01-18', '2027-01-25'] };
 
     expect(setFormDateSkipped(values, '2027-01-18', isSkipped).skippedDates).toEqual(expected);
+  });
+});
+
+describe('setFormRepeat', () => {
+  it.each([
+    [{}, 'weekly', '2027-02-05'],
+    [{}, 'daily', null],
+    [{ startDate: '2027-03-01' }, 'weekly', null],
+    [{ repeat: 'weekly' }, 'biweekly', null],
+    [{ untilDate: '2027-01-25' }, 'weekly', '2027-01-25'],
+  ])('given %j and repeat=%s, sets untilDate=%s', (changedValues, repeat, expected) => {
+    const values = setFormRepeat({ ...VALUES, ...changedValues }, repeat, buildTerm());
+
+    expect(values.untilDate).toBe(expected);
   });
 });

@@ -60,18 +60,24 @@ function findPeriodTimes(slots, periodNumber) {
   return slots.find(({ code }) => Number(code) === periodNumber)?.times ?? null;
 }
 
-/** Repeats the length of the previous period, and the gap before it. Returns null without one. */
+/** Returns the latest short gap between two consecutive periods of `slots`, or the default. */
+function getRepeatingGapMinutes(slots) {
+  const gaps = slots.flatMap(({ code, times }) => {
+    const previous = findPeriodTimes(slots, Number(code) - 1);
+    return previous && times ? [countMinutesBetweenTimes(previous.endTime, times.startTime)] : [];
+  });
+  const shortGaps = gaps.filter((gap) => gap >= 0 && gap <= MAX_REPEATING_GAP_MINUTES);
+  return shortGaps.at(-1) ?? DEFAULT_GAP_MINUTES;
+}
+
+/** Follows the previous period with the same length. Returns null if that has no times. */
 function estimatePeriodTimes(periodNumber, earlierSlots) {
   const previous = findPeriodTimes(earlierSlots, periodNumber - 1);
   if (previous === null) {
     return null;
   }
-  const beforePrevious = findPeriodTimes(earlierSlots, periodNumber - 2);
-  const lastGap =
-    beforePrevious && countMinutesBetweenTimes(beforePrevious.endTime, previous.startTime);
-  const isRepeating = lastGap !== null && lastGap >= 0 && lastGap <= MAX_REPEATING_GAP_MINUTES;
-  const gapMinutes = isRepeating ? lastGap : DEFAULT_GAP_MINUTES;
-  return moveTimes(previous, addMinutesToTime(previous.endTime, gapMinutes));
+  const startTime = addMinutesToTime(previous.endTime, getRepeatingGapMinutes(earlierSlots));
+  return moveTimes(previous, startTime);
 }
 
 function createSlot(code, values, earlierSlots) {

@@ -1,6 +1,15 @@
 /** The values of the Term form are a term whose `startDate` may still be null. */
 
-import { addDays, countDaysBetween, getDatePart, getEnclosingDateRange } from '../dates';
+import { groupBy } from '../collections';
+import {
+  addDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getDatePart,
+  getEnclosingDateRange,
+  getWeekStartDate,
+  listDatesInRange,
+} from '../dates';
 import { isUnboundedSeries, listOccurrenceDates } from './occurrences';
 import { exceedsMaxSeriesLength } from './recurrence';
 import { hasWeekNumberDrafts, listTermDrafts, setTerm } from './term';
@@ -72,6 +81,14 @@ function listTermOccurrenceDates(capture, term) {
   );
 }
 
+/** Counts `dates` in each week from the first to the last, including weeks without any. */
+function countDatesByWeek(dates) {
+  const datesByWeek = groupBy(dates, getWeekStartDate);
+  const weekRange = getEnclosingDateRange([...datesByWeek.keys()]);
+  const weekStartDates = weekRange === null ? [] : listDatesInRange(weekRange, DAYS_PER_WEEK);
+  return weekStartDates.map((date) => datesByWeek.get(date)?.length ?? 0);
+}
+
 /** Returns what a valid `term` leads to, or null if neither it nor some series has a last day. */
 export function summarizeTerm(capture, term) {
   if (term.endDate === null && listTermDrafts(setTerm(capture, term)).some(isUnboundedSeries)) {
@@ -83,5 +100,6 @@ export function summarizeTerm(capture, term) {
     occurrenceCount: dates.length,
     breakOccurrenceCount: datesWithoutBreaks.length - dates.length,
     dateRange: getEnclosingDateRange(dates),
+    weeklyCounts: countDatesByWeek(dates),
   };
 }

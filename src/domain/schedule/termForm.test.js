@@ -37,12 +37,13 @@ describe('validateTerm', () => {
 
 describe('summarizeTerm', () => {
   it('counts the occurrences inside and outside the breaks', () => {
-    const term = buildTerm({ breaks: [{ startDate: '2027-01-11', endDate: '2027-01-15' }] });
+    const term = buildTerm({ breaks: [{ startDate: '2027-01-18', endDate: '2027-01-22' }] });
 
     expect(summarizeTerm(buildCapture([buildWeeklyEvent()]), term)).toEqual({
       occurrenceCount: 3,
       breakOccurrenceCount: 1,
-      dateRange: { startDate: '2027-01-18', endDate: '2027-02-01' },
+      dateRange: { startDate: '2027-01-11', endDate: '2027-02-01' },
+      weeklyCounts: [1, 0, 1, 1],
     });
   });
 
