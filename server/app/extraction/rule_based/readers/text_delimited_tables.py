@@ -9,6 +9,7 @@ from app.extraction.rule_based.readers.text_markup import is_rule
 from app.extraction.rule_based.readers.text_table_format import Rows
 
 _PIPE = re.compile(r"(?<!\\)[|｜│┃║]")
+_NUMBER = re.compile(r"\d+")
 _HEADER_AND_BODY_SECTION_COUNT = 2
 _MAX_QUOTED_ROW_LINE_COUNT = 40
 _MAX_HEADER_WORD_COUNT = 4
@@ -90,6 +91,10 @@ def _join_wrapped_row(line_rows: Rows) -> list[str]:
 
 
 def _is_header(row: list[str]) -> bool:
+    """Accept short words, or a name followed by dates of one form."""
+    later_cell_forms = {_NUMBER.sub("0", cell) for cell in row[1:]}
+    if len(row) >= _MIN_HEADERLESS_COLUMN_COUNT and len(later_cell_forms) == 1:
+        return True
     # The byte count admits fewer Chinese characters than Latin letters.
     return all(
         len(cell.encode(errors="replace")) <= _MAX_HEADER_BYTE_COUNT

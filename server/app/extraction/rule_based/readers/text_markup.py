@@ -28,7 +28,7 @@ _LINE_PREFIX = re.compile(
 )
 _MARKUP_CHARACTER = re.compile(r"[\[`<*_~&\\]")
 _LINE_BREAK_TAG = re.compile(r"</?(?:br|li)\s?/?>", re.IGNORECASE)
-_HTML_COMMENT = re.compile(r"<!--(?:(?!<!--).)*?-->", re.DOTALL)
+_COMMENT = re.compile(r"\Asep=.\n|<!--(?:(?!<!--).)*?-->", re.DOTALL)
 _HTML_ENTITY = re.compile(r"&#?\w{2,8};")
 
 # Each match is replaced by its `text` group. Bounded repetition keeps the cost linear.
@@ -56,7 +56,8 @@ def is_rule(text: str) -> bool:
 
 
 def remove_comments(text: str) -> str:
-    return _HTML_COMMENT.sub("", text)
+    """Remove HTML comments, and the "sep=," line with which Excel may start a CSV file."""
+    return _COMMENT.sub("", text)
 
 
 def remove_inline_markup(text: str) -> str:

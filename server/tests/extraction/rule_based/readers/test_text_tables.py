@@ -25,6 +25,7 @@ def read_blocks(text):
         "│ Day │ Time │ Class │\n├──┼──┼──┤\n│ Mon │ │ Art club │",
         "Day\tTime\tClass\n\nMon\t\tArt club",
         'Day,Time,Class\r\nMon,,"Art club"',
+        "sep=,\nDay,Time,Class\nMon,,Art club",
         "Day; Time; Class\nMon; ; Art club",
         "Day，Time，Class\nMon，，Art club",
         "Day   Time   Class\nMon          Art club",
@@ -72,6 +73,10 @@ def test_single_spaces_separate_cells_below_a_header_of_days():
     assert read_blocks("Name Mon Tue Wed\nAnn Lee D OFF N") == [
         [["Name", "Mon", "Tue", "Wed"], ["Ann Lee", "D", "OFF", "N"]]
     ]
+
+
+def test_header_of_dates_may_have_spaces_after_its_commas():
+    assert read_blocks("Name, 1/2, 2/2\nAmy, D, N") == [[["Name", "1/2", "2/2"], ["Amy", "D", "N"]]]
 
 
 def test_padded_title_row_is_a_line():

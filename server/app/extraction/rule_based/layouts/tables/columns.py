@@ -4,11 +4,15 @@ import re
 from dataclasses import dataclass, replace
 from itertools import pairwise
 
+from app.extraction.rule_based.description import read_location
 from app.extraction.rule_based.fields.locations import is_location
 from app.extraction.rule_based.layouts.tables.cells import MatrixCell
+from app.extraction.rule_based.layouts.tables.column_fields import (
+    classify_column,
+    classify_timing_cells,
+)
 from app.extraction.rule_based.layouts.tables.entries import is_vacant
 from app.extraction.rule_based.layouts.tables.field_values import (
-    read_field_timing,
     read_header_time_zone,
 )
 from app.extraction.rule_based.layouts.tables.fields import (
@@ -23,15 +27,9 @@ from app.extraction.rule_based.layouts.tables.matrix import (
     has_majority,
     list_filled_cells,
 )
-from app.extraction.rule_based.timing import Timing
 
 _SAMPLE_ROW_COUNT = 40
 _VERSUS_PATTERN = re.compile(r"vs?\.?|[-–]", re.IGNORECASE)
-_IDENTIFIER_PATTERN = re.compile(r"[A-Z]{2,6}[ -]?\d{3}\S*")
-# Credits, prices and section codes, which the grammar may read as times: "4.00", "6H30".
-_QUANTITY_PATTERN = re.compile(r"\d+[.A-Z]\d+")
-# Values of these fields resemble times and dates: room 2.15, a duration of 1:30.
-_HEADER_ONLY_FIELDS = (Field.LOCATION, Field.DURATION, Field.NOTES, Field.INDEX, Field.CODE)
 
 
 @dataclass(frozen=True, eq=False)
@@ -52,7 +50,7 @@ def identify_columns(header: Row, rows: Matrix) -> list[Column]:
         cells = list_filled_cells(row[index] for row in sample_rows)
         sample_cells = [cell for cell in cells if not is_vacant(cell.label)]
         header_field = classify_header(header_cell.label)
-        field = _choose_field(header_cell, header_field, sample_cells)
+        field = classify_column(header_cell, header_field, sample_cells)
         columns.append(Column(index, header_cell, field, field is header_field, sample_cells))
     columns = _demote_secondary_timings(_mark_range_ends(columns))
     columns = _mark_tracks(_mark_teams(columns, sample_rows), sample_rows)
@@ -74,46 +72,6 @@ def list_occasion_columns(columns: list[Column]) -> list[Column]:
     return []
 
 
-def _choose_field(header: MatrixCell, header_field: Field, cells: list[MatrixCell]) -> Field:
-    if header_field in _HEADER_ONLY_FIELDS:
-        return header_field
-    has_numbers = has_majority(cells, lambda cell: cell.label.isdecimal())
-    if header_field is Field.WEEKDAY and has_numbers and header.label.isascii():
-        # Numbers under 星期 are weekdays, but numbers under "Day" count the days.
-        return Field.INDEX
-    if header_field in TIMING_FIELDS:
-        has_values = any(
-            cell.month or read_field_timing(cell, header_field) != Timing() for cell in cells
-        )
-        return header_field if has_values else Field.NOTES
-    if header_field is Field.SUBJECT and has_majority(cells, _is_identifier):
-        return Field.CODE
-    if header.text and all(_QUANTITY_PATTERN.fullmatch(cell.label) for cell in cells):
-        return header_field
-    is_meeting_pattern = has_majority(
-        cells, lambda cell: cell.timing.has_day and cell.timing.has_time
-    )
-    if is_meeting_pattern or has_majority(cells, lambda cell: cell.has_only_tokens):
-        return _classify_content(cells) or header_field
-    return header_field
-
-
-def _is_identifier(cell: MatrixCell) -> bool:
-    return _IDENTIFIER_PATTERN.fullmatch(cell.label) is not None
-
-
-def _classify_content(cells: list[MatrixCell]) -> Field | None:
-    if has_majority(cells, lambda cell: cell.timing.date):
-        return Field.DATE
-    if has_majority(cells, lambda cell: cell.timing.has_time):
-        return Field.TIME
-    if has_majority(cells, lambda cell: cell.timing.has_day or cell.timing.has_time):
-        return Field.WEEKDAY
-    if has_majority(cells, lambda cell: cell.timing.week_numbers):
-        return Field.WEEKS
-    return Field.MONTH if has_majority(cells, lambda cell: cell.month) else None
-
-
 def _mark_range_ends(columns: list[Column]) -> list[Column]:
     marked_columns = list(columns)
     filled_columns = [column for column in columns if column.sample_cells]
@@ -128,7 +86,7 @@ def _is_range_end(previous_column: Column, column: Column, *, has_titles: bool) 
     """Detect the second of two adjacent date or time columns that no header calls "End"."""
     if column.field not in (Field.DATE, Field.TIME) or previous_column.field not in TIMING_FIELDS:
         return False
-    if _classify_column(column) is not _classify_column(previous_column):
+    if _classify_values(column) is not _classify_values(previous_column):
         return False
     if column.header.text in ("", previous_column.header.text):
         return True
@@ -145,21 +103,22 @@ def _demote_secondary_timings(columns: list[Column]) -> list[Column]:
     """Make notes of a second column of one field, such as "Due" beside "Date"."""
     occasion_columns = list_occasion_columns(columns)
     timing_columns = select_columns(columns, *TIMING_FIELDS)
+    has_start_column = bool(select_columns(columns, Field.START))
     primary_columns: dict[tuple[Field, Field], Column] = {}
     marked_columns = list(columns)
     for column in sorted(timing_columns, key=lambda column: not column.is_named):
         role = Field.END if column.field is Field.END else Field.START
-        is_primary = primary_columns.setdefault((role, _classify_column(column)), column) is column
-        has_no_start = column.field is Field.END and column is timing_columns[0]
+        is_primary = primary_columns.setdefault((role, _classify_values(column)), column) is column
+        has_no_start = role is Field.END and column is timing_columns[0] and not has_start_column
         if has_no_start or not (is_primary or column in occasion_columns):
             marked_columns[column.index] = replace(column, field=Field.NOTES)
     return marked_columns
 
 
-def _classify_column(column: Column) -> Field:
+def _classify_values(column: Column) -> Field:
     """Return what a timing column holds, since "Start" and 时间 may head dates or times."""
     if column.field in (Field.START, Field.END, Field.TIME, Field.WEEKDAY, Field.WEEKS):
-        return _classify_content(column.sample_cells) or column.field
+        return classify_timing_cells(column.sample_cells) or column.field
     return column.field
 
 
@@ -190,7 +149,7 @@ def _mark_unlabelled_location(columns: list[Column]) -> list[Column]:
         return columns
     for candidate in candidates:
         if not candidate.header.text and has_majority(
-            candidate.sample_cells, lambda cell: is_location(cell.label)
+            candidate.sample_cells, lambda cell: read_location(cell.label)
         ):
             return [replace(c, field=Field.LOCATION) if c is candidate else c for c in columns]
     return columns

@@ -20,6 +20,7 @@ from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.extraction.rule_based.tokens.weekdays import (
     CHINESE_SUFFIXES,
     CHINESE_WEEK,
+    CHINESE_WEEKDAY,
     DAYS_PER_WEEK,
     ENGLISH_PREFIXES,
     parse_day_code,
@@ -35,6 +36,7 @@ _MIN_SEQUENCE_LENGTH = 5
 _MIN_CONSECUTIVE_SHARE = 0.8
 _MAX_WEEKDAY_ANNOTATION_LENGTH = 24
 _MAX_DATE_ANNOTATION_LENGTH = 2
+_WEEKDAY_AND_DATE_PATTERN = compile_pattern(rf"({CHINESE_WEEKDAY})[ (（]*(\d\d?)[-.](\d\d?)[)）]?")
 # Recognition often drops the single stroke of 一, or reads it as a dash.
 _MISREAD_MONDAY_PATTERN = compile_pattern(rf"{CHINESE_WEEK}[-–—_]?")
 
@@ -54,8 +56,9 @@ def read_weekday_row(row: Row) -> DayRow:
 def read_date_row(row: Row, context: TableContext) -> DayRow:
     days = {}
     for cell in list_filled_cells(row):
-        if is_date_label(cell):
-            days[cell] = Timing(date=cell.timing.date, weekdays=cell.timing.weekdays)
+        date_cell = _slash_month_and_day(cell)
+        if is_date_label(date_cell):
+            days[cell] = Timing(date=date_cell.timing.date, weekdays=date_cell.timing.weekdays)
         elif date := read_day_counter(cell, context):
             days[cell] = Timing(date=date)
     return _build_day_row(row, days)
@@ -87,6 +90,12 @@ def is_date_label(cell: MatrixCell) -> bool:
     if getattr(timing.date, "weekday", None) is None:
         return letter_count <= _MAX_DATE_ANNOTATION_LENGTH
     return letter_count <= _MAX_WEEKDAY_ANNOTATION_LENGTH
+
+
+def _slash_month_and_day(cell: MatrixCell) -> MatrixCell:
+    """In a header, "周一 03-01" is a date, where a sentence would mean a range of hours."""
+    match = _WEEKDAY_AND_DATE_PATTERN.fullmatch(cell.label)
+    return replace(cell, text=f"{match[1]} {match[2]}/{match[3]}") if match else cell
 
 
 def _build_day_row(row: Row, days: dict[MatrixCell, Timing]) -> DayRow:

@@ -19,6 +19,7 @@ from app.extraction.rule_based.layouts.tables.day_rows import (
     read_day_number_row,
     read_weekday_row,
 )
+from app.extraction.rule_based.layouts.tables.fields import Field, classify_header
 from app.extraction.rule_based.layouts.tables.matrix import (
     EMPTY_CELL,
     Matrix,
@@ -60,7 +61,7 @@ class DaySection:
 
 
 def find_day_sections(matrix: Matrix, context: TableContext) -> list[DaySection]:
-    matrix = _restore_corner(matrix)
+    matrix = _move_time_column_first(_restore_corner(matrix))
     sections: list[DaySection] = []
     row_index = 0
     while row_index < len(matrix) and (sections or row_index <= MAX_CAPTION_ROW_COUNT):
@@ -90,6 +91,17 @@ def _restore_corner(matrix: Matrix) -> Matrix:
     has_labels = has_majority(rows, lambda row: row[0].text and not row[0].timing.has_day)
     is_shifted = filled_count == len(header) - 1 and has_labels
     return [[EMPTY_CELL, *header[:-1]], *rows] if is_shifted else matrix
+
+
+def _move_time_column_first(matrix: Matrix) -> Matrix:
+    """Move a time axis that is between or after the days."""
+    header = matrix[0]
+    if not header[0].timing.has_day:
+        return matrix
+    for index, cell in enumerate(header):
+        if not cell.tokens and classify_header(cell.label) in (Field.TIME, Field.PERIOD):
+            return [[row[index], *row[:index], *row[index + 1 :]] for row in matrix]
+    return matrix
 
 
 def _read_header(

@@ -28,8 +28,8 @@ from app.extraction.rule_based.layouts.tables.row_list import parse_row_list
 from app.extraction.rule_based.layouts.tables.time_axis import read_slots
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
-# Enough for a row on each day of a year, and several times what a response can hold.
-_MAX_ROW_COUNT = 400
+# Rows or columns: one for each day of a year, and several times what a response can hold.
+_MAX_AXIS_LENGTH = 400
 # A table with such a title is the programme of one occasion, although it names only weekdays.
 _ONE_OFF_TITLE_PATTERN = compile_pattern(r"""
     \b(?:keynote|banquet|(?:opening|closing)[ ](?:ceremon\w+|remarks|session))\b | [开闭]幕
@@ -39,13 +39,14 @@ _ONE_OFF_TITLE_PATTERN = compile_pattern(r"""
 def parse_table(table: Table, context: TableContext) -> RawSchedule | None:
     """Return None if `table` is of no known family, so that its rows can be read as lines."""
     matrix = build_matrix(table)
-    has_columns = bool(matrix) and len(matrix[0]) > 1
-    schedule = _parse_matrix(matrix[:_MAX_ROW_COUNT], context) if has_columns else None
+    if not matrix or len(matrix[0]) == 1:
+        return None
+    schedule = _parse_matrix([row[:_MAX_AXIS_LENGTH] for row in matrix[:_MAX_AXIS_LENGTH]], context)
     if schedule is None:
         return None
     if any(_ONE_OFF_TITLE_PATTERN.search(event.title or "") for event in schedule.events):
         schedule = replace(schedule, events=tuple(map(_remove_weekly_repeat, schedule.events)))
-    return replace(schedule, is_truncated=len(matrix) > _MAX_ROW_COUNT)
+    return replace(schedule, is_truncated=max(len(matrix), len(matrix[0])) > _MAX_AXIS_LENGTH)
 
 
 def _parse_matrix(matrix: Matrix, context: TableContext) -> RawSchedule | None:

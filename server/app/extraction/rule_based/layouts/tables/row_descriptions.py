@@ -92,13 +92,21 @@ def _choose_title_columns(
         if title_columns := select_columns(worded_columns, field):
             return _prepend_course_code(row, worded_columns, title_columns[0])
     if title_columns := select_columns(columns, *TITLE_FIELDS):
-        # A talk without a title yet is known by its speaker.
-        is_dated_row = select_columns(columns, *TIMING_FIELDS)[0].index < title_columns[0].index
-        return select_columns(worded_columns, Field.PERSON)[:1] if is_dated_row else []
+        is_programme = select_columns(columns, *TIMING_FIELDS)[0].index < title_columns[0].index
+        return _select_speaker_columns(row, worded_columns)[:1] if is_programme else []
     unknown_columns = select_columns(worded_columns, Field.UNKNOWN)
     if unknown_columns and not unknown_columns[0].header.text:
         return select_columns(columns[unknown_columns[0].index :], Field.UNKNOWN)
     return (unknown_columns or select_columns(worded_columns, Field.PERSON, Field.NOTES))[:1]
+
+
+def _select_speaker_columns(row: Row, columns: list[Column]) -> list[Column]:
+    """A talk without a title is known by its speaker, but not by an audience that rows share."""
+    return [
+        column
+        for column in select_columns(columns, Field.PERSON)
+        if sum(cell.text == row[column.index].text for cell in column.sample_cells) <= 1
+    ]
 
 
 def _is_wording(cell: MatrixCell) -> bool:

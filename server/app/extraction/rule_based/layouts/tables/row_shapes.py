@@ -10,10 +10,33 @@ from app.extraction.rule_based.layouts.tables.matrix import (
     list_filled_cells,
     transpose_matrix,
 )
+from app.extraction.rule_based.tokens.weekdays import ENGLISH_PREFIXES, WORKING_DAYS, parse_day_code
+
+_MARKS = ("", "x", "X", "Y", "✓", "✔", "√", "●", "•")
 
 
 def normalize_rows(matrix: Matrix) -> Matrix:
-    return [line_row for row in _join_stacked_dates(matrix) for line_row in _split_listed_row(row)]
+    rows = _join_stacked_dates(_join_weekday_marks(matrix))
+    return [line_row for row in rows for line_row in _split_listed_row(row)]
+
+
+def _join_weekday_marks(matrix: Matrix) -> Matrix:
+    """Replace the columns of ticks under "M", "T", "W" with one column that names the days."""
+    header, *rows = matrix
+    day_names = {}
+    for index, cell in enumerate(header):
+        weekdays = cell.timing.weekdays or parse_day_code(cell.label)
+        if weekdays and all(row[index].text in (*_MARKS, cell.text) for row in rows):
+            day_names[index] = ENGLISH_PREFIXES[weekdays[0]].title()
+    if len(day_names) < len(WORKING_DAYS):
+        return matrix
+    texts = [
+        ", ".join(name for index, name in day_names.items() if row[index].text) for row in rows
+    ]
+    return [
+        [*(cell for index, cell in enumerate(row) if index not in day_names), MatrixCell(text)]
+        for row, text in zip(matrix, ["Days", *texts], strict=True)
+    ]
 
 
 def _join_stacked_dates(matrix: Matrix) -> Matrix:
@@ -32,8 +55,14 @@ def _split_listed_row(row: Row) -> Matrix:
     if sum("\n" in cell.text for cell in list_filled_cells(row)) <= 1:
         return [row]
     cell_lines = [split_cell_lines(cell) for cell in row]
-    line_count = next((len(lines) for lines in cell_lines if _is_timing_list(lines)), 0)
-    if sum(len(lines) == line_count for lines in cell_lines) <= 1:
+    timing_lines = next(filter(_is_timing_list, cell_lines), [])
+    line_count = len(timing_lines)
+    listed_cell_count = sum(len(lines) == line_count for lines in cell_lines)
+    # Two lone times beside one wrapped title are the start and the end of one event.
+    may_be_range = line_count == 2 and not any(
+        line.timing.date or line.timing.end_time for line in timing_lines
+    )
+    if listed_cell_count <= (2 if may_be_range else 1):
         return [row]
     columns = [
         lines if len(lines) == line_count else [cell] * line_count
@@ -43,10 +72,6 @@ def _split_listed_row(row: Row) -> Matrix:
 
 
 def _is_timing_list(lines: list[MatrixCell]) -> bool:
-    """Two lone times are the start and the end of one event."""
     if len(lines) == 1 or any(line.remainder for line in lines):
         return False
-    if all(line.timing.date for line in lines):
-        return True
-    is_range = len(lines) == 2 and lines[0].timing.end_time is None
-    return all(line.timing.start_time for line in lines) and not is_range
+    return all(line.timing.date for line in lines) or all(line.timing.start_time for line in lines)

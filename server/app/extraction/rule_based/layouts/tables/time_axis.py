@@ -13,7 +13,12 @@ from app.extraction.rule_based.layouts.tables.field_values import (
     read_field_timing,
 )
 from app.extraction.rule_based.layouts.tables.fields import Field, classify_header
-from app.extraction.rule_based.layouts.tables.matrix import EMPTY_CELL, Row, list_filled_cells
+from app.extraction.rule_based.layouts.tables.matrix import (
+    EMPTY_CELL,
+    Row,
+    has_majority,
+    list_filled_cells,
+)
 from app.extraction.rule_based.layouts.tables.time_arithmetic import (
     add_minutes,
     resolve_half_day,
@@ -146,9 +151,10 @@ def _fill_end_times(slots: list[Slot]) -> list[Slot]:
     starts = [slot.timing.start_time for slot in slots]
     gaps = [subtract_times(end, start) if start and end else 0 for start, end in pairwise(starts)]
     usual_gap = median_low([gap for gap in gaps if gap > 0] or [0])
+    is_regular = has_majority(gaps, lambda gap: gap == usual_gap)
     filled_slots = []
     for slot, start, gap in zip(slots, starts, [*gaps, 0], strict=True):
-        precedes_break = gap >= 2 * usual_gap and gaps.count(usual_gap) * 2 > len(gaps)
+        precedes_break = gap > _MAX_SLOT_MINUTES or (is_regular and gap >= 2 * usual_gap)
         length = usual_gap if gap <= 0 or precedes_break else gap
         if start and slot.timing.end_time is None and 0 < length <= _MAX_SLOT_MINUTES:
             slot = replace(slot, timing=replace(slot.timing, end_time=add_minutes(start, length)))

@@ -13,6 +13,8 @@ FIELDS = ("title", "date", "start_time", "end_time")
     [
         "Time | Mon | Tue\n9:00-10:00 | Art | Free\n10:00-11:00 | - | Music",
         "Day | 9:00-10:00 | 10:00-11:00\nMon | Art | -\nTue | Free | Music",
+        "Mon | Tue | Time\nArt | | 9:00-10:00\n | Music | 10:00-11:00",
+        "Mon | Tue\n9:00-10:00 | Art |\n10:00-11:00 | | Music",
         "Time | M | T\n9-10 | Art |\n10-11 | | Music",
         "时间 | 星 期 一 | 星//期//二\n9:00//10:00 | Art |\n10:00//11:00 | | Music",
         "Time | Mon | Tue\n9am | Art |\n10am | | Music",
@@ -147,6 +149,7 @@ def test_row_label_titles_cells_that_hold_only_times():
         "Monday | Wednesday\n- | 1/20: Pointers",
         "Time | Mon 18 Jan | Wed 20 Jan\n9:00 | | Pointers",
         "Time | Mon | Wed\n: | 18 Jan | 20 Jan\n9:00 | | Pointers",
+        "节次 | 周一 01-18 | 周三 01-20\n9:00 | | Pointers",
         "Week of 18 Jan | Mon | Wed\n9:00 | | Pointers",
     ],
 )

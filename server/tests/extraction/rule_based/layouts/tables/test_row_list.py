@@ -19,6 +19,8 @@ DAY_TIMING = Timing(date=CalendarDate(15, 3, 2027))
     [
         "Date | Time | Exam | Room\n15 March | 9:00-10:30 | Biology | Hall 2",
         "Venue | Paper | Date | Start | End\nHall 2 | Biology | 15 March | 9:00 | 10:30",
+        "End | Paper | Date | Start | Room\n10:30 | Biology | 15 March | 9:00 | Hall 2",
+        "Date | Time | Length | Paper | Room\n15 March | 9am | 1:30 | Biology | Hall 2",
         "Date | Start | Duration | Paper | Room\n15 March | 0900 | 1h 30m | Biology | Hall 2",
         "科目 | 考试时间 | 考场\nBiology | 2027-03-15 09:00-10:30 | Hall 2",
         "日期 | 时间 | 内容 | 地点\n3.15 | 9:00//10:30 | Biology | Hall 2",
