@@ -32,7 +32,8 @@ GENERIC_HEADING_PATTERN = compile_pattern(r"""
     (?:(?:my|your|our|the|full|weekly|daily|upcoming|important|key|event|class|course|work)[ ]){0,3}
     (?: schedule | timetable | agenda | program(?:me)? | calendar | itinerary | events | dates
     | notice
-        | announcement | reminder | invitation | details | week | plans? | fixtures | times )
+        | circular | memo | announcement | reminder | invitation | details | week | plans?
+        | fixtures | times )
     | (?:notice|skip)[ ]to[ ].{1,30} | .{0,20}confirmation
     | (?:hi|hello|hey|dear)\b.{0,30} | save[ ]the[ ]date | you(?:['’]re|[ ]are)[ ]invited(?:[ ]to)?
     | (?:please[ ])?join[ ]us(?:[ ]for)?
@@ -42,6 +43,10 @@ GENERIC_HEADING_PATTERN = compile_pattern(r"""
 CLASS_BREAK_PATTERN = compile_pattern(
     r"\b(?:no[ ](?:class|lecture)|holiday|break\b|recess|half.term)|[放寒暑]假|停课"
 )
+INSTITUTION_PATTERN = compile_pattern(r"""
+    \b(?:university|college|school|institute|department|faculty|council|association)\b
+    | (?:[大中小]学|学院|公司|委员会)(?:文件)?$
+""")
 DAY_OFF_PATTERN = compile_pattern(r"""
     (?:day[ ])?off | closed | rest(?:[ ]day)? | not[ ](?:scheduled|working|available) | unavailable
     | no[ ](?:shifts?|events?)(?:[ ]\w+)? | 休息? | 无课?
@@ -60,6 +65,10 @@ def is_course_heading(text: str) -> bool:
 def is_generic_heading(text: str) -> bool:
     """Return whether `text` is a greeting or a heading that names no event."""
     return GENERIC_HEADING_PATTERN.fullmatch(text.rstrip("!！")) is not None
+
+
+def is_institution(text: str) -> bool:
+    return bool(INSTITUTION_PATTERN.search(text)) and not has_event_noun(text)
 
 
 def is_class_break(text: str) -> bool:

@@ -26,7 +26,7 @@ CHINESE_QUALIFIER = r"""(?:
 )?"""
 LABELS_BY_ROLE = {
     Role.TITLE: rf"""
-        {QUALIFIER}(?:title|topic|subject) | what
+        {QUALIFIER}(?:title|topic|sub(?:ject)?) | what
         | (?:event|course|module|activity)(?:[ ]name)?
         | {CHINESE_QUALIFIER}(?:主\s*题|题\s*目|标题|名称|科目) | 课程 | 活动 | 事项
     """,
@@ -34,11 +34,11 @@ LABELS_BY_ROLE = {
     Role.END: r"(?:ends?|finish(?:es)?|arrives)(?:[ ](?:date|time))? | to | 结束(?:时间|日期)?",
     Role.WHEN: rf"""
         {QUALIFIER}(?:(?:date|day)s?(?:[ ]?(?:(?:and|&|/)[ ]?)?times?)?|times?) | when | due
-        | {CHINESE_QUALIFIER}(?:时\s*间|日\s*期)(?:地点)?
+        | {CHINESE_QUALIFIER}(?:[时時]\s*[间間]|日\s*期)(?:地点)?
     """,
     Role.LOCATION: rf"""
         {QUALIFIER}(?:location|venue|place|room|classroom|address|building) | where
-        | (?:{HAN}{{2}})?(?:地\s*点|地\s*址) | 教室 | 场地 | 会场 | 考场
+        | (?:{HAN}{{2}})?(?:地\s*[点點址]) | 教室 | 场地 | 会场 | 考场
     """,
     Role.PERSON: rf"""
         (?:speaker|presenter|instructor|teacher|lecturer|tutor|professor|host|chair|moderator

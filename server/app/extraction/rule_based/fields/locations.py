@@ -60,7 +60,7 @@ TRAILING_LOCATION_PATTERN = compile_pattern(rf"""
     )$
 """)
 ACTIVITY_PATTERN = compile_pattern(
-    r"\b(?:to|at|in|on|for|with|vs?|visit|tour|meet|clean|escape|group|open|no|hours)\b|^room$|参观|前往|[闭开]馆"
+    r"\b(?:to|at|in|on|for|with|vs?|visit|tour|meet|clean|escape|group|open|no|hours|lec|tut)\b|^room$|参观|前往|[闭开]馆"
 )
 PLACEHOLDER_PATTERN = compile_pattern(r"tb[acd]|n/a|none|staff|to[ ]be[ ]\w+|无|待定")
 

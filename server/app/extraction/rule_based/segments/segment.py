@@ -12,7 +12,7 @@ from app.extraction.rule_based.fields.locations import is_placeholder
 from app.extraction.rule_based.fields.people import is_person
 from app.extraction.rule_based.segments.clauses import Clause, split_clauses
 from app.extraction.rule_based.segments.date_badges import join_date_badges
-from app.extraction.rule_based.segments.month_headings import prefix_month_names
+from app.extraction.rule_based.segments.day_numbers import prefix_month_names, remove_row_numbers
 from app.extraction.rule_based.segments.prose import describes_no_event
 from app.extraction.rule_based.segments.sentences import describe_sentence
 from app.extraction.rule_based.segments.timestamps import remove_timestamps
@@ -29,7 +29,7 @@ MIN_MEASURED_HEADING_PROMINENCE = 1.25
 
 WORD_PATTERN = compile_pattern(rf"{LETTER}|{HAN}|[^\x00-\u036f\u2000-\u2bff]")
 FILLER_PATTERN = compile_pattern(r"""
-    day[ ]?(?:\d\d?|one|two|three) | 第.天 | week | all[ -]day | 全天
+    day[ ]?(?:\d\d?|one|two|three) | 第.天 | week | meets | all[ -]day | 全天
     | morning | afternoon | evening | [上下]午 | 晚上 | [\d.]+[ ]?(?:hours?|hrs?|h|min(?:ute)?s?)
 """)
 
@@ -116,6 +116,7 @@ def build_segments(lines: list[Line]) -> list[Segment]:
         remove_timestamps,
         join_date_badges,
         join_wrapped_lines,
+        remove_row_numbers,
         prefix_month_names,
     ):
         lines = prepare_lines(lines)

@@ -8,7 +8,7 @@ from app.extraction.rule_based.fields.labels import is_bare_label, read_timing_l
 from app.extraction.rule_based.segments.prose import is_prose
 from app.extraction.rule_based.tokens.named_dates import DAY, MONTH_NAME
 from app.extraction.rule_based.tokens.rule import compile_pattern
-from app.extraction.rule_based.tokens.weekdays import WEEKDAY
+from app.extraction.rule_based.tokens.weekdays import CHINESE_WEEKDAY, WEEKDAY
 
 # In UTF-8 bytes, so that Chinese lines need fewer characters.
 MIN_WRAPPED_LINE_SIZE = 36
@@ -27,6 +27,7 @@ BEFORE_TIMING_PATTERN = compile_pattern(rf"(?:,|[ ]on|于|{MONTH_NAME}|{WEEKDAY}
 # A flyer may print each part of a date on its own line.
 STACKED_DATE_PATTERN = compile_pattern(rf"""
     {WEEKDAY},?[ ]{DAY} | (?:{WEEKDAY},?[ ])? (?: {MONTH_NAME}[ ]{DAY} | {DAY}[ ]{MONTH_NAME} )
+    | \d\d?\.\d\d?[ ]{CHINESE_WEEKDAY}.*
 """)
 
 

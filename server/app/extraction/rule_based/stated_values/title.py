@@ -4,7 +4,7 @@ import math
 
 from app.extraction.rule_based.description import join_wrapped_texts
 from app.extraction.rule_based.fields.cleaning import clean_field
-from app.extraction.rule_based.fields.event_words import is_generic_heading
+from app.extraction.rule_based.fields.event_words import is_generic_heading, is_institution
 from app.extraction.rule_based.segments.segment import Segment
 from app.extraction.rule_based.segments.wrapping import have_similar_prominence
 from app.extraction.rule_based.tokens.rule import compile_pattern
@@ -22,9 +22,7 @@ MIN_SHORT_TEXT_CONFIDENCE = 0.95
 NOTICE_TITLE_PATTERN = compile_pattern(
     r".*?关于(?:举办|举行|召开|开展|组织)?(?P<title>.{2,}?)的?(?:通知|公告)"
 )
-SERIES_NAME_PATTERN = compile_pattern(
-    r"\b(?:series|university|department)\b|系列|讲坛|(?:大学|学院)$"
-)
+SERIES_NAME_PATTERN = compile_pattern(r"\bseries\b|系列|讲坛")
 PRESENTER_PATTERN = compile_pattern(
     r"\b(?:presents?|(?:presented|hosted|sponsored)[ ]by|invites?)\b"
 )
@@ -85,7 +83,8 @@ def _continues_block(block: list[Segment], segment: Segment) -> bool:
 def _weigh_block(block: list[Segment]) -> float:
     text = _join_block(block)
     length_weight = math.sqrt(min(len(text.encode(errors="replace")) / FULL_WEIGHT_SIZE, 1))
-    series_weight = SERIES_NAME_WEIGHT if SERIES_NAME_PATTERN.search(text) else 1
+    is_series_name = SERIES_NAME_PATTERN.search(text) or is_institution(text)
+    series_weight = SERIES_NAME_WEIGHT if is_series_name else 1
     return max(segment.line.prominence for segment in block) * length_weight * series_weight
 
 

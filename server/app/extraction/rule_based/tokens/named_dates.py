@@ -27,7 +27,7 @@ MONTH_NAME = rf"""(?:
     jan(?:uary)? | feb(?:ruary)? | mar(?:ch)? | apr(?:il)? | may(?!\s(?:be|have|not|also)\b)
     | june? | july? | aug(?:ust)? | sep(?:t(?:ember)?)? | oct(?:ober)? | (?:nov|dec)(?:ember)?
 ){WORD_END}"""
-ORDINAL_SUFFIX = rf"(?:st|nd|rd|th){WORD_END}"
+ORDINAL_SUFFIX = rf"(?:st|nd|rd|th|[ ](?-i:th|nd)){WORD_END}"
 DAY_NUMBER = r"(?:3[01]|[12]\d|0?[1-9])(?!\d)"
 NOT_AN_HOUR = rf"(?![:.]\d\d(?!\d)|[ ]?[ap]\.?m{WORD_END}|[ap]{WORD_END}|[点时])"
 DAY = rf"{DAY_NUMBER}{NOT_AN_HOUR}(?:{ORDINAL_SUFFIX})?"
@@ -41,7 +41,7 @@ DAY_SEPARATOR = rf"(?:{RANGE_SEPARATOR}|{LIST_SEPARATOR})"
 LATER_DAY = rf"""(?:
     (?:
         {SPACE},{SPACE} {DAY} (?![ ](?!and|at|from|in\b)[a-z])
-        | (?!{SPACE},{SPACE}\d) {DAY_SEPARATOR} {DAY}
+        | (?!{SPACE},{SPACE}\d) (?:{DAY_SEPARATOR}|(?<![/-]\d)(?<![/-]\d\d)/) {DAY}
     )
     {WORD_END} (?! {RANGE_SEPARATOR}(?:\d|noon) | {SPACE}{MONTH_NAME} | /\d )
 )"""
@@ -50,7 +50,7 @@ HYPHENATED_PATTERN = compile_pattern(
     rf"{NUMBER_START}(?P<days>{DAY})([-/])(?P<month>{MONTH_NAME})\2(?P<year>{YEAR}|\d\d(?![\d:/-]))"
 )
 MONTH_FIRST_PATTERN = compile_pattern(rf"""
-    {WORD_START} (?P<month>{MONTH_NAME}) [./-]? {SPACE} (?:the\s)?
+    (?:{WORD_START}|(?<=day)) (?P<month>{MONTH_NAME}) [./-]? {SPACE} (?:the\s)?
     (?P<days>{DAY}{WORD_END}{LATER_DAY}{{0,9}}) {TRAILING_YEAR}
 """)
 DAY_FIRST_PATTERN = compile_pattern(rf"""

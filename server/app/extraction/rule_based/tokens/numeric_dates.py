@@ -46,6 +46,10 @@ DOTTED_PATTERN = compile_pattern(rf"""
     (?: (?P<year>{YEAR}|[23]\d(?!-\d\d?(?![\d.]))) | (?<=\d\d\.(?:0[1-9]|1[12])\.) )
     {NUMBER_END}
 """)
+SPACED_PATTERN = compile_pattern(rf"""
+    {NUMBER_START} (?P<first>{DAY_NUMBER}) ([ ]?[/|.·•-][ ]?) (?P<second>{DAY_NUMBER}) \2
+    (?P<year>{YEAR})
+""")
 BEFORE_TIME_PATTERN = compile_pattern(rf"""
     {NUMBER_START} (?<!\d-) (?P<first>{DAY_NUMBER}) {SHORT_DATE_SEPARATOR} (?P<second>{DAY_NUMBER})
     (?=[ ]{{1,2}}\d\d?:\d\d)
@@ -102,6 +106,7 @@ def _build_day_of_month(match: re.Match[str]) -> list[DateToken]:
 
 YEAR_FIRST_RULE = Rule(YEAR_FIRST_PATTERN, _build_year_first_date, re.compile(r"\d\d\d\d[-/.]"))
 NUMERIC_DATE_RULES = (
+    Rule(SPACED_PATTERN, _build_numeric_date, re.compile(r"[/|.·•-] ?20")),
     Rule(BEFORE_TIME_PATTERN, _build_numeric_date, re.compile(r"[.-]\d\d? ")),
     Rule(SLASHED_PATTERN, _build_numeric_date, re.compile(r"/\d")),
     Rule(DOTTED_PATTERN, _build_numeric_date, re.compile(r"[.-]\d\d?[.-]")),

@@ -14,6 +14,7 @@ def read_dates(text):
     "text",
     [
         "4 Mar",
+        "4 th March",
         "4th of March",
         "March 4th",
         "MARCH4TH",
@@ -63,6 +64,7 @@ def test_tokenize_reads_full_date(text):
     "text",
     [
         "Thu 4 Mar",
+        "ThursdayMarch4",
         "Thursday, March 4",
         "Thu. Mar.4",
         "4 March (Thu)",
@@ -82,6 +84,7 @@ def test_tokenize_attaches_weekday_to_date(text):
         ("3/4", NumericDate(3, 4)),
         ("03/04/27", NumericDate(3, 4, 2027)),
         ("03.04.2027", NumericDate(3, 4, 2027)),
+        ("3 | 4 | 2027", NumericDate(3, 4, 2027)),
         ("25-12-2027", NumericDate(25, 12, 2027)),
         ("Thu 3/4", NumericDate(3, 4, weekday=3)),
     ],
@@ -120,7 +123,9 @@ def test_tokenize_starts_range_in_previous_year_when_it_crosses_new_year():
     ]
 
 
-@pytest.mark.parametrize("text", ["March 3, 10 and 17", "3, 10 & 17 March", "3月3日、10日、17日"])
+@pytest.mark.parametrize(
+    "text", ["March 3, 10 and 17", "3, 10 & 17 March", "March 3/10 & 17", "3月3日、10日、17日"]
+)
 def test_tokenize_reads_each_day_of_list(text):
     assert read_dates(text) == [CalendarDate(3, 3), CalendarDate(10, 3), CalendarDate(17, 3)]
 

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field, replace
 
+from app.extraction.raw_schedule import WeekdayDate
 from app.extraction.rule_based.description import Description, merge_descriptions
 from app.extraction.rule_based.fields.event_words import has_event_noun, is_course_heading
 from app.extraction.rule_based.fields.labels import Role
@@ -125,9 +126,9 @@ def _is_single_time(timing: Timing) -> bool:
 
 
 def _add_end(timing: Timing, end: Timing) -> Timing:
-    return replace(
-        timing, end_date=end.date or timing.end_date, end_time=end.start_time or timing.end_time
-    )
+    end_weekday = WeekdayDate(end.weekdays[0]) if end.weekdays and timing.date else None
+    end_date = end.date or end_weekday or timing.end_date
+    return replace(timing, end_date=end_date, end_time=end.start_time or timing.end_time)
 
 
 def _is_restatement(entry: Entry, segment: Segment) -> bool:

@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from app.extraction.raw_schedule import RawEvent
+from app.extraction.raw_schedule import RawEvent, RawTime
 from app.extraction.rule_based.description import Description, merge_descriptions
 from app.extraction.rule_based.fields.cleaning import clean_field
 from app.extraction.rule_based.fields.event_words import has_event_noun, is_day_off
@@ -17,7 +17,7 @@ from app.extraction.rule_based.layouts.lines.records import (
 from app.extraction.rule_based.layouts.lines.time_order import apply_time_order
 from app.extraction.rule_based.layouts.lines.weekday_scope import apply_weekday_scope
 from app.extraction.rule_based.segments.segment import Segment
-from app.extraction.rule_based.timing import merge_timings
+from app.extraction.rule_based.timing import Timing, merge_timings
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
 MAX_DETAIL_LINE_COUNT = 6
@@ -52,13 +52,7 @@ def _parse_entries(
         entry = record.entry
         if record.above:
             shared_title = record.above[0].title
-        # An untitled first entry above titled ones dates the occasion that the source is about.
-        is_overview = (
-            entry is entries[0]
-            and not is_mostly_untitled
-            and entry.timing.has_time
-            and not entry.day_heading
-        )
+        is_overview = entry is entries[0] and not is_mostly_untitled and _spans_programme(entries)
         description = _describe_record(record, document_title if is_overview else shared_title)
         if _is_event(entry, description, is_mostly_untitled):
             description = replace(description, title=description.title or document_title)
@@ -84,6 +78,14 @@ def _assign_missing_days(entries: list[Entry]) -> list[Entry]:
     for entry in undated_entries:
         entry.timings = [merge_timings(timing, dated_entries[0].timing) for timing in entry.timings]
     return undated_entries
+
+
+def _spans_programme(entries: list[Entry]) -> bool:
+    """Return whether the first entry gives the hours of the occasion that the others belong to."""
+    match [entry.timing for entry in entries[:2]]:
+        case [Timing(end_time=RawTime() as end_time), Timing(start_time=RawTime() as next_time)]:
+            return next_time.hour < end_time.hour
+    return False
 
 
 def _has_day(entry: Entry) -> bool:

@@ -94,7 +94,8 @@ def _is_list(entries: list[Entry]) -> bool:
         entries[0].timing.has_time or entries[0].anchors[0].line.box
     )
     items = entries[1:] if has_day_heading else entries
-    return all(entry.has_own_title and not entry.is_prose for entry in items)
+    has_one_size = len({entry.anchors[0].is_heading for entry in items}) == 1
+    return has_one_size and all(entry.has_own_title and not entry.is_prose for entry in items)
 
 
 def _is_secondary(entry: Entry, is_list: bool) -> bool:

@@ -1,9 +1,9 @@
 """Finds the title, location and notes of a flyer's one event among all of its text."""
 
-from itertools import pairwise
+from itertools import filterfalse, pairwise
 
 from app.extraction.rule_based.description import Description
-from app.extraction.rule_based.fields.event_words import has_event_noun
+from app.extraction.rule_based.fields.event_words import has_event_noun, is_institution
 from app.extraction.rule_based.fields.labels import Role
 from app.extraction.rule_based.segments.segment import Segment
 from app.extraction.rule_based.stated_values.title import find_display_title, find_opening_title
@@ -29,30 +29,28 @@ def describe_flyer(segments: list[Segment], anchors: list[Segment]) -> Descripti
 
 
 def _find_title(segments: list[Segment], anchors: list[Segment]) -> str | None:
-    own_titles = [
-        anchor.title
-        for anchor in anchors
-        if anchor.title
-        and not anchor.is_only_location
-        and not LEAD_IN_PATTERN.fullmatch(anchor.title)
-    ]
-    # A typed line such as "Dentist Friday 3pm" keeps its title whatever heading is above it.
-    is_typed_item = (
-        len(anchors) == 1
-        and anchors[0] is segments[-1]
-        and not (anchors[0].is_prose or anchors[0].line.box)
-    )
+    own_titles = [anchor.title or "" for anchor in anchors if anchor.has_own_title]
+    own_titles = list(filterfalse(LEAD_IN_PATTERN.fullmatch, own_titles))
     candidates = [
         *(segment.title for segment in segments if segment.role is Role.TITLE),
-        *(own_titles if is_typed_item else []),
+        *(own_titles if _is_typed_item(segments, anchors) else []),
         find_display_title(segments),
         *filter(has_event_noun, own_titles),
         find_opening_title(segments),
         *(segment.title for segment in segments if has_event_noun(segment.title or "")),
         *(anchor.title for anchor in anchors),
-        *(segment.title for segment in segments if segment.is_title_line),
     ]
-    return next(filter(None, candidates), None)
+    titles = list(filter(None, candidates))
+    if anchors[0].is_prose:
+        # The largest text of a letter is its letterhead.
+        titles.sort(key=is_institution)
+    other_titles = (segment.title for segment in segments if segment.is_title_line)
+    return titles[0] if titles else next(other_titles, None)
+
+
+def _is_typed_item(segments: list[Segment], anchors: list[Segment]) -> bool:
+    """A last line such as "Dentist Friday 3pm" keeps its title, whatever heading is above it."""
+    return anchors == segments[-1:] and not (anchors[0].is_prose or anchors[0].line.box)
 
 
 def _find_location(segments: list[Segment], title: str | None) -> str | None:

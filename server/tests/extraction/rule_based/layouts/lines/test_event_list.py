@@ -54,6 +54,12 @@ def test_date_in_remark_does_not_start_new_day(remark):
     assert select_fields(events, "date", "title")[-1] == ("2027-03-04", "Panel")
 
 
+def test_row_number_before_date_is_not_day():
+    events = extract_text_events("1 Feb 12 Sets", "2 Feb 19 Maps")
+
+    assert summarize_events(events) == ["2027-02-12 Sets", "2027-02-19 Maps"]
+
+
 def test_portal_paste_takes_title_from_course_heading():
     events = extract_text_events(
         "GEOG 210 - Rivers",

@@ -70,6 +70,14 @@ def test_flyer_flags_poorly_recognised_date():
     assert event["warnings"] == ["low_confidence"]
 
 
+def test_letter_is_not_titled_by_its_letterhead():
+    events = extract_page_events(
+        ("Maplewood School", 2), "Our winter concert is on January 28 at 6pm."
+    )
+
+    assert select_fields(events, "title") == ["Winter concert"]
+
+
 def test_chinese_notice_gives_one_event():
     events = extract_text_events(
         "关于举办春季招聘会的通知",
