@@ -22,13 +22,19 @@ MAX_SPLIT_LENGTH = 600
 
 COLUMN_BOUNDARY_PATTERN = compile_pattern(r"[|｜•◇]|[ ]·[ ]|(?=📍)|(?<=[ ])(?=@)")
 PART_BOUNDARY_PATTERN = compile_pattern(rf"""(
-    [,;][ ] | [，；] | [ ][-–—/]{{1,2}}[ ] | [ ]?[(（](?=[^()（）]{{1,60}}[)）](?:$|[ ,]))
+    [,;][ ] | [，；] | [ ][-–—/]{{1,2}}[ ]
+    # An opening parenthesis
+    | [ ]?[(（](?=[^()（）]{{1,60}}[)）](?:$|[ ,]))
+    # Chinese has no spaces within a phrase.
     | (?<={HAN})(?:[ /@：]|-[ ]?|,) | [ ](?={HAN})
+    # The space before "Dr Lee" or "with Dr Lee"
     | [ ](?=(?:with[ ]|by[ ])?(?:dr|prof|mrs?|ms)\b)(?<!with[ ])(?<!by[ ])
 )""")
-LOCATION_PREPOSITION_PATTERN = compile_pattern(
-    r"(?:^|[ ])(?:(?P<definite>at[ ]|@(?!(?-i:[a-z])[\w.]*$)[ ]?)|(?:in|on|via)[ ])(?:the[ ])?|^在"
-)
+ACCOUNT_NAME = r"(?-i:[a-z])[\w.]*$"
+# After a `definite` preposition, a name is a location even if `is_location` does not know it.
+LOCATION_PREPOSITION_PATTERN = compile_pattern(rf"""
+    (?:^|[ ]) (?: (?P<definite>at[ ]|@(?!{ACCOUNT_NAME})[ ]?) | (?:in|on|via)[ ] ) (?:the[ ])? | ^在
+""")
 SENTENCE_END_PATTERN = re.compile(
     r"(?<=[a-z]{3})(?<!Prof)(?<!Chap)\. (?=[A-Z])|。|，(?=其中|共\d|请)"
 )
@@ -37,6 +43,7 @@ REMARK_PATTERN = compile_pattern(
     r"[(（]([^()（）]{30,200}|[^()（）]{0,30}\d:\d[^()（）]{0,30})[)）]"
 )
 COUNTER_PATTERN = compile_pattern(r"[(\#]?\d{1,2}[.)]?")
+# "CS 101" and "Lecture 3" are completed by the field after them.
 TITLE_PREFIX_PATTERN = compile_pattern(r"[a-z]{2,9}[ -]?\#?\d{1,4}[a-z]?")
 
 
@@ -57,7 +64,7 @@ class _Parts:
 def split_description(text: str) -> Description:
     """Split `text`, in which tabs separate fields and a line break may also be a wrapped line.
 
-    The first unlabelled field is the title even if it resembles a room, as "CS 101" and "Gym" do.
+    Where no other field can be the title, one that resembles a room is: "CS 101", "Gym".
     """
     text, overflow = text[:MAX_SPLIT_LENGTH], text[MAX_SPLIT_LENGTH:].strip()
     parts = _Parts()
@@ -137,7 +144,8 @@ def _continues_title(parts: _Parts, value: str, starts_line: bool) -> bool:
         return False
     if len(parts.titles) == 1 and TITLE_PREFIX_PATTERN.fullmatch(parts.titles[0]):
         return True
-    return starts_line and not resembles_names(value)
+    is_unfinished = remove_trailing_connector(parts.titles[-1]) != parts.titles[-1]
+    return starts_line and (is_unfinished or not resembles_names(value))
 
 
 def _add_detail(value: str, parts: _Parts) -> None:

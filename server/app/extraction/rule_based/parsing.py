@@ -7,9 +7,12 @@ from typing import TypeVar
 
 from app.extraction.raw_schedule import RawDate, RawEvent, RawSchedule
 from app.extraction.rule_based.document import Document
-from app.extraction.rule_based.layouts.lines.event_list import parse_event_list, parse_titled_events
+from app.extraction.rule_based.layouts.lines.event_list import (
+    parse_event_list,
+    parse_lines_beside_table,
+)
 from app.extraction.rule_based.layouts.lines.flyer import parse_flyer
-from app.extraction.rule_based.layouts.sections import Section, split_sections
+from app.extraction.rule_based.layouts.sections import Section, list_section_bodies, split_sections
 from app.extraction.rule_based.layouts.week_view.grid import convert_week_views
 from app.extraction.rule_based.segments.segment import Segment
 from app.extraction.rule_based.stated_values.heading_dates import find_year
@@ -52,12 +55,13 @@ def parse_document(document: Document, participant_name: str | None) -> RawSched
 
 
 def _parse_sections(sections: list[Section], title: str | None) -> Iterator[RawEvent]:
-    if len(sections) == 1:
-        yield from _parse_lines(sections[0].segments, title)
+    tables = [section.table_schedule or RawSchedule() for section in sections]
+    if not any(table.events or table.participant_names for table in tables):
+        yield from _parse_lines([item for section in sections for item in section.segments], title)
         return
-    for section in sections:
-        yield from parse_titled_events(section.body)
-        yield from section.table_schedule.events if section.table_schedule else ()
+    for body, table in zip(list_section_bodies(sections), tables, strict=True):
+        yield from parse_lines_beside_table(body)
+        yield from table.events
 
 
 def _parse_lines(segments: list[Segment], title: str | None) -> list[RawEvent]:

@@ -16,6 +16,7 @@ from app.extraction.rule_based.description import Description, split_description
         ("Dentist \t 12 High Street", "Dentist", "12 High Street"),
         ("Planning | Zoom", "Planning", "Zoom"),
         ("Linear\nAlgebra\nLT1", "Linear Algebra", "LT1"),
+        ("Intro to\nModern Art\nLT1", "Intro to Modern Art", "LT1"),
         ("Room 4\tBudget review", "Budget review", "Room 4"),
         ("Gala Venue: The Old Mill", "Gala", "The Old Mill"),
         ("高等数学 教1-101", "高等数学", "教1-101"),

@@ -115,6 +115,19 @@ def test_parse_document_reads_events_beside_table():
     assert select_fields(events, "title") == ["Sets", "Maps", "Exam"]
 
 
+def test_parse_document_gives_day_heading_to_lines_around_table():
+    events = extract_text_events(
+        "5 March", "8:30 Coffee", "| 9:00 | Welcome |", "| 10:00 | Keynote |", "12:00 Lunch"
+    )
+
+    assert summarize_events(events) == [
+        "2027-03-05 08:30 Coffee",
+        "2027-03-05 09:00 Welcome",
+        "2027-03-05 10:00 Keynote",
+        "2027-03-05 12:00 Lunch",
+    ]
+
+
 def test_parse_document_reads_table_of_labels_as_one_event():
     events = extract_text_events("What\tSpring concert", "When\t4 March 7pm", "Where\tThe Old Mill")
 

@@ -22,6 +22,10 @@ CHINESE_NAME_PATTERN = compile_pattern(
     rf"[{COMMON_SURNAMES}]{HAN}{{1,2}}(?<![会课学赛展节日论语艺径])"
 )
 NAME_LIST_PATTERN = compile_pattern(rf"{FULL_NAME}(?:(?:,[ ]|,?[ ](?:and|&)[ ]){FULL_NAME}){{0,9}}")
+SUBJECT_WORD_PATTERN = compile_pattern(r"""
+    (?: [a-z]{4}ing | [st]ions? | ics | ogy | try | phy | ences? | ments? | ures? | sis | ity
+        | systems | studies | design | theory | history | data | lab )\b
+""")
 
 
 def is_person(text: str) -> bool:
@@ -33,4 +37,6 @@ def is_person(text: str) -> bool:
 
 def resembles_names(text: str) -> bool:
     """Return whether `text` has the form of full names, as a short title in title case also has."""
-    return NAME_LIST_PATTERN.fullmatch(text) is not None and not has_event_noun(text)
+    if NAME_LIST_PATTERN.fullmatch(text) is None:
+        return False
+    return not (SUBJECT_WORD_PATTERN.search(text) or has_event_noun(text))

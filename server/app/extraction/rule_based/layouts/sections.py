@@ -13,6 +13,7 @@ from app.extraction.rule_based.segments.segment import Segment, build_segments
 from app.extraction.rule_based.stated_values.heading_dates import HeadingDates
 from app.extraction.rule_based.stated_values.legend import extract_legend
 from app.extraction.rule_based.stated_values.term import read_term_statement
+from app.extraction.rule_based.stated_values.title import find_display_title
 
 # A cell with more lines than this holds a list or a paragraph rather than one wrapped value.
 MAX_WRAPPED_CELL_LINE_COUNT = 3
@@ -25,12 +26,6 @@ class Section:
     segments: list[Segment]
     slot_definitions: list[SlotDefinition]
     table_schedule: RawSchedule | None = None
-
-    @property
-    def body(self) -> list[Segment]:
-        """The segments other than the day heading of the table."""
-        day_heading = _find_day_heading(self.segments) if self.table_schedule else None
-        return [segment for segment in self.segments if segment is not day_heading]
 
     @property
     def has_series(self) -> bool:
@@ -64,6 +59,33 @@ def split_sections(document: Document, participant_name: str | None) -> list[Sec
     return [*sections, _build_section(segments, None)]
 
 
+def list_section_bodies(sections: list[Section]) -> list[list[Segment]]:
+    """Return the segments of each section that may state events of their own."""
+    bodies = []
+    day_heading = None
+    for section in sections:
+        body = section.segments
+        timed_segments = [segment for segment in body if segment.timings]
+        if day_heading and timed_segments and not timed_segments[0].timing.has_day:
+            # The day's programme continues below its table.
+            body = [replace(day_heading, remainder=""), *body]
+        day_heading = _find_day_heading(section.segments) or day_heading
+        if section.table_schedule and _ends_with_caption(timed_segments):
+            body = [segment for segment in body if segment is not timed_segments[-1]]
+        bodies.append(body)
+    return bodies
+
+
+def _ends_with_caption(timed_segments: list[Segment]) -> bool:
+    """The last dated line above a table is its caption, unless it has a time or ends a list."""
+    if not timed_segments or timed_segments[-1].timing.has_time:
+        return False
+    return (
+        sum(segment.has_own_title and segment.starts_with_token for segment in timed_segments[-2:])
+        < 2
+    )
+
+
 def _build_section(segments: list[Segment], table_schedule: RawSchedule | None) -> Section:
     slot_definitions, other_segments = extract_legend(segments)
     slot_definitions += table_schedule.slot_definitions if table_schedule else ()
@@ -73,11 +95,13 @@ def _build_section(segments: list[Segment], table_schedule: RawSchedule | None) 
 def _update_context(context: TableContext, segments: list[Segment]) -> TableContext:
     titles = [segment for segment in segments if segment.is_title_line and not segment.timings]
     headings = [segment for segment in titles if segment.is_heading] or titles[:1]
+    # On a page one heading may run over several lines.
+    page_heading = find_display_title(segments) if headings and headings[-1].line.box else None
     months = [segment.month for segment in segments if segment.month]
     day_heading = _find_day_heading(segments)
     return replace(
         context,
-        heading=headings[-1].title if headings else context.heading,
+        heading=page_heading or (headings[-1].title if headings else context.heading),
         day_timing=day_heading.timing if day_heading else context.day_timing,
         month=months[-1] if months else context.month,
     )

@@ -27,9 +27,10 @@ MIN_HEADING_PROMINENCE = 1.1
 # Text sizes measured on a page vary by about a fifth within one font size.
 MIN_MEASURED_HEADING_PROMINENCE = 1.25
 
+# A letter of any script, but no punctuation or symbol.
 WORD_PATTERN = compile_pattern(rf"{LETTER}|{HAN}|[^\x00-\u036f\u2000-\u2bff]")
 FILLER_PATTERN = compile_pattern(r"""
-    day[ ]?(?:\d\d?|one|two|three) | 第.天 | week | meets | all[ -]day | 全天
+    day[ ]?(?:\d\d?|one|two|three) | 第.天 | week | meets | (?:lec|tut)[ ]\d+ | all[ -]day | 全天
     | morning | afternoon | evening | [上下]午 | 晚上 | [\d.]+[ ]?(?:hours?|hrs?|h|min(?:ute)?s?)
 """)
 
@@ -112,6 +113,7 @@ class Segment:
 
 
 def build_segments(lines: list[Line]) -> list[Segment]:
+    """Repair the lines, split them into clauses, and tokenize each."""
     for prepare_lines in (
         remove_timestamps,
         join_date_badges,

@@ -3,32 +3,23 @@
 from dataclasses import replace
 
 from app.extraction.raw_schedule import RawEvent, RawTime
-from app.extraction.rule_based.description import Description, merge_descriptions
-from app.extraction.rule_based.fields.cleaning import clean_field
+from app.extraction.rule_based.description import Description
 from app.extraction.rule_based.fields.event_words import has_event_noun, is_day_off
 from app.extraction.rule_based.fields.labels import Role
 from app.extraction.rule_based.layouts.lines.day_headings import apply_day_headings
 from app.extraction.rule_based.layouts.lines.entries import Entry, collect_entries
 from app.extraction.rule_based.layouts.lines.events import build_events, is_announcement
+from app.extraction.rule_based.layouts.lines.record_description import describe_record
 from app.extraction.rule_based.layouts.lines.records import (
-    Record,
     build_records,
 )
 from app.extraction.rule_based.layouts.lines.time_order import apply_time_order
 from app.extraction.rule_based.layouts.lines.weekday_scope import apply_weekday_scope
 from app.extraction.rule_based.segments.segment import Segment
 from app.extraction.rule_based.timing import Timing, merge_timings
-from app.extraction.rule_based.tokens.rule import compile_pattern
 
-MAX_DETAIL_LINE_COUNT = 6
 # Times without any day are a programme only where they make up much of the text.
 MAX_SEGMENT_COUNT_PER_UNDATED_ENTRY = 6
-
-COURSE_COMPONENT_PATTERN = compile_pattern(r"""
-    (?: lec(?:ture)? | lab(?:oratory)? | tut(?:orial)? | dis(?:cussion)? | rec(?:itation)?
-        | sem(?:inar)? | practical | section | classe? | midterm | final(?:[ ]exam)? | exam
-    )s?(?:[ ][a-z]?\d{2,3})?
-""")
 
 
 def parse_event_list(segments: list[Segment], document_title: str | None) -> list[RawEvent]:
@@ -37,6 +28,18 @@ def parse_event_list(segments: list[Segment], document_title: str | None) -> lis
     if is_sparse and not any(map(_has_day, entries)):
         return []
     return _parse_entries(entries, segments, document_title)
+
+
+def parse_lines_beside_table(segments: list[Segment]) -> list[RawEvent]:
+    """Beside a table, a date or a single time without its own title is only a caption."""
+    entries = list(filter(_has_day, apply_day_headings(collect_entries(segments))))
+    is_programme = sum(entry.timing.has_time for entry in entries) > 1
+    event_entries = [
+        entry
+        for entry in entries
+        if entry.has_own_title or (is_programme and entry.timing.has_time)
+    ]
+    return _parse_entries(event_entries, segments, document_title=None)
 
 
 def _parse_entries(
@@ -53,22 +56,15 @@ def _parse_entries(
         if record.above:
             shared_title = record.above[0].title
         is_overview = entry is entries[0] and not is_mostly_untitled and _spans_programme(entries)
-        description = _describe_record(record, document_title if is_overview else shared_title)
+        description = describe_record(record, document_title if is_overview else shared_title)
         if _is_event(entry, description, is_mostly_untitled):
             description = replace(description, title=description.title or document_title)
             events += build_events(entry.timings, description, entry.anchors)
     return events
 
 
-def parse_titled_events(segments: list[Segment]) -> list[RawEvent]:
-    """Read the lines beside a table, where a date without its own title is only a caption."""
-    entries = apply_day_headings(collect_entries(segments))
-    titled_entries = [entry for entry in entries if entry.has_own_title and _has_day(entry)]
-    return _parse_entries(titled_entries, segments, document_title=None)
-
-
 def _assign_missing_days(entries: list[Entry]) -> list[Entry]:
-    """Handle times that no day precedes: a programme dated in its footer, or a status bar clock."""
+    """Handle times that no day precedes: a programme dated in its footer, or a stray time."""
     dated_entries = [entry for entry in entries if _has_day(entry)]
     undated_entries = [entry for entry in entries if not _has_day(entry)]
     if len(undated_entries) <= len(dated_entries):
@@ -108,44 +104,3 @@ def _is_event(entry: Entry, description: Description, is_mostly_untitled: bool) 
     return bool(
         entry.description.title or (entry.timing.date and (is_mostly_untitled or is_labelled))
     )
-
-
-def _describe_record(record: Record, shared_title: str | None) -> Description:
-    """`shared_title` is the latest title above an entry, which may head several entries."""
-    entry = record.entry
-    headings = (entry.day_heading, entry.section_heading)
-    context = merge_descriptions(heading.description for heading in headings if heading)
-    title = entry.description.title
-    if not entry.has_own_title:
-        titles_below = (segment.title for segment in record.below if segment.is_title_line)
-        candidates = (entry.course_title, shared_title, *titles_below, context.title, title)
-        title = next(filter(None, candidates), None)
-
-    detail_segments = [*record.above, *record.below[:MAX_DETAIL_LINE_COUNT]]
-    details = [
-        entry.description,
-        *(_describe_detail(segment, title) for segment in detail_segments),
-    ]
-    locations = (description.location for description in [*details, context])
-    return Description(
-        title=_qualify_title(title, entry) if title else None,
-        location=next((location for location in locations if location not in (None, title)), None),
-        notes=merge_descriptions(details).notes,
-    )
-
-
-def _describe_detail(segment: Segment, title: str | None) -> Description:
-    is_other_text = segment.title not in (None, title) and not segment.is_only_location
-    if segment.is_prose or is_other_text:
-        return replace(segment.description, notes=segment.line.text)
-    return segment.description
-
-
-def _qualify_title(title: str, entry: Entry) -> str:
-    """Build "CS 341 - Algorithms Lab" and "Spring term ends" from a heading and a label."""
-    if entry.course_title and COURSE_COMPONENT_PATTERN.fullmatch(title):
-        return entry.course_title if title.lower() == "class" else f"{entry.course_title} {title}"
-    role = entry.anchors[0].role
-    if role in (Role.START, Role.END) and not (entry.timing.has_time or entry.timing.end_date):
-        return f"{title} {clean_field(entry.anchors[0].remainder).lower()}"
-    return title
