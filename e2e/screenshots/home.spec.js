@@ -1,5 +1,5 @@
 import { drawTextPdf } from '../../dev/sampleFiles';
-import { swipeLeft } from '../support/gestures';
+import { pressAndHold, swipeLeft } from '../support/gestures';
 import { test } from '../support/test';
 
 const SAMPLE_PARAMETERS = { extractor: 'canned', sample: '' };
@@ -65,6 +65,18 @@ test('deleting a capture', async ({ app, page }) => {
 
   await app.pressButton('Delete');
   await app.saveScreenshots('home-delete');
+});
+
+test('deleting a capture that has calendar events', async ({ app, page }) => {
+  await app.openReview();
+  await app.pressButton('Add 11 to Calendar');
+  await app.pressButton('Add 11 events');
+  await page.getByRole('alert').waitFor();
+  await app.pressButton('Back');
+
+  await pressAndHold(page.getByRole('button', { name: /^Spring timetable/ }));
+  await app.pressButton('Delete');
+  await app.saveScreenshots('home-delete-saved');
 });
 
 test('a PDF over the page limit', async ({ app, page }) => {

@@ -1,5 +1,10 @@
 const SWIPE_DISTANCE = 120;
 const SWIPE_STEP_COUNT = 8;
+const LONG_PRESS_DURATION_MS = 1_500;
+
+export async function pressAndHold(locator) {
+  await locator.click({ delay: LONG_PRESS_DURATION_MS });
+}
 
 export async function swipeLeft(locator) {
   const { mouse } = locator.page();

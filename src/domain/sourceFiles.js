@@ -9,10 +9,11 @@ import {
 } from './limits';
 
 const MAX_BYTE_COUNT_BY_KIND = { image: MAX_IMAGE_BYTE_COUNT, pdf: MAX_PDF_BYTE_COUNT };
+const TENTHS_PER_UNIT = 10;
 
 // Rounds up to one decimal, so that a file just over a limit is not shown as equal to it.
 function toMegabytes(byteCount) {
-  return Math.ceil((byteCount / BYTES_PER_MEGABYTE) * 10) / 10;
+  return Math.ceil((byteCount / BYTES_PER_MEGABYTE) * TENTHS_PER_UNIT) / TENTHS_PER_UNIT;
 }
 
 function validateByteCount(byteCount, kind) {

@@ -8,12 +8,13 @@ import { useStore } from '../context/StoreContext';
 import { cancelExtraction, failExtraction, startExtraction } from '../domain/captures';
 import { getErrorCode } from '../domain/errors';
 import { applyExtraction } from '../domain/extraction';
+import { isFileKind } from '../domain/sources';
 import { useTrackEvent } from './useTrackEvent';
 
 export const EXTRACTION_STEPS = ['prepare', 'upload', 'read'];
 
 async function readSourceContent({ sourceKind, sourceText, sourceUri }, files) {
-  if (sourceKind === 'text' || sourceKind === 'link') {
+  if (!isFileKind(sourceKind)) {
     return { text: sourceText };
   }
   return { file: await files.readBase64(files.getSourceUri(sourceUri)) };

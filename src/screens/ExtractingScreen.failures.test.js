@@ -5,7 +5,7 @@ import { en } from '../locales/en';
 import { zh } from '../locales/zh';
 import { buildEvent, buildPendingCapture } from '../testing/domainFixtures';
 import { queryButton } from '../testing/formControls';
-import { extractText, pressButton, renderApp, renderReview } from '../testing/renderApp';
+import { pressButton, renderReview } from '../testing/renderApp';
 import {
   listButtonLabels,
   pickFile,

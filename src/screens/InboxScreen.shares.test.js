@@ -6,7 +6,6 @@ import { enterText, pressButton, renderApp, restartApp } from '../testing/render
 import {
   deleteRow,
   listButtonLabels,
-  queryHeading,
   readSharedItems,
   renderInbox,
   shareItems,

@@ -86,10 +86,10 @@ export function createCollection({
   }
 
   /**
-   * Reads records older than `cursor`, newest first, until `minCount` of them satisfy `predicate`.
+   * Reads records older than `cursor`, newest first, until it has at least `minCount`.
    * An unreadable record is counted and left in storage. `nextCursor` is null on the last page.
    */
-  function listRecords({ cursor = null, minCount = Infinity, predicate = () => true } = {}) {
+  function listRecords({ cursor = null, minCount = Infinity } = {}) {
     return database.runOperation(async (storage) => {
       const allKeys = await listKeysNewestFirst(storage);
       const unreadKeys = allKeys.filter((key) => cursor === null || key < cursor);
@@ -98,7 +98,7 @@ export function createCollection({
       while (unreadKeys.length > 0 && page.records.length < minCount) {
         const batchKeys = unreadKeys.splice(0, READ_BATCH_SIZE);
         const records = await readValidRecords(storage, batchKeys);
-        page.records.push(...records.map(afterRead).filter(predicate));
+        page.records.push(...records.map(afterRead));
         page.unreadableCount += batchKeys.length - records.length;
         page.nextCursor = unreadKeys.length > 0 ? batchKeys.at(-1) : null;
       }

@@ -1,7 +1,8 @@
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
-import { COMPACT_MAX_FONT_SCALE, radii, spacing } from '../../theme/metrics';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { radii, spacing } from '../../theme/metrics';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
@@ -33,10 +34,10 @@ export function SourceButton({
   children,
 }) {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
 
   return (
-    <View style={fontScale > COMPACT_MAX_FONT_SCALE ? styles.fullWidth : styles.halfWidth}>
+    <View style={isLargeText ? styles.fullWidth : styles.halfWidth}>
       <Touchable
         label={`${title}, ${subtitle}`}
         aria-busy={isBusy}
