@@ -107,6 +107,8 @@ def _is_header(row: list[str]) -> bool:
 
 def _has_quoted_cell(line: str, delimiter: str) -> bool:
     """A quotation mark alone in a cell is a ditto mark."""
+    if '"' not in line:
+        return False
     return any(cell.startswith('"') and cell != '"' for cell in _strip_cells(line.split(delimiter)))
 
 

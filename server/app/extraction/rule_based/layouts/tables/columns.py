@@ -142,17 +142,18 @@ def _mark_teams(columns: list[Column], sample_rows: Matrix) -> list[Column]:
 
 def _mark_unlabelled_location(columns: list[Column]) -> list[Column]:
     """Find the location by content, among columns other than the one that holds the titles."""
-    candidates = [c for c in select_columns(columns, Field.UNKNOWN) if c.sample_cells]
-    if not select_columns(columns, *TITLE_FIELDS, Field.HOME_TEAM):
-        candidates = candidates[1:]
     if select_columns(columns, Field.LOCATION):
         return columns
-    for candidate in candidates:
-        if not candidate.header.text and has_majority(
-            candidate.sample_cells, lambda cell: read_location(cell.label)
-        ):
-            return [replace(c, field=Field.LOCATION) if c is candidate else c for c in columns]
-    return columns
+    unknown_columns = select_columns(columns, Field.UNKNOWN)
+    candidates = [column for column in unknown_columns if column.sample_cells]
+    if not select_columns(columns, *TITLE_FIELDS, Field.HOME_TEAM):
+        candidates = candidates[1:]
+    marked_columns = list(columns)
+    for column in candidates:
+        has_locations = has_majority(column.sample_cells, lambda cell: read_location(cell.label))
+        if has_locations and not column.header.text:
+            marked_columns[column.index] = replace(column, field=Field.LOCATION)
+    return marked_columns
 
 
 def _mark_tracks(columns: list[Column], sample_rows: Matrix) -> list[Column]:

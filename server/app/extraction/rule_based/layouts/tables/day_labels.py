@@ -1,5 +1,6 @@
 """Reads the days that label a table's columns, and dates them from the text around the table."""
 
+import calendar
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import replace
@@ -23,6 +24,7 @@ from app.extraction.rule_based.timing import Timing
 from app.extraction.rule_based.tokens.named_dates import MAX_MONTH
 from app.extraction.rule_based.tokens.numbers import SMALL_NUMBER, parse_number
 from app.extraction.rule_based.tokens.rule import compile_pattern
+from app.extraction.rule_based.tokens.weekdays import DAYS_PER_WEEK
 
 _MIN_MONTH_LENGTH = 28
 
@@ -31,7 +33,7 @@ DAY_COUNTER_PATTERN = compile_pattern(rf"\bday[ -]?(\d\d?)\b | 第({SMALL_NUMBER
 
 def attach_weekday(timing: Timing) -> Timing:
     """Make a weekday beside a printed date part of that date, and not a series."""
-    if not isinstance(timing.date, CalendarDate | NumericDate):
+    if not timing.weekdays or not isinstance(timing.date, CalendarDate | NumericDate):
         return timing
     weekday = timing.weekdays[0] if len(timing.weekdays) == 1 else timing.date.weekday
     return replace(timing, date=replace(timing.date, weekday=weekday), weekdays=())
@@ -54,7 +56,15 @@ def resolve_weekdays(timing: Timing, context: TableContext) -> Timing:
     has_week_date = isinstance(heading.date, CalendarDate | NumericDate) and not heading.date.year
     if has_week_date or SINGLE_OCCASION_PATTERN.search(context.heading or ""):
         return resolve_in_week(timing, heading.date)
-    return replace(timing, is_recurring=True)
+    first_date = heading.date if _is_week_start(heading.date) else None
+    return replace(timing, date=first_date, is_recurring=True)
+
+
+def _is_week_start(date: RawDate | None) -> bool:
+    if not isinstance(date, CalendarDate) or not (date.year and date.month):
+        return False
+    weekday = (calendar.weekday(date.year, date.month, 1) + date.day - 1) % DAYS_PER_WEEK
+    return weekday in (calendar.SUNDAY, calendar.MONDAY)
 
 
 def resolve_in_week(timing: Timing, first_date: RawDate | None) -> Timing:

@@ -132,6 +132,8 @@ def _join_wrapped_words(cell: MatrixCell) -> str:
 
 
 def _find_tokens(cell: MatrixCell, text: str, token_types: TokenTypes) -> list[Token]:
+    if not token_types:
+        return []
     # A space for each line break keeps the positions, and joins a time range that wraps.
     tokens = cell.analyzer.tokenize(text.replace("\n", " "))
     return [token for token in tokens if isinstance(token, token_types)]

@@ -1,12 +1,12 @@
 """The vocabulary of table headers, in English and Chinese."""
 
 import re
-from enum import Enum, auto
+from enum import IntEnum, auto
 
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
 
-class Field(Enum):
+class Field(IntEnum):
     DATE = auto()
     MONTH = auto()
     WEEKDAY = auto()

@@ -29,8 +29,8 @@ from app.extraction.rule_based.layouts.tables.entries import (
 from app.extraction.rule_based.layouts.tables.grid_blocks import Block, collect_blocks
 from app.extraction.rule_based.layouts.tables.matrix import list_filled_cells
 from app.extraction.rule_based.layouts.tables.time_arithmetic import (
-    add_minutes,
     resolve_half_day,
+    shift_time,
     subtract_times,
 )
 from app.extraction.rule_based.layouts.tables.time_axis import Slot, is_day_part, read_slots
@@ -140,7 +140,7 @@ def _merge_times(cell_timing: Timing, slot_timing: Timing) -> Timing:
         slot_timing = replace(slot_timing, end_time=None)
     slot_start = slot_timing.start_time
     if slot_start and cell_timing.is_half_day_assumed:
-        earliest_time = add_minutes(slot_start, -_MAX_AXIS_DEVIATION_MINUTES)
+        earliest_time = shift_time(slot_start, -_MAX_AXIS_DEVIATION_MINUTES)
         cell_timing = resolve_half_day(cell_timing, earliest_time)
         deviation = abs(subtract_times(cell_timing.start_time or slot_start, slot_start))
         if deviation > _MAX_AXIS_DEVIATION_MINUTES and cell_timing.end_time is None:

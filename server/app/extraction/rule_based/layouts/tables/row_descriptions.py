@@ -33,21 +33,14 @@ def read_row_entries(row: Row, columns: list[Column], token_types: TokenTypes) -
     """Return the titled events of `row`, with the timing of `token_types` that titles contain."""
     if track_columns := select_columns(columns, Field.TRACK):
         return _read_track_entries(row, track_columns, token_types)
-    text_columns = _list_text_columns(row, columns)
-    if team_columns := select_columns(text_columns, Field.HOME_TEAM, Field.AWAY_TEAM):
-        title_columns = team_columns
-        entries = [Entry(Timing(), Description(_join_teams(row, team_columns)))]
-    else:
-        title_columns = _choose_title_columns(row, columns, text_columns)
-        title_cell = _join_title_cells(row, title_columns)
-        is_shift = select_columns(title_columns, Field.SHIFT) and is_shift_code(title_cell)
-        entries = (
-            read_shift_entries(title_cell) if is_shift else read_entries(title_cell, token_types)
-        )
-
+    title_columns = _choose_title_columns(row, columns)
     title_cells = {row[column.index] for column in title_columns}
-    details = read_details(row, [c for c in columns if row[c.index] not in title_cells])
-    return [replace(e, description=_add_details(e.description, details)) for e in entries]
+    detail_columns = [column for column in columns if row[column.index] not in title_cells]
+    details = read_details(row, detail_columns)
+    return [
+        Entry(entry.timing, _add_details(entry.description, details), entry.cell)
+        for entry in _read_title_entries(row, title_columns, token_types)
+    ]
 
 
 def read_details(row: Row, columns: list[Column]) -> Description:
@@ -56,7 +49,7 @@ def read_details(row: Row, columns: list[Column]) -> Description:
     for column in _list_text_columns(row, columns):
         text = row[column.index].label
         if column.field is Field.LOCATION:
-            locations.append(text)
+            locations.append(text.removeprefix("@").lstrip())
         else:
             notes.append(f"{column.header.label}: {text}" if column.header.text else text)
     location = " ".join(locations) or _find_location_beside_time(row, columns)
@@ -84,9 +77,10 @@ def _list_text_columns(row: Row, columns: list[Column]) -> list[Column]:
     ]
 
 
-def _choose_title_columns(
-    row: Row, columns: list[Column], text_columns: list[Column]
-) -> list[Column]:
+def _choose_title_columns(row: Row, columns: list[Column]) -> list[Column]:
+    text_columns = _list_text_columns(row, columns)
+    if team_columns := select_columns(text_columns, Field.HOME_TEAM, Field.AWAY_TEAM):
+        return team_columns
     worded_columns = [column for column in text_columns if _is_wording(row[column.index])]
     for field in TITLE_FIELDS:
         if title_columns := select_columns(worded_columns, field):
@@ -119,6 +113,15 @@ def _prepend_course_code(row: Row, columns: list[Column], title_column: Column) 
         if is_course_code and column.index < title_column.index:
             return [column, title_column]
     return [title_column]
+
+
+def _read_title_entries(row: Row, columns: list[Column], token_types: TokenTypes) -> list[Entry]:
+    cell = _join_title_cells(row, columns)
+    if select_columns(columns, Field.HOME_TEAM, Field.AWAY_TEAM):
+        return [Entry(Timing(), Description(_join_teams(row, columns)), cell)]
+    if select_columns(columns, Field.SHIFT) and is_shift_code(cell):
+        return read_shift_entries(cell)
+    return read_entries(cell, token_types)
 
 
 def _join_title_cells(row: Row, title_columns: list[Column]) -> MatrixCell:

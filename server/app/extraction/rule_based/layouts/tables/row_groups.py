@@ -117,15 +117,17 @@ def _split_side_by_side(matrix: Matrix, header: Row) -> list[Matrix]:
 def _split_at_headers(matrix: Matrix, header_index: int) -> list[RowGroup]:
     header = matrix[header_index]
     caption_cells = list_filled_cells(matrix[header_index - 1]) if header_index else []
-    day_cell = find_day_cell(header) or find_day_cell(caption_cells)
-    groups = [RowGroup(header, [], day_cell)]
+    groups = [RowGroup(header, [], find_day_cell(header) or find_day_cell(caption_cells))]
     for row_index in range(header_index + 1, len(matrix)):
         row = matrix[row_index]
-        if row[0].text and row[0] is groups[-1].header[0]:
+        if row[0].text and row[0] is header[0]:
             continue
-        has_day_header = len(list_filled_cells(row)) > 1 and _is_above_times(matrix, row_index)
-        if has_day_header or _is_named_header(row):
-            groups.append(RowGroup(row, [], find_day_cell(row)))
+        if _is_named_header(row):
+            header = row
+            groups.append(RowGroup(header, []))
+        elif len(list_filled_cells(row)) > 1 and _is_above_times(matrix, row_index):
+            header = header if _is_named_header(header) else row
+            groups.append(RowGroup(header, [], day_cell=row[0]))
         else:
             groups[-1].rows.append(row)
     return groups

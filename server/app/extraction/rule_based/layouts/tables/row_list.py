@@ -123,7 +123,10 @@ class _RowReader:
         return has_day and has_time_text and len(list_filled_cells(row)) > 1
 
     def _has_timing_text(self, row: Row) -> bool:
-        return any(row[c.index].text for c in select_columns(self.columns, *TIMING_FIELDS))
+        return any(cell.text for cell in self._select_timing_cells(row))
+
+    def _select_timing_cells(self, row: Row) -> Row:
+        return [row[column.index] for column in select_columns(self.columns, *TIMING_FIELDS)]
 
     def _add_entries(self, row: Row, row_timing: Timing) -> None:
         timing = self.cursor.complete_timing(row_timing)
@@ -152,7 +155,7 @@ class _RowReader:
         """Use text beside the time, the title of the course above, or the table's heading."""
         details = read_details(row, self.columns)
         timing_columns = select_columns(self.columns, *TIMING_FIELDS)
-        timing_cell = join_cells(row[c.index] for c in timing_columns if row[c.index].tokens)
+        timing_cell = join_cells(cell for cell in self._select_timing_cells(row) if cell.tokens)
         if timing_cell.text and not timing_cell.has_only_tokens:
             title = split_description(timing_cell.remainder).title
             return [Entry(Timing(), replace(details, title=title))]
@@ -170,6 +173,6 @@ class _RowReader:
             return
         texts = [cell.label for cell in list_filled_cells(row) if not is_vacant(cell.label)]
         description = self.entries[-1].description
-        if texts and texts[0][0].islower():
+        if description.title and texts and texts[0][0].islower():
             description = replace(description, title=f"{description.title} {texts.pop(0)}")
         self.entries[-1] = replace(self.entries[-1], description=append_notes(description, *texts))

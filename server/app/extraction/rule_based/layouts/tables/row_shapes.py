@@ -12,6 +12,7 @@ from app.extraction.rule_based.layouts.tables.matrix import (
 )
 from app.extraction.rule_based.tokens.weekdays import ENGLISH_PREFIXES, WORKING_DAYS, parse_day_code
 
+_RANGE_LINE_COUNT = 2
 _MARKS = ("", "x", "X", "Y", "✓", "✔", "√", "●", "•")
 
 
@@ -57,12 +58,12 @@ def _split_listed_row(row: Row) -> Matrix:
     cell_lines = [split_cell_lines(cell) for cell in row]
     timing_lines = next(filter(_is_timing_list, cell_lines), [])
     line_count = len(timing_lines)
-    listed_cell_count = sum(len(lines) == line_count for lines in cell_lines)
+    listed_text_count = sum(len(lines) == line_count for lines in cell_lines) - 1
     # Two lone times beside one wrapped title are the start and the end of one event.
-    may_be_range = line_count == 2 and not any(
+    may_be_range = line_count == _RANGE_LINE_COUNT and not any(
         line.timing.date or line.timing.end_time for line in timing_lines
     )
-    if listed_cell_count <= (2 if may_be_range else 1):
+    if listed_text_count <= (1 if may_be_range else 0):
         return [row]
     columns = [
         lines if len(lines) == line_count else [cell] * line_count

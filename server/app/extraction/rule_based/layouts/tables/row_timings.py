@@ -25,7 +25,7 @@ from app.extraction.rule_based.layouts.tables.field_values import (
     read_header_time_zone,
 )
 from app.extraction.rule_based.layouts.tables.fields import TIMING_FIELDS, Field
-from app.extraction.rule_based.layouts.tables.matrix import Row
+from app.extraction.rule_based.layouts.tables.matrix import Row, list_filled_cells
 from app.extraction.rule_based.layouts.tables.time_arithmetic import (
     resolve_half_day,
 )
@@ -98,7 +98,7 @@ class TimingCursor:
 
     def read_captions(self, row: Row) -> None:
         """Apply a month, or a day counter such as "Day 2", at the start of `row`."""
-        self.context = apply_caption(self.context, row)
+        self.context = apply_caption(self.context, list_filled_cells(row)[:1])
         if date := read_day_counter(row[0], self.context):
             self.start_day(Timing(date=date))
 
@@ -115,7 +115,7 @@ class TimingCursor:
             self.start_day(timing)
         if timing.has_time:
             timing = resolve_half_day(timing, self.time.start_time)
-            self.time = replace(timing, date=None, end_date=None, weekdays=())
+            self.time = timing
         elif not timing.has_day:
             timing = merge_timings(timing, self.time)
 

@@ -20,8 +20,8 @@ from app.extraction.rule_based.layouts.tables.matrix import (
     list_filled_cells,
 )
 from app.extraction.rule_based.layouts.tables.time_arithmetic import (
-    add_minutes,
     resolve_half_day,
+    shift_time,
     subtract_times,
 )
 from app.extraction.rule_based.segments.half_days import apply_half_day_words
@@ -157,7 +157,7 @@ def _fill_end_times(slots: list[Slot]) -> list[Slot]:
         precedes_break = gap > _MAX_SLOT_MINUTES or (is_regular and gap >= 2 * usual_gap)
         length = usual_gap if gap <= 0 or precedes_break else gap
         if start and slot.timing.end_time is None and 0 < length <= _MAX_SLOT_MINUTES:
-            slot = replace(slot, timing=replace(slot.timing, end_time=add_minutes(start, length)))
+            slot = replace(slot, timing=replace(slot.timing, end_time=shift_time(start, length)))
         filled_slots.append(slot)
     return filled_slots
 
@@ -177,7 +177,7 @@ def _split_slot(slot: Slot) -> list[Slot]:
     if start is None or end is None or len(slot.rows) not in _SUBDIVISION_ROW_COUNTS:
         return [slot]
     row_minutes = subtract_times(end, start) // len(slot.rows)
-    times = [add_minutes(start, index * row_minutes) for index in range(len(slot.rows))]
+    times = [shift_time(start, index * row_minutes) for index in range(len(slot.rows))]
     return [
         Slot(Timing(start_time=row_start, end_time=row_end), slot.name, [row])
         for row, (row_start, row_end) in zip(slot.rows, pairwise([*times, end]), strict=True)

@@ -110,3 +110,9 @@ def test_rows_beyond_400_are_reported_as_unread():
     rows = [f"15 March | Talk about topic {index}" for index in range(400)]
 
     assert extract_table("\n".join(["Date | Title", *rows]))["is_truncated"] is True
+
+
+def test_ticks_under_day_codes_give_the_weekdays():
+    events = extract_table_events("Course | Time | M | T | W | R | F\nAlgebra | 8:00 | | X | | X |")
+
+    assert select_fields(events, "date") == ["2027-01-12", "2027-01-14"]

@@ -178,6 +178,14 @@ def test_timetable_below_its_issue_date_repeats():
     assert select_fields(events, "date", "recurrence") == [("2027-01-11", "FREQ=WEEKLY")]
 
 
+def test_timetable_below_a_monday_starts_in_that_week():
+    day_timing = Timing(date=CalendarDate(18, 1, 2027))
+
+    events = extract_table_events("Time | Mon | Tue\n9:00 | | Art", day_timing=day_timing)
+
+    assert select_fields(events, "date") == ["2027-01-19"]
+
+
 @pytest.mark.parametrize("misread_header", ["Wcdnesdav", ""])
 def test_misread_day_follows_from_its_neighbors(misread_header):
     events = extract_table_events(f"Time | Mon | Tue | {misread_header} | Thu\n9:00 | | | Art |")

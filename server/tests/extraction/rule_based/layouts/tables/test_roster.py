@@ -4,7 +4,7 @@ from app.extraction.raw_schedule import CalendarDate
 from app.extraction.rule_based.timing import Timing
 from app.extraction.rule_based.tokens.token_types import MonthToken
 from tests.support.normalization import select_fields
-from tests.support.tables import extract_table, extract_table_events
+from tests.support.tables import build_table, extract_table, extract_table_events
 
 PEOPLE_AS_ROWS = """
     Name       | Band | 1 Feb | 2 Feb | 3 Feb
@@ -132,3 +132,22 @@ def test_groups_with_class_times_are_not_people():
 
     assert response["participant_names"] == []
     assert select_fields(response["events"], "title") == ["Juniors", "Seniors"]
+
+
+def test_people_with_one_name_stay_apart():
+    response = extract_table(
+        "Name | 1 Feb | 2 Feb\nHall | D |\nHall | N |", participant_name="Hall (2)"
+    )
+
+    assert response["participant_names"] == ["Hall", "Hall (2)"]
+    assert select_fields(response["events"], "title") == ["N"]
+
+
+def test_only_person_on_a_later_page_is_not_the_user():
+    response = extract_table(
+        "Name | 1 Feb | 2 Feb\nZoe Adams | D | D",
+        previous_table=build_table(PEOPLE_AS_ROWS),
+        participant_name="Tom Reed",
+    )
+
+    assert (response["participant_names"], response["events"]) == (["Zoe Adams"], [])
