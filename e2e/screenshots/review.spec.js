@@ -194,7 +194,7 @@ test('roster @main', async ({ app }) => {
   await chooseName(app, 'Ben Carter', []);
   await app.saveScreenshots('review-no-shifts');
 
-  await app.pressButton(app.t('review.noShifts.changeName'));
+  await app.pressButton(app.t('review.empty.changeName'));
   await app.saveScreenshots('review-participant-change');
 
   const shifts = Array.from({ length: 14 }, (_, index) => buildShift(index));

@@ -1,10 +1,9 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { ScrollView, SectionList } from 'react-native';
 
 import { buildEvent, buildUntimedEvent } from '../testing/domainFixtures';
 import {
   extractText,
-  flushUpdates,
   pressButton,
   pressControl,
   renderApp,
@@ -12,6 +11,9 @@ import {
   restartApp,
 } from '../testing/renderApp';
 
+// A virtualised list mounts ten cells every 50 ms.
+const RENDER_BATCH_COUNT = 10;
+const RENDER_BATCH_INTERVAL_MS = 50;
 const TWO_EVENTS = [buildEvent(), buildEvent({ title: 'Art', date: '2027-01-12' })];
 
 function getRow(title) {
@@ -126,19 +128,21 @@ describe('Review selection', () => {
 describe('Review with 100 events', () => {
   const events = Array.from({ length: 100 }, (_, index) => buildEvent({ title: `Talk ${index}` }));
 
+  // A host element gets a new props object exactly when the component above it renders.
+  function listCheckboxProps() {
+    return screen
+      .getAllByRole('checkbox', { includeHiddenElements: true })
+      .map((checkbox) => checkbox.props);
+  }
+
   /** Reports a viewport as tall as the content, so that the list mounts every row in batches. */
   async function mountAllRows() {
     const list = screen.UNSAFE_getByType(SectionList).findByType(ScrollView);
     fireEvent(list, 'layout', { nativeEvent: { layout: { width: 390, height: 10_000 } } });
     fireEvent(list, 'contentSizeChange', 390, 10_000);
-    while (screen.getAllByRole('checkbox').length < events.length) {
-      await flushUpdates();
+    for (let batchIndex = 0; batchIndex < RENDER_BATCH_COUNT; batchIndex += 1) {
+      await act(() => jest.advanceTimersByTimeAsync(RENDER_BATCH_INTERVAL_MS));
     }
-  }
-
-  // A host element gets a new props object exactly when the component above it renders.
-  function listCheckboxProps() {
-    return screen.getAllByRole('checkbox').map((checkbox) => checkbox.props);
   }
 
   it('mounts only the first rows', async () => {
@@ -147,7 +151,7 @@ describe('Review with 100 events', () => {
     expect(screen.getAllByRole('checkbox')).toHaveLength(29);
   });
 
-  it('re-renders one row on a checkbox tap', async () => {
+  it('re-renders one row and the totals on a checkbox tap', async () => {
     await renderReview({ events });
     await mountAllRows();
     const previousProps = listCheckboxProps();
@@ -155,9 +159,11 @@ describe('Review with 100 events', () => {
     await pressControl('checkbox', /^Talk 50,/);
 
     const renderedProps = listCheckboxProps().filter((props) => !previousProps.includes(props));
+    expect(previousProps).toHaveLength(100);
     expect(renderedProps.map((props) => props.accessibilityLabel)).toEqual([
       'Talk 50, Mon 11 Jan, 09:00–10:00',
     ]);
+    expect(screen.getByText('Add 99 to Calendar')).toBeOnTheScreen();
   });
 
   it('names the limit in place of Add event manually', async () => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
 import { useExtractAgain } from '../../hooks/useExtractAgain';
@@ -11,28 +12,33 @@ import { Screen } from '../ui/Screen';
 import { ScreenContent } from '../ui/ScreenContent';
 import { SourceCard } from './SourceCard';
 
-/** Review of a capture without drafts. For a roster it also offers another name. */
+/** Review of a capture without drafts. For a roster, changing the name replaces Retry. */
 export function EmptyResult({ capture }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const extractAgain = useExtractAgain(capture);
   const isRoster = capture.participantNames.length > 0;
-  const textKey = isRoster ? 'review.noShifts' : 'review.empty';
+  const cause = isRoster ? 'noShifts' : 'noEvents';
+
+  const retryAction = { icon: RotateCw, label: t('common.retry'), onPress: () => extractAgain() };
+  const addAction = {
+    icon: Plus,
+    label: t('review.empty.addManually'),
+    onPress: () => navigation.navigate('EditEvent', { captureId: capture.id }),
+  };
+  const changeNameAction = {
+    icon: UserRound,
+    label: t('review.empty.changeName'),
+    onPress: () => navigation.navigate('Participant', { captureId: capture.id }),
+  };
+  const [primaryAction, secondaryAction] = isRoster
+    ? [changeNameAction, addAction]
+    : [addAction, retryAction];
 
   const footer = (
     <>
-      <Button
-        icon={Plus}
-        label={t('review.empty.addManually')}
-        onPress={() => navigation.navigate('EditEvent', { captureId: capture.id })}
-      />
-      <Button
-        variant="secondary"
-        size="medium"
-        icon={RotateCw}
-        label={t('common.retry')}
-        onPress={() => extractAgain()}
-      />
+      <Button {...primaryAction} />
+      <Button variant="secondary" size="medium" {...secondaryAction} />
     </>
   );
 
@@ -42,17 +48,9 @@ export function EmptyResult({ capture }) {
         <SourceCard capture={capture} />
         <EmptyState
           illustration={<NoEventsIllustration />}
-          title={t(`${textKey}.title`, { name: capture.participantName })}
-          message={t(`${textKey}.message`)}
-        >
-          {isRoster && (
-            <Button
-              variant="plain"
-              label={t('review.noShifts.changeName')}
-              onPress={() => navigation.navigate('Participant', { captureId: capture.id })}
-            />
-          )}
-        </EmptyState>
+          title={t(`review.empty.${cause}.title`, { name: capture.participantName })}
+          message={t(`review.empty.${cause}.message`)}
+        />
       </ScreenContent>
     </Screen>
   );

@@ -63,7 +63,8 @@ const styles = StyleSheet.create({
   surface: {
     flex: 1,
     overflow: 'hidden',
-    padding: BLOCK_PADDING,
+    paddingVertical: BLOCK_PADDING,
+    paddingLeft: BLOCK_PADDING,
     borderWidth: BORDER_WIDTH,
     borderRadius: radii.tile,
   },

@@ -7,10 +7,12 @@ import { textStyles } from '../../theme/typography';
 
 const HOUR_AXIS_WIDTH_24_HOUR = 28;
 const HOUR_AXIS_WIDTH_12_HOUR = 38;
+const EMPTY_DAY_WIDTH = 28;
 const MIN_HOUR_HEIGHT = 18;
 const MAX_HOUR_HEIGHT = 132;
-// The part of the window's height that the screen's header and footer leave to the grid.
-const GRID_HEIGHT_RATIO = 0.46;
+const MIN_GRID_HEIGHT = 380;
+// Approximate height of the safe areas, the headers and the footer.
+const RESERVED_HEIGHT = 490;
 
 /** Returns the dimensions of the timetable in points, scaled with its text. */
 export function useGridMetrics() {
@@ -24,13 +26,15 @@ export function useGridMetrics() {
       .flatMap((day) => day.blocks)
       .map((block) => block.endMinute - block.startMinute);
     const touchableHeight = (MIN_TOUCH_SIZE * MINUTES_PER_HOUR) / Math.min(...blockMinuteCounts);
-    const fittedHeight = (windowHeight * GRID_HEIGHT_RATIO) / (endHour - startHour);
+    const gridHeight = Math.max(MIN_GRID_HEIGHT, windowHeight - RESERVED_HEIGHT);
+    const fittedHeight = gridHeight / (endHour - startHour);
     const hourHeight = Math.max(MIN_HOUR_HEIGHT, touchableHeight, fittedHeight);
     return Math.ceil(Math.min(hourHeight, MAX_HOUR_HEIGHT) * scale);
   }
 
   return {
     hourAxisWidth: (uses24HourClock ? HOUR_AXIS_WIDTH_24_HOUR : HOUR_AXIS_WIDTH_12_HOUR) * scale,
+    emptyDayWidth: EMPTY_DAY_WIDTH * scale,
     lineHeight: textStyles.caption.lineHeight * scale,
     getHourHeight,
   };
