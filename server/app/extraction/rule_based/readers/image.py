@@ -3,7 +3,6 @@
 import re
 import statistics
 import time
-from dataclasses import replace
 from itertools import takewhile
 
 from PIL import Image
@@ -13,7 +12,6 @@ from app.extraction.rule_based.document import Document, Page, Word
 from app.extraction.rule_based.readers.geometry.assembly import build_document
 from app.extraction.rule_based.readers.geometry.text_rows import (
     DESCRIPTION_PATTERN,
-    compute_body_size,
     group_text_rows,
     list_words,
 )
@@ -32,9 +30,6 @@ from app.extraction.rule_based.readers.raster.rules import detect_rules
 # Leaves time for queueing, the page in progress and parsing within the extraction timeout.
 OCR_TIME_BUDGET_SECONDS = 30
 
-
-# The height of a detected segment varies by this fraction with its ascenders and descenders.
-TEXT_SIZE_TOLERANCE = 0.22
 
 MIN_PHONE_ASPECT_RATIO = 1.7
 STATUS_BAR_HEIGHT_TO_WIDTH_RATIO = 0.1
@@ -59,24 +54,14 @@ def recognize_page(image: Image.Image, deadline: float) -> Page:
 
     timely_quads = takewhile(lambda _quad: time.monotonic() < deadline, cell_quads)
     results = [recognize_word(pixels, quad) for quad in timely_quads]
-    words = _clean_words([word for word in results if word], pixels)
-    return Page(len(pixels), words, rules, is_truncated=len(results) < len(cell_quads))
-
-
-def _clean_words(words: list[Word], pixels: Pixels) -> tuple[Word, ...]:
-    if not words:
-        return ()
-    body_size = compute_body_size(words)
-    return tuple(_unify_body_size(word, body_size) for word in _remove_status_bar(words, pixels))
-
-
-def _unify_body_size(word: Word, body_size: float) -> Word:
-    is_body_text = abs(word.size - body_size) <= TEXT_SIZE_TOLERANCE * body_size
-    return replace(word, size=body_size) if is_body_text else word
+    words = _remove_status_bar([word for word in results if word], pixels)
+    return Page(len(pixels), tuple(words), rules, is_truncated=len(results) < len(cell_quads))
 
 
 def _remove_status_bar(words: list[Word], pixels: Pixels) -> list[Word]:
     """Drop the top row of a phone screenshot, whose clock would be read as an event's time."""
+    if not words:
+        return words
     height, width = pixels.shape[:2]
     top_row, *other_rows = group_text_rows(words)
     is_status_bar = (

@@ -11,6 +11,7 @@ from app.extraction.rule_based.readers.ocr import (
     compute_detection_scale,
     detect_text,
     is_upside_down,
+    recognize_text,
 )
 from app.extraction.rule_based.readers.raster.arrays import (
     Pixels,
@@ -36,6 +37,9 @@ SMALL_PRINT_DETECTION_PIXEL_COUNT = 3_000_000
 # Heights of a detected segment in pixels.
 SUFFICIENT_SEGMENT_HEIGHT = 36
 MIN_DETECTED_SEGMENT_HEIGHT = 14
+
+LEGIBILITY_SAMPLE_COUNT = 3
+MIN_LEGIBLE_CONFIDENCE = 0.8
 
 
 def prepare_image(image: Image.Image) -> tuple[Pixels, Quads]:
@@ -63,9 +67,11 @@ def _convert_to_pixels(image: Image.Image) -> Pixels:
 def _detect_upright_text(pixels: Pixels) -> tuple[Pixels, Quads]:
     """Rotate `pixels` by the multiple of 90 degrees that makes the text upright."""
     quads = detect_text(pixels, DETECTION_PIXEL_COUNT)
-    if _is_sideways(quads):
-        pixels = cv2.rotate(pixels, cv2.ROTATE_90_CLOCKWISE)
-        quads = detect_text(pixels, DETECTION_PIXEL_COUNT)
+    if _is_mostly_vertical(quads) or _is_illegible(pixels, quads):
+        turned_pixels = cv2.rotate(pixels, cv2.ROTATE_90_CLOCKWISE)
+        turned_quads = detect_text(turned_pixels, DETECTION_PIXEL_COUNT)
+        if _measure_horizontal_text(turned_quads) > _measure_horizontal_text(quads):
+            pixels, quads = turned_pixels, turned_quads
     if is_upside_down([crop_quad(pixels, quad) for quad in quads]):
         height, width = pixels.shape[:2]
         pixels = cv2.rotate(pixels, cv2.ROTATE_180)
@@ -74,10 +80,23 @@ def _detect_upright_text(pixels: Pixels) -> tuple[Pixels, Quads]:
     return pixels, quads
 
 
-def _is_sideways(quads: Quads) -> bool:
+def _is_mostly_vertical(quads: Quads) -> bool:
     lengths = [max(measure_quad(quad)) for quad in quads]
     vertical_lengths = [max(measure_quad(quad)) for quad in quads if is_vertical_quad(quad)]
     return sum(vertical_lengths) > sum(lengths) / 2
+
+
+def _is_illegible(pixels: Pixels, quads: Quads) -> bool:
+    """Test the largest segments: the detector can join sideways lines into horizontal blocks."""
+    sorted_quads = sorted(quads, key=lambda quad: min(measure_quad(quad)), reverse=True)
+    crops = [crop_quad(pixels, quad) for quad in sorted_quads[:LEGIBILITY_SAMPLE_COUNT]]
+    confidences = (confidence for _, confidence in map(recognize_text, crops))
+    return bool(crops) and all(confidence < MIN_LEGIBLE_CONFIDENCE for confidence in confidences)
+
+
+def _measure_horizontal_text(quads: Quads) -> float:
+    """Return the total width of the segments in line heights."""
+    return sum(width / height for width, height in map(measure_quad, quads))
 
 
 def _has_small_print(pixels: Pixels, quads: Quads) -> bool:

@@ -1,6 +1,8 @@
 """Turns detected text segments into words."""
 
+import math
 import re
+import unicodedata
 from collections.abc import Sequence
 from itertools import pairwise
 
@@ -31,6 +33,10 @@ MIN_CELL_GAP = 0.22
 
 MAX_BLANK_CONTRAST_RATIO = 0.3
 
+# Typical character widths in line heights, by Unicode category.
+CHARACTER_WIDTHS = {"Lo": 0.9, "Lu": 0.62, "Nd": 0.5, "Ll": 0.45}
+PUNCTUATION_WIDTH = 0.27
+
 DECORATION_PATTERN = re.compile(r"^[←→●○■□◆◇▶► ]+|[←→ ]+$")
 
 
@@ -59,7 +65,7 @@ def recognize_word(pixels: Pixels, quad: FloatArray) -> Word | None:
     min_confidence = MIN_WORD_CONFIDENCE if len(text) > 1 else MIN_SINGLE_CHARACTER_CONFIDENCE
     if not text or confidence < min_confidence:
         return None
-    return Word(text, compute_text_box(quad), measure_text_size(quad), confidence)
+    return Word(text, compute_text_box(quad), _estimate_size(text, quad), confidence)
 
 
 def measure_text_size(quad: FloatArray) -> float:
@@ -74,6 +80,17 @@ def compute_text_box(quad: FloatArray) -> Box:
     half_width, half_height = width / 2 - padding, height / 2 - padding
     x, y = quad.mean(axis=0).tolist()
     return Box(x - half_width, y - half_height, x + half_width, y + half_height)
+
+
+def _estimate_size(text: str, quad: FloatArray) -> float:
+    """Average the size by height, which varies with descenders, and the size by width."""
+    if is_vertical_quad(quad):
+        return measure_text_size(quad)
+    categories = map(unicodedata.category, text)
+    relative_width = sum(
+        CHARACTER_WIDTHS.get(category, PUNCTUATION_WIDTH) for category in categories
+    )
+    return math.sqrt(measure_text_size(quad) * compute_text_box(quad).width / relative_width)
 
 
 def _recognize_in_any_direction(pixels: Pixels, quad: FloatArray) -> tuple[str, float]:

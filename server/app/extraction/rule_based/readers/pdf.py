@@ -7,12 +7,11 @@ import pypdfium2
 from pypdfium2 import raw as pdfium
 
 from app.extraction.decoders.pdf import open_pdf, render_pdf_page
-from app.extraction.rule_based.document import Document, Page
+from app.extraction.rule_based.document import Document, Page, Rules
 from app.extraction.rule_based.readers.geometry.assembly import build_document
 from app.extraction.rule_based.readers.geometry.text_rows import compute_body_size
 from app.extraction.rule_based.readers.image import OCR_TIME_BUDGET_SECONDS, recognize_page
 from app.extraction.rule_based.readers.pdf_text import TextLayer, read_text_layer
-from app.extraction.rule_based.readers.raster.arrays import Pixels
 from app.extraction.rule_based.readers.raster.rules import detect_rules
 
 # About 100 dpi for A4 and Letter.
@@ -39,17 +38,24 @@ def _read_page(pdf_page: pypdfium2.PdfPage, deadline: float) -> Page:
         return recognize_page(render_pdf_page(pdf_page), deadline)
 
     pdf_page.set_rotation(text_layer.rotation)
-    pixels = _render_graphics(pdf_page, scale)
-    rules = detect_rules(pixels, text_boxes=[], text_size=compute_body_size(text_layer.words))
-    return Page(len(pixels), text_layer.words, rules)
+    rules = _read_rules(pdf_page, scale, compute_body_size(text_layer.words))
+    return Page(pdf_page.get_height() * scale, text_layer.words, rules)
 
 
 def _requires_ocr(pdf_page: pypdfium2.PdfPage, text_layer: TextLayer) -> bool:
     text_length = sum(len(word.text) for word in text_layer.words)
-    if text_length > MAX_CAPTION_LENGTH:
+    if text_length > MAX_CAPTION_LENGTH and not _has_hidden_text(pdf_page):
         return False
     width, height = pdf_page.get_size()
     return text_length == 0 or _sum_image_areas(pdf_page) >= MIN_SCAN_AREA_RATIO * width * height
+
+
+def _has_hidden_text(pdf_page: pypdfium2.PdfPage) -> bool:
+    """Detect a scanner's own OCR layer, which is skewed with the scan and has no confidences."""
+    return all(
+        pdfium.FPDFTextObj_GetTextRenderMode(text_object) == pdfium.FPDF_TEXTRENDERMODE_INVISIBLE
+        for text_object in pdf_page.get_objects(filter=[pdfium.FPDF_PAGEOBJ_TEXT])
+    )
 
 
 def _sum_image_areas(pdf_page: pypdfium2.PdfPage) -> float:
@@ -60,12 +66,13 @@ def _sum_image_areas(pdf_page: pypdfium2.PdfPage) -> float:
     return area
 
 
-def _render_graphics(pdf_page: pypdfium2.PdfPage, scale: float) -> Pixels:
+def _read_rules(pdf_page: pypdfium2.PdfPage, scale: float, text_size: float) -> Rules:
     """Render `pdf_page` without text. Unlike its paths, the pixels show only visible rules."""
-    for text_object in pdf_page.get_objects(filter=[pdfium.FPDF_PAGEOBJ_TEXT]):
+    page_objects = list(pdf_page.get_objects())
+    text_objects = [item for item in page_objects if item.type == pdfium.FPDF_PAGEOBJ_TEXT]
+    if len(text_objects) == len(page_objects):
+        return Rules()
+    for text_object in text_objects:
         pdfium.FPDFTextObj_SetTextRenderMode(text_object, pdfium.FPDF_TEXTRENDERMODE_INVISIBLE)
-    bitmap = pdf_page.render(
-        scale=scale, draw_annots=False, force_bitmap_format=pdfium.FPDFBitmap_BGR
-    )
-    pixels: Pixels = bitmap.to_numpy().copy()
-    return pixels
+    bitmap = pdf_page.render(scale, draw_annots=False, force_bitmap_format=pdfium.FPDFBitmap_BGR)
+    return detect_rules(bitmap.to_numpy(), text_boxes=[], text_size=text_size)

@@ -1,9 +1,11 @@
 """Reads the words of a PDF page's text layer."""
 
 import math
+import re
 import statistics
 import unicodedata
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator
+from functools import partial
 from typing import NamedTuple
 
 import pypdfium2
@@ -11,11 +13,14 @@ from pypdfium2 import raw as pdfium
 
 from app.extraction.rule_based.document import Box, Word, merge_boxes
 from app.extraction.rule_based.readers.characters import normalize_characters
+from app.extraction.rule_based.readers.geometry.text_rows import split_between
 
 # In line heights.
 MAX_CHARACTER_GAP = 0.25
 
+# Text at a steeper angle to both axes is a watermark.
 MAX_TILT_DEGREES = 25
+
 MAX_UNMAPPED_CHARACTER_RATIO = 0.3
 REPLACEMENT_CHARACTER = "\ufffd"
 
@@ -23,12 +28,12 @@ REPLACEMENT_CHARACTER = "\ufffd"
 UNMAPPED_CATEGORIES = ("Cc", "Co", "Cs", "Cn")
 
 
-class Character(NamedTuple):
-    """`box` is in PDF user space with y negated. `rotation` makes the glyph upright."""
+class GlyphRun(NamedTuple):
+    """Adjacent characters. `box` is in PDF user space with y negated."""
 
     text: str
     box: Box
-    rotation: int
+    upright_rotation: int
 
 
 class TextLayer(NamedTuple):
@@ -40,76 +45,68 @@ class TextLayer(NamedTuple):
 
 def read_text_layer(page: pypdfium2.PdfPage, scale: float) -> TextLayer:
     """Return the upright words of `page`, or none if its fonts lack a mapping to Unicode."""
-    characters = list(_read_characters(page.get_textpage()))
-    glyphs = [character for character in characters if not character.text.isspace()]
-    unmapped_count = sum(glyph.text == REPLACEMENT_CHARACTER for glyph in glyphs)
-    if unmapped_count >= MAX_UNMAPPED_CHARACTER_RATIO * len(glyphs):
+    page_box = _convert_rectangle(page.get_bbox())
+    runs = [run for run in _read_runs(page.get_textpage()) if page_box.contains_center(run.box)]
+    text = "".join(run.text for run in runs)
+    if text.count(REPLACEMENT_CHARACTER) >= MAX_UNMAPPED_CHARACTER_RATIO * len(text):
         return TextLayer()
 
-    rotation = statistics.mode(glyph.rotation for glyph in glyphs)
-    page_box = _convert_rectangle(page.get_bbox())
-    words = [
-        _build_word(group, page_box, rotation, scale)
-        for group in _group_characters(characters)
-        if page_box.contains_center(group[0].box)
-    ]
+    rotation = statistics.mode(run.upright_rotation for run in runs)
+    origin = _rotate_box(page_box, rotation)
+    words = [_build_word(run, origin, rotation, scale) for run in runs]
     return TextLayer(tuple(word for word in words if word.text and word.size > 0), rotation)
 
 
-def _read_characters(text_page: pypdfium2.PdfTextPage) -> Iterator[Character]:
-    for index in range(text_page.count_chars()):
-        angle = -math.degrees(pdfium.FPDFText_GetCharAngle(text_page, index))
+def _read_runs(text_page: pypdfium2.PdfTextPage) -> Iterator[GlyphRun]:
+    text = "".join(_read_character(text_page, index) for index in range(text_page.count_chars()))
+    for match in re.finditer(r"\S+", text):
+        angle = -math.degrees(pdfium.FPDFText_GetCharAngle(text_page, match.start()))
         rotation = round(angle / 90) * 90
-        # Diagonal text is a watermark.
         if abs(angle - rotation) <= MAX_TILT_DEGREES:
-            box = _convert_rectangle(text_page.get_charbox(index, loose=True))
-            yield Character(_read_character_text(text_page, index), box, rotation % 360)
+            rectangles = (
+                text_page.get_charbox(index, loose=True) for index in range(*match.span())
+            )
+            yield from _split_at_gaps(
+                match[0], list(map(_convert_rectangle, rectangles)), rotation % 360
+            )
 
 
-def _read_character_text(text_page: pypdfium2.PdfTextPage, index: int) -> str:
-    text = chr(pdfium.FPDFText_GetUnicode(text_page, index))
-    if text.isspace():
-        return text
-    if unicodedata.category(text) in UNMAPPED_CATEGORIES:
-        # PDFium reports a hyphen at the end of a line as a control character.
-        return "-" if pdfium.FPDFText_IsHyphen(text_page, index) else REPLACEMENT_CHARACTER
-    return REPLACEMENT_CHARACTER if pdfium.FPDFText_HasUnicodeMapError(text_page, index) else text
+def _read_character(text_page: pypdfium2.PdfTextPage, index: int) -> str:
+    if pdfium.FPDFText_HasUnicodeMapError(text_page, index):
+        return REPLACEMENT_CHARACTER
+    character = chr(pdfium.FPDFText_GetUnicode(text_page, index))
+    if character.isspace() or unicodedata.category(character) not in UNMAPPED_CATEGORIES:
+        return character
+    # PDFium reports a hyphen at the end of a line as a control character.
+    return "-" if pdfium.FPDFText_IsHyphen(text_page, index) else REPLACEMENT_CHARACTER
 
 
-def _group_characters(characters: Sequence[Character]) -> Iterator[list[Character]]:
-    group: list[Character] = []
-    for character in characters:
-        if group and (character.text.isspace() or not _is_adjacent(group[-1], character)):
-            yield group
-            group = []
-        if not character.text.isspace():
-            group.append(character)
-    if group:
-        yield group
+def _split_at_gaps(text: str, boxes: list[Box], rotation: int) -> Iterator[GlyphRun]:
+    """PDFium does not put a space between every two cells or lines."""
+    for run_boxes in split_between(boxes, partial(_is_gap, rotation)):
+        yield GlyphRun(text[: len(run_boxes)], merge_boxes(run_boxes), rotation)
+        text = text[len(run_boxes) :]
 
 
-def _is_adjacent(previous: Character, current: Character) -> bool:
-    previous_box = _rotate_box(previous.box, current.rotation)
-    box = _rotate_box(current.box, current.rotation)
-    tolerance = MAX_CHARACTER_GAP * box.height
-    is_same_line = previous_box.top < box.center_y < previous_box.bottom
-    return is_same_line and previous_box.left <= box.left <= previous_box.right + tolerance
+def _is_gap(rotation: int, previous: Box, current: Box) -> bool:
+    if rotation:
+        previous, current = _rotate_box(previous, rotation), _rotate_box(current, rotation)
+    max_left = previous.right + MAX_CHARACTER_GAP * current.height
+    is_same_line = previous.top < current.center_y < previous.bottom
+    return not (is_same_line and previous.left <= current.left <= max_left)
 
 
-def _build_word(characters: list[Character], page_box: Box, rotation: int, scale: float) -> Word:
-    text = "".join(character.text for character in characters).replace(REPLACEMENT_CHARACTER, "")
-    unrotated_box = merge_boxes([character.box for character in characters])
-    box = _rotate_box(unrotated_box, rotation)
-    origin = _rotate_box(page_box, rotation)
+def _build_word(run: GlyphRun, origin: Box, rotation: int, scale: float) -> Word:
+    box = _rotate_box(run.box, rotation)
     return Word(
-        text=normalize_characters(text).strip(),
+        text=normalize_characters(run.text.replace(REPLACEMENT_CHARACTER, "")),
         box=Box(
             left=(box.left - origin.left) * scale,
             top=(box.top - origin.top) * scale,
             right=(box.right - origin.left) * scale,
             bottom=(box.bottom - origin.top) * scale,
         ),
-        size=_rotate_box(unrotated_box, characters[0].rotation).height * scale,
+        size=_rotate_box(run.box, run.upright_rotation).height * scale,
     )
 
 

@@ -16,9 +16,12 @@ from app.extraction.rule_based.layouts.tables.day_rows import (
 )
 from app.extraction.rule_based.layouts.tables.field_values import read_day_number
 from app.extraction.rule_based.readers.geometry.text_rows import TextRow, measure_gap
+from app.extraction.rule_based.timing import collect_timing
 from app.extraction.rule_based.tokens.weekdays import DAYS_PER_WEEK, ENGLISH_PREFIXES
 
 MIN_DAY_COUNT = 3
+MAX_HEADER_PHRASE_COUNT = 18
+MAX_ABBREVIATION_LENGTH = 3
 WEEKDAY_NAMES = tuple(prefix.title() for prefix in ENGLISH_PREFIXES)
 TUESDAY_NAME = WEEKDAY_NAMES[1]
 
@@ -48,7 +51,7 @@ class DayHeader:
 def find_day_headers(rows: Sequence[TextRow]) -> Iterator[DayHeader]:
     """Yield each row of days. One may belong to the month picker beside the week."""
     for row in rows:
-        labels = _read_labels(row) if len(row.phrases) >= MIN_DAY_COUNT else []
+        labels = _read_labels(row) if _may_be_header(row) else []
         if len(labels) < MIN_DAY_COUNT:
             continue
         labels = _add_missing_weekdays(labels)
@@ -74,6 +77,14 @@ def find_column_edges(header: DayHeader, axis_right: float, rules: Sequence[Rule
         estimate = box.center_x - label_offset
         edges.append(borders[0] if len(borders) == 1 else estimate)
     return [*edges, max(edges[-1] + header.column_width, 2 * boxes[-1].center_x - edges[-1])]
+
+
+def _may_be_header(row: TextRow) -> bool:
+    """Test only the middle phrase, to save tokenizing every cell of a long table."""
+    if not MIN_DAY_COUNT <= len(row.phrases) <= MAX_HEADER_PHRASE_COUNT:
+        return False
+    phrase = row.phrases[len(row.phrases) // 2]
+    return len(phrase.text) <= MAX_ABBREVIATION_LENGTH or collect_timing(phrase.tokens).has_day
 
 
 def _read_labels(row: TextRow) -> list[DayLabel]:

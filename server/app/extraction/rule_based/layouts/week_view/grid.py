@@ -104,7 +104,9 @@ def _build_grid(
 
     hour_axis = fit_hour_axis(axis_rows, page.rules.horizontal)
     cells = (
-        build_hour_rows(blocks, hour_axis) if hour_axis else build_period_rows(blocks, axis_rows)
+        build_hour_rows(blocks, hour_axis)
+        if hour_axis
+        else build_period_rows(blocks, axis_rows, header.column_width)
     )
     header_cells = [
         Cell(f"{label.name} {label.date}", 0, column_index)

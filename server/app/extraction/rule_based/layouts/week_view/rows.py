@@ -34,6 +34,7 @@ MAX_ALL_DAY_HEIGHT = 2.5
 MAX_LABEL_LINE_GAP = 1.0
 
 MIN_PERIOD_COUNT = 3
+MAX_CARD_WIDTH_RATIO = 0.97
 MIN_OFF_GRID_RATIO = 0.2
 
 
@@ -60,10 +61,14 @@ def build_hour_rows(blocks: Sequence[Block], axis: HourAxis) -> list[Cell]:
     return cells
 
 
-def build_period_rows(blocks: Sequence[Block], axis_rows: Sequence[TextRow]) -> list[Cell]:
-    """Span each block over the labels beside it. Return no cells unless the blocks float."""
+def build_period_rows(
+    blocks: Sequence[Block], axis_rows: Sequence[TextRow], column_width: float
+) -> list[Cell]:
+    """Span each block over the labels beside it. Return no cells unless most blocks are cards."""
     labels = split_between(axis_rows, lambda *pair: measure_gap(*pair) > MAX_LABEL_LINE_GAP)
-    if len(labels) < MIN_PERIOD_COUNT or not has_majority(blocks, lambda block: block.is_floating):
+    if len(labels) < MIN_PERIOD_COUNT or not has_majority(
+        blocks, lambda block: _is_card(block, column_width)
+    ):
         return []
     cells = [
         Cell(join_words(list_words(label)), row_index, 0)
@@ -84,6 +89,11 @@ def build_period_rows(blocks: Sequence[Block], axis_rows: Sequence[TextRow]) -> 
             )
             cells.append(cell)
     return cells
+
+
+def _is_card(block: Block, column_width: float) -> bool:
+    """A card has a gap beside it, unlike a filled table cell."""
+    return block.is_floating and block.box.width < MAX_CARD_WIDTH_RATIO * column_width
 
 
 def _is_positioned_by_time(blocks: Sequence[Block], axis: HourAxis) -> bool:

@@ -84,6 +84,9 @@ def _is_tabular(lines: Sequence[LineCells]) -> bool:
         return False
     if sum(len(line) >= MIN_WIDE_TABLE_COLUMN_COUNT for line in lines) > 1:
         return True
+    is_header_and_row = len(lines[0]) == len(lines[1]) > 2
+    if is_header_and_row and lines[1][min(lines[1])].leading_token_type is TimeToken:
+        return True
     header_types = Counter(cell.leading_token_type for cell in lines[0].values())
     if any(token_type and count > 1 for token_type, count in header_types.items()):
         return True
@@ -134,10 +137,18 @@ def _split_into_table_rows(groups: list[list[LineCells]]) -> list[list[LineCells
     for first_line, *other_lines in groups:
         table_rows.append([first_line])
         for line in other_lines:
-            if _starts_table_row(line, table_rows[-1], has_row_separators):
+            ends_header = len(table_rows) == 1 and _is_below_header(line, first_line)
+            if ends_header or _starts_table_row(line, table_rows[-1], has_row_separators):
                 table_rows.append([])
             table_rows[-1].append(line)
     return table_rows
+
+
+def _is_below_header(line: LineCells, first_line: LineCells) -> bool:
+    """Detect the first day or time below a column title such as "Time"."""
+    if 0 not in line or 0 not in first_line:
+        return False
+    return line[0].is_day_or_time and first_line[0].has_description
 
 
 def _has_stacked_times(groups: list[list[LineCells]]) -> bool:

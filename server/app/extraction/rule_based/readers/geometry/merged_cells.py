@@ -9,6 +9,7 @@ from collections.abc import Sequence
 from itertools import combinations
 
 from app.extraction.rule_based.document import Box, Word, merge_boxes
+from app.extraction.rule_based.readers.geometry.rule_grids import list_borders
 from app.extraction.rule_based.readers.geometry.text_rows import compute_body_size
 
 # In line heights. The gap is wider than one blank line.
@@ -19,8 +20,7 @@ WordsByCell = dict[Box, list[Word]]
 
 
 def split_merged_cells(cells: WordsByCell) -> WordsByCell:
-    x_values = sorted({x for box in cells for x in (box.left, box.right)})
-    y_values = sorted({y for box in cells for y in (box.top, box.bottom)})
+    x_values, y_values = list_borders(cells)
     split_cells: WordsByCell = {}
     for box, words in cells.items():
         parts = _group_by_grid_position(words, x_values, y_values)
@@ -44,6 +44,8 @@ def _group_by_grid_position(
 def _are_separate_cells(parts: WordsByCell, text_size: float) -> bool:
     """Return whether the texts are far apart, and all aligned alike within their positions."""
     text_boxes = {box: merge_boxes([word.box for word in words]) for box, words in parts.items()}
+    if any(text.left < box.left or text.right > box.right for box, text in text_boxes.items()):
+        return False
     gaps = (_measure_distance(*pair) for pair in combinations(text_boxes.values(), 2))
     top_offsets = [text.top - box.top for box, text in text_boxes.items()]
     center_offsets = [text.center_y - box.center_y for box, text in text_boxes.items()]

@@ -23,6 +23,7 @@ from app.extraction.rule_based.readers.geometry.text_rows import (
     compute_body_size,
     compute_confidence,
     group_text_rows,
+    list_stacked_phrases,
     measure_gap,
 )
 
@@ -90,10 +91,13 @@ def _is_label(row: TextRow) -> bool:
 
 
 def _measure_spacing(previous: TextRow | Table, item: TextRow | Table) -> float:
-    """Return the gap in line heights, which is infinite beside a table or at a column's start."""
+    """Return the gap in line heights, or infinity at a table, a new size or a new column."""
     if isinstance(previous, Table) or isinstance(item, Table):
         return math.inf
-    return measure_gap(previous, item) if item.box.center_y > previous.box.bottom else math.inf
+    if max(previous.size, item.size) >= MIN_DISPLAY_PROMINENCE * min(previous.size, item.size):
+        return math.inf
+    is_below = item.box.center_y > previous.box.bottom and list_stacked_phrases(previous, item)
+    return measure_gap(previous, item) if is_below else math.inf
 
 
 def _estimate_line_gap(gaps: Sequence[float]) -> float:

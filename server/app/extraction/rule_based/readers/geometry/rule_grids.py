@@ -1,7 +1,7 @@
 """Turns intersecting rules into grids of cells, with spans where a border is missing."""
 
 import statistics
-from collections.abc import Iterator, Sequence
+from collections.abc import Collection, Iterator, Sequence
 from dataclasses import dataclass
 from itertools import product
 
@@ -36,10 +36,16 @@ def find_grids(rules: Rules, text_size: float) -> list[list[Box]]:
     tolerance = SNAP_TOLERANCE * text_size
     horizontal = _merge_collinear_rules(rules.horizontal, tolerance)
     vertical = _merge_collinear_rules(rules.vertical, tolerance)
-    return [
-        _build_cell_boxes(component, text_size)
-        for component in _find_connected_rules(horizontal, vertical, tolerance)
-    ]
+    components = _find_connected_rules(horizontal, vertical, tolerance)
+    grids = [_build_cell_boxes(component, text_size) for component in components]
+    return [cell_boxes for cell_boxes in grids if len(cell_boxes) > 1]
+
+
+def list_borders(cell_boxes: Collection[Box]) -> tuple[list[float], list[float]]:
+    """Return the x of every column border and the y of every row border, in ascending order."""
+    x_values = sorted({x for box in cell_boxes for x in (box.left, box.right)})
+    y_values = sorted({y for box in cell_boxes for y in (box.top, box.bottom)})
+    return x_values, y_values
 
 
 def _merge_collinear_rules(rules: Sequence[Rule], tolerance: float) -> list[Rule]:

@@ -7,6 +7,7 @@ from typing import NamedTuple
 
 from app.extraction.rule_based.document import Box, Cell, Rules, Table, Word, merge_boxes
 from app.extraction.rule_based.readers.geometry.merged_cells import WordsByCell, split_merged_cells
+from app.extraction.rule_based.readers.geometry.outer_labels import add_label_cells
 from app.extraction.rule_based.readers.geometry.rule_grids import find_grids
 from app.extraction.rule_based.readers.geometry.text_rows import (
     compute_confidence,
@@ -29,19 +30,30 @@ def find_ruled_tables(
     words: Sequence[Word], rules: Rules, text_size: float
 ) -> tuple[list[RuledTable], list[Word]]:
     """Return the tables that `rules` draw, and the words outside them."""
+    grids = sorted(find_grids(rules, text_size), key=len, reverse=True)
+    grids = [grid for grid in grids if _is_table(_assign_words(words, grid))]
+    grid_boxes = [merge_boxes(grid) for grid in grids]
+    outside_rows = group_text_rows(
+        word for word in words if not any(box.contains_center(word.box) for box in grid_boxes)
+    )
+
     tables = []
     remaining_words = list(words)
-    for cell_boxes in sorted(find_grids(rules, text_size), key=len, reverse=True):
-        grid_cells = _drop_unruled_rows(_assign_words(remaining_words, cell_boxes))
-        for cells in filter(_is_table, _split_stacked_tables(grid_cells)):
-            table = _build_table(split_merged_cells(cells))
-            tables.append(RuledTable(table, merge_boxes(list(cells))))
+    for grid in grids:
+        for cells in _read_grid(add_label_cells(grid, outside_rows), remaining_words):
+            tables.append(RuledTable(_build_table(cells), merge_boxes(list(cells))))
             table_words = {word for cell_words in cells.values() for word in cell_words}
             remaining_words = [word for word in remaining_words if word not in table_words]
     return tables, remaining_words
 
 
-def _assign_words(words: list[Word], cell_boxes: list[Box]) -> WordsByCell:
+def _read_grid(cell_boxes: list[Box], words: list[Word]) -> list[WordsByCell]:
+    """Return the filled cells of each table in the grid."""
+    cells = _drop_unruled_rows(split_merged_cells(_assign_words(words, cell_boxes)))
+    return list(filter(_is_table, _split_stacked_tables(cells)))
+
+
+def _assign_words(words: Sequence[Word], cell_boxes: list[Box]) -> WordsByCell:
     sorted_words = sorted(words, key=lambda word: word.box.center_y)
     y_values = [word.box.center_y for word in sorted_words]
     cells: WordsByCell = defaultdict(list)
@@ -77,11 +89,7 @@ def _is_unruled_list(words: list[Word]) -> bool:
     labels = [row.phrases[0] for row in group_text_rows(words)]
     if len(labels) < MIN_UNRULED_ROW_COUNT:
         return False
-    type_counts = Counter(
-        label.leading_token_type
-        for label in labels
-        if label.leading_token_type and not label.has_description
-    )
+    type_counts = Counter(label.leading_token_type for label in labels if label.is_day_or_time)
     return max(type_counts.values(), default=0) >= MIN_UNRULED_ROW_COUNT
 
 

@@ -68,6 +68,10 @@ class TextRow:
         """Whether the row holds words besides its dates and times."""
         return DESCRIPTION_PATTERN.search(remove_tokens(self.text, self.tokens)) is not None
 
+    @property
+    def is_day_or_time(self) -> bool:
+        return bool(self.tokens) and not self.has_description
+
 
 def group_text_rows(words: Iterable[Word]) -> list[TextRow]:
     """Return the rows that `words` form, from top to bottom."""

@@ -19,6 +19,7 @@ MAX_TEXT_COVERAGE = 0.7
 # In line heights.
 MIN_HORIZONTAL_LENGTH = 1.5
 MIN_VERTICAL_LENGTH = 0.9
+MAX_STEM_OVERSHOOT = 0.3
 EDGE_RADIUS = 0.07
 
 
@@ -35,7 +36,17 @@ def detect_rules(pixels: Pixels, text_boxes: Sequence[Box], text_size: float) ->
     vertical_rules = _detect_horizontal_rules(
         cv2.transpose(pixels), text_mask.T, kernel, MIN_VERTICAL_LENGTH * text_size
     )
-    return Rules(horizontal_rules, vertical_rules)
+    borders = tuple(rule for rule in vertical_rules if not _is_stem(rule, text_boxes))
+    return Rules(horizontal_rules, borders)
+
+
+def _is_stem(rule: Rule, text_boxes: Sequence[Box]) -> bool:
+    """Detect the vertical stroke of a glyph that is slightly taller than its text box."""
+    return any(
+        box.left <= rule.position <= box.right
+        and max(box.top - rule.start, rule.end - box.bottom) < MAX_STEM_OVERSHOOT * box.height
+        for box in text_boxes
+    )
 
 
 def _build_edge_kernel(text_size: float) -> Pixels:
@@ -59,8 +70,10 @@ def _detect_horizontal_rules(
     rules = []
     for contour in contours:
         x_values, y_values = contour.reshape(-1, 2).astype(np.intp).T
-        if text_mask[y_values, x_values].mean() <= MAX_TEXT_COVERAGE:
-            rules.append(Rule(float(y_values.mean()), int(x_values.min()), int(x_values.max())))
+        rule = Rule(float(y_values.mean()), int(x_values.min()), int(x_values.max()))
+        text_coverage = text_mask[y_values, x_values].mean()
+        if text_coverage <= MAX_TEXT_COVERAGE or (1 - text_coverage) * rule.length >= min_length:
+            rules.append(rule)
     return tuple(rules)
 
 

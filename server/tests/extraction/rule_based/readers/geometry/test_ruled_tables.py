@@ -100,3 +100,18 @@ def test_touching_tables_with_different_columns_are_separate():
         | MU  | Music     |
         +=====+===========+
     """) == [[["09:00", "AR"], ["10:00", "MU"]], [["AR", "Art"], ["MU", "Music"]]]
+
+
+def test_days_and_times_outside_the_rules_join_the_table():
+    [rows] = read_drawing("""
+                 Mon   Tue   Wed
+               +=====+=====+=====+
+        09:00  | Art | Law | Gym |
+               +=====+=====+=====+
+        10:00  | Law | Gym | Art |
+               +=====+=====+=====+
+        11:00  | Gym | Art | Law |
+               +=====+=====+=====+
+    """)
+
+    assert rows[:2] == [["", "Mon", "Tue", "Wed"], ["09:00", "Art", "Law", "Gym"]]

@@ -33,3 +33,9 @@ def test_gradient_has_no_rules():
     pixels = np.broadcast_to(np.arange(200, dtype=np.uint8)[:, None], (100, 200, 3)).copy()
 
     assert detect_rules(pixels, [], TEXT_SIZE) == Rules()
+
+
+def test_stroke_slightly_taller_than_its_text_box_is_no_rule():
+    rules = detect_rules(draw_rectangle(255, 0), [Box(40, 37, 160, 64)], TEXT_SIZE)
+
+    assert rules.vertical == ()
