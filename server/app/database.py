@@ -29,9 +29,11 @@ def create_database_engine(database_url: str) -> AsyncEngine:
     )
 
 
-async def execute_statement(engine: AsyncEngine, statement: Executable) -> None:
+async def execute_statement(
+    engine: AsyncEngine, statement: Executable, **parameters: object
+) -> None:
     """Execute and commit `statement`, or raise `database_unavailable` within the timeout."""
-    task = asyncio.create_task(_execute_on_connection(engine, statement))
+    task = asyncio.create_task(_execute_on_connection(engine, statement, parameters))
     try:
         # When cancelled, psycopg waits 10 s for an unresponsive server. `shield` skips that wait.
         await asyncio.wait_for(asyncio.shield(task), DATABASE_TIMEOUT_SECONDS)
@@ -42,6 +44,8 @@ async def execute_statement(engine: AsyncEngine, statement: Executable) -> None:
         task.cancel()
 
 
-async def _execute_on_connection(engine: AsyncEngine, statement: Executable) -> None:
+async def _execute_on_connection(
+    engine: AsyncEngine, statement: Executable, parameters: dict[str, object]
+) -> None:
     async with engine.connect() as connection:
-        await connection.execute(statement)
+        await connection.execute(statement, parameters)

@@ -2,7 +2,7 @@
 
 from collections.abc import AsyncIterator, Callable
 from contextlib import AsyncExitStack, asynccontextmanager
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -15,7 +15,9 @@ from app.limits import REQUEST_TIMEOUT_SECONDS
 from app.schemas import ExtractorName
 from app.worker_pool import WorkerPool, WorkerPoolOptions
 
-TEXT_POOL_OPTIONS = WorkerPoolOptions(worker_count=2, max_queue_length=100, task_timeout_seconds=10)
+TEXT_WORKER_COUNT = 2
+TEXT_QUEUE_LENGTH = 100
+TEXT_TIMEOUT_SECONDS = 10
 
 QUEUE_LENGTH_PER_FILE_WORKER = 4
 # File workers yield to the event loop and to text workers. A higher value makes OCR time out
@@ -77,9 +79,13 @@ def _start_rule_based_extractor(
         initialize_text_worker,
     )
 
-    text_pool = _start_pool(
-        replace(TEXT_POOL_OPTIONS, initializer=initialize_text_worker), exit_stack
+    text_pool_options = WorkerPoolOptions(
+        worker_count=TEXT_WORKER_COUNT,
+        max_queue_length=TEXT_QUEUE_LENGTH,
+        task_timeout_seconds=TEXT_TIMEOUT_SECONDS,
+        initializer=initialize_text_worker,
     )
+    text_pool = _start_pool(text_pool_options, exit_stack)
     file_pool = _start_pool(_build_file_pool_options(settings, initialize_file_worker), exit_stack)
     return RuleBasedExtractor(text_pool, file_pool), file_pool
 

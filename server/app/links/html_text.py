@@ -1,6 +1,7 @@
 """Renders the readable text of a page, with headings and tables in Markdown."""
 
 from enum import IntEnum, auto
+from itertools import islice
 
 from bs4.element import NavigableString, Tag
 
@@ -9,9 +10,11 @@ from app.links.html_table import create_cell, format_table, is_data_table, list_
 
 # Tables and headings that are nested deeper are rendered as plain text, which bounds recursion.
 MAX_NESTING_DEPTH = 8
+MAX_SECTION_FOOTER_DEPTH = 20
 
-SKIPPED_TAG_NAMES = {"head", "iframe", "nav", "noscript", "script", "select", "style", "svg"}
+SKIPPED_TAG_NAMES = {"iframe", "nav", "noscript", "script", "select", "style", "svg", "title"}
 SKIPPED_ROLES = {"contentinfo", "menu", "menubar", "navigation", "search"}
+SECTION_TAG_NAMES = {"article", "li", "main", "section"}
 HEADING_TAG_NAMES = ("h1", "h2", "h3", "h4", "h5", "h6")
 PARAGRAPH_TAG_NAMES = {
     *HEADING_TAG_NAMES,
@@ -77,8 +80,13 @@ def _collapse_whitespace(text: str) -> list[Fragment]:
 def _is_skipped(element: Tag) -> bool:
     """Hidden elements are kept, because agendas hide the tab panel of each inactive day."""
     if element.name == "footer":
-        return element.find_parent(("article", "li", "main", "section")) is None
+        return _is_page_footer(element)
     return element.name in SKIPPED_TAG_NAMES or element.get("role") in SKIPPED_ROLES
+
+
+def _is_page_footer(footer: Tag) -> bool:
+    ancestors = islice(footer.parents, MAX_SECTION_FOOTER_DEPTH)
+    return not any(ancestor.name in SECTION_TAG_NAMES for ancestor in ancestors)
 
 
 def _expand_element(element: Tag, depth: int) -> list[Node]:

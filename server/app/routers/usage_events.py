@@ -10,6 +10,9 @@ from app.models import UsageEvent
 from app.schemas import UsageEventRequest
 from app.services import ServicesDependency
 
+# `inline` omits the RETURNING clause for the generated id.
+INSERT_STATEMENT = insert(UsageEvent).inline()
+
 router = APIRouter()
 
 
@@ -20,9 +23,11 @@ router = APIRouter()
 )
 async def record_usage_event(body: UsageEventRequest, services: ServicesDependency) -> None:
     """Store one anonymous usage event."""
-    # PostgreSQL rejects UTC offsets of 16 hours or more, which ISO 8601 allows.
-    timestamp = body.ts.astimezone(datetime.UTC)
-    statement = insert(UsageEvent).values(
-        install_id=body.install_id, name=body.name.value, ts=timestamp
+    await execute_statement(
+        services.database_engine,
+        INSERT_STATEMENT,
+        install_id=body.install_id,
+        name=body.name.value,
+        # PostgreSQL rejects UTC offsets of 16 hours or more, which ISO 8601 allows.
+        ts=body.ts.astimezone(datetime.UTC),
     )
-    await execute_statement(services.database_engine, statement)

@@ -43,11 +43,17 @@ def _remove_other_participants_events(
     schedule: RawSchedule, participant_name: str | None
 ) -> RawSchedule:
     """If a roster does not list `participant_name`, any events in it are another person's."""
-    listed_names = {_normalize_name(name) for name in schedule.participant_names}
-    if not listed_names or _normalize_name(participant_name or "") in listed_names:
+    names = schedule.participant_names
+    if not names or any(_is_same_name(name, participant_name or "") for name in names):
         return schedule
     return replace(schedule, events=())
 
 
-def _normalize_name(name: str) -> frozenset[str]:
-    return frozenset(re.findall(r"\w+", unicodedata.normalize("NFKC", name).casefold()))
+def _is_same_name(first_name: str, second_name: str) -> bool:
+    """Ignore letter case and punctuation, and either spacing or word order."""
+    first_words, second_words = _split_name(first_name), _split_name(second_name)
+    return "".join(first_words) == "".join(second_words) or set(first_words) == set(second_words)
+
+
+def _split_name(name: str) -> list[str]:
+    return re.findall(r"\w+", unicodedata.normalize("NFKC", name).casefold())

@@ -43,3 +43,13 @@ def test_events_from_a_page_without_names_require_a_match_on_another_page(name, 
     schedules = [RawSchedule(participant_names=("Ann Lee", "Li Na")), RawSchedule((DAY_SHIFT,))]
 
     assert merge_schedules(schedules, name).events == expected
+
+
+@pytest.mark.parametrize(
+    ("listed_name", "requested_name", "expected"),
+    [("王　芳", "王芳", (DAY_SHIFT,)), ("O'Neil", "ONEIL", (DAY_SHIFT,)), ("王芳", "芳王", ())],
+)
+def test_names_match_across_spacing_and_punctuation(listed_name, requested_name, expected):
+    schedule = RawSchedule((DAY_SHIFT,), participant_names=(listed_name, "Li Na"))
+
+    assert merge_schedules([schedule], requested_name).events == expected
