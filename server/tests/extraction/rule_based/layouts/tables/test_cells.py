@@ -11,11 +11,11 @@ DAY_TIMING = Timing(date=CalendarDate(15, 3, 2027))
 @pytest.mark.parametrize(
     ("cell_text", "expected_title"),
     [
-        ("Database and//management systems", "Database and management systems"),
+        ("History of//modern science", "History of modern science"),
         ("The Old Regime//Read: Doyle", "The Old Regime"),
         ("Mechanics//(RK)", "Mechanics"),
         ("数据结构//李明(讲师)", "数据结构"),
-        ("MATH 175-010//Lecture", "MATH 175-010"),
+        ("MATH 210-002//Lecture", "MATH 210-002"),
         ("语 文", "语文"),
         ("Black Friday briefing", "Black Friday briefing"),
     ],
@@ -116,3 +116,9 @@ def test_ticks_under_day_codes_give_the_weekdays():
     events = extract_table_events("Course | Time | M | T | W | R | F\nAlgebra | 8:00 | | X | | X |")
 
     assert select_fields(events, "date") == ["2027-01-12", "2027-01-14"]
+
+
+def test_code_after_the_time_of_a_course_section_is_its_room():
+    events = extract_table_events("Time | Mon | Tue\n9am | ART 120-001//Class//9am-9:50am//ANNEX |")
+
+    assert select_fields(events, "location") == ["ANNEX"]
