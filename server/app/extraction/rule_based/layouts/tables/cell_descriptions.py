@@ -1,6 +1,5 @@
 """Splits the lines of a cell into title, location and notes."""
 
-import re
 
 from app.extraction.rule_based.description import (
     Description,
@@ -21,8 +20,6 @@ _DETAIL_LINE_BREAK_PATTERN = compile_pattern(rf"""
     )
 """)
 _COURSE_SECTION_PATTERN = compile_pattern(rf"{COURSE_CODE}-\w{{1,4}}")
-# Student portals end a class with its time, already removed here, and then its room.
-_LINE_AFTER_TIME_PATTERN = re.compile(rf"\n{FIELD_SEPARATOR}\n([A-Z]{{2,}}[^a-z\n]*)$")
 
 
 def split_cell_description(text: str) -> Description:
@@ -30,5 +27,5 @@ def split_cell_description(text: str) -> Description:
     first_line, _, other_lines = text.strip().partition("\n")
     if not _COURSE_SECTION_PATTERN.fullmatch(first_line):
         return split_description(_DETAIL_LINE_BREAK_PATTERN.sub(FIELD_SEPARATOR, text))
-    details = split_description(_LINE_AFTER_TIME_PATTERN.sub(r"\nRoom: \1", other_lines))
+    details = split_description(other_lines)
     return merge_descriptions([Description(first_line, notes=details.title), details])
