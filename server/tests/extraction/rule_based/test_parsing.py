@@ -134,6 +134,14 @@ def test_parse_document_reads_table_of_labels_as_one_event():
     assert summarize_events(events) == ["2027-03-04 19:00 Spring concert @ The Old Mill"]
 
 
+def test_parse_document_reads_lines_that_only_resemble_table():
+    events = extract_text_events(
+        "ACCT 210 Accounting", "Section 03 | 3 credits", "Meeting: Mondays | 6-8 PM"
+    )
+
+    assert summarize_events(events) == ["2027-01-11 18:00-20:00 ACCT 210 Accounting"]
+
+
 def test_parse_document_returns_most_prominent_heading_as_title():
     response = extract_text(f"# Revision plan\n## Week one\n{SCHEDULE_TEXT}")
 

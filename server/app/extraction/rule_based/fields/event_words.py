@@ -41,7 +41,7 @@ GENERIC_HEADING_PATTERN = compile_pattern(r"""
     | 邀请函 | (?:各[位学部单班]|尊敬的|亲爱的|@?所有人).{0,12}
 """)
 CLASS_BREAK_PATTERN = compile_pattern(
-    r"\b(?:no[ ](?:class|lecture)|holiday|break\b|recess|half.term)|[放寒暑]假|停课"
+    r"\b(?:no[ ](?:class|lecture|seminar|meeting)|holiday|break\b|recess|half.term)|[放寒暑]假|停课"
 )
 INSTITUTION_PATTERN = compile_pattern(r"""
     \b(?:university|college|school|institute|department|faculty|council|association)\b

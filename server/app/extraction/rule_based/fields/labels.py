@@ -75,7 +75,7 @@ def split_label(text: str) -> tuple[Role | None, str]:
 
 def is_bare_label(text: str) -> bool:
     """Return whether `text` is a label, with or without its colon, and nothing else."""
-    return LEADING_LABEL_PATTERN.fullmatch(f"{text}:") is not None
+    return len(text) < MAX_LABEL_LENGTH and bool(LEADING_LABEL_PATTERN.fullmatch(f"{text}:"))
 
 
 def read_timing_label(text: str) -> Role | None:

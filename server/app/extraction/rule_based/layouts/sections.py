@@ -14,6 +14,8 @@ from app.extraction.rule_based.stated_values.heading_dates import HeadingDates
 from app.extraction.rule_based.stated_values.legend import extract_legend
 from app.extraction.rule_based.stated_values.term import read_term_statement
 from app.extraction.rule_based.stated_values.title import find_display_title
+from app.extraction.rule_based.timing import collect_timing
+from app.extraction.rule_based.tokens.tokenizer import tokenize
 
 # A cell with more lines than this holds a list or a paragraph rather than one wrapped value.
 MAX_WRAPPED_CELL_LINE_COUNT = 3
@@ -49,7 +51,7 @@ def split_sections(document: Document, participant_name: str | None) -> list[Sec
         segments += new_segments
         context = _update_context(context, new_segments)
         table_schedule = parse_table(block, context)
-        if table_schedule is None:
+        if table_schedule is None or _has_unread_days(block, table_schedule):
             lines = _convert_to_lines(block)
             continue
         sections.append(_build_section(segments, table_schedule))
@@ -84,6 +86,13 @@ def _ends_with_caption(timed_segments: list[Segment]) -> bool:
         sum(segment.has_own_title and segment.starts_with_token for segment in timed_segments[-2:])
         < 2
     )
+
+
+def _has_unread_days(table: Table, schedule: RawSchedule) -> bool:
+    """Lines that only resemble a table give undated events, although they print days."""
+    if not schedule.events or any(event.date or event.recurrence for event in schedule.events):
+        return False
+    return any(collect_timing(tokenize(cell.text)).has_day for cell in table.cells)
 
 
 def _build_section(segments: list[Segment], table_schedule: RawSchedule | None) -> Section:

@@ -12,7 +12,9 @@ from app.extraction.rule_based.tokens.rule import compile_pattern
 # Fewer dated rows than this are exams and deadlines rather than a list of the class meetings.
 MIN_CLASS_MEETING_COUNT = 4
 
-CLASS_TIME_PATTERN = compile_pattern(r"\b(?:class(?:es)?|lectures?|meets?|meetings?|times?)\b|时间")
+CLASS_TIME_PATTERN = compile_pattern(
+    r"\b(?:classe?|lecture|seminar|session|meet|meeting|time)s?\b|时间"
+)
 ALL_EVENTS_PATTERN = compile_pattern(r"^(?:(?:all|each)[ ]|times?:|(?:上课)?时间[:：])")
 OWN_TIME_PATTERN = compile_pattern(r"\b(?:final[ ]exam|deadline)|^[^,;(]*\bdue$")
 

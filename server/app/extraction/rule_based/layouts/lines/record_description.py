@@ -16,7 +16,8 @@ MAX_DETAIL_LINE_COUNT = 6
 
 COURSE_COMPONENT_PATTERN = compile_pattern(r"""
     (?: lec(?:ture)? | lab(?:oratory)? | tut(?:orial)? | dis(?:cussion)? | rec(?:itation)?
-        | sem(?:inar)? | practical | section | classe? | midterm | final(?:[ ]exam)? | exam
+        | sem(?:inar)? | practical | section | classe? | meeting | midterm | final(?:[ ]exam)?
+        | exam
     )s?(?:[ ][a-z]?\d{2,3})?
 """)
 
@@ -55,7 +56,8 @@ def _describe_detail(segment: Segment, title: str | None) -> Description:
 def _qualify_title(title: str, entry: Entry) -> str:
     """Build "CS 341 - Algorithms Lab" and "Spring term ends" from a heading and a label."""
     if entry.course_title and COURSE_COMPONENT_PATTERN.fullmatch(title):
-        return entry.course_title if title.lower() == "class" else f"{entry.course_title} {title}"
+        is_plain_class = title.lower() in ("class", "meeting")
+        return entry.course_title if is_plain_class else f"{entry.course_title} {title}"
     role = entry.anchors[0].role
     if role in (Role.START, Role.END) and not (entry.timing.has_time or entry.timing.end_date):
         return f"{title} {clean_field(entry.anchors[0].remainder).lower()}"
