@@ -14,6 +14,7 @@ import { useTrackEvent } from './useTrackEvent';
  */
 export function useCalendarSave(capture, onComplete) {
   const [result, setResult] = useState(EMPTY_SAVE_RESULT);
+  const [progress, setProgress] = useState(null);
   const saveChoices = useSaveChoices(capture, result.completedDraftIds);
   const runCalendarOperation = useCalendarOperation();
   const showSaveToast = useSaveToast(capture.id);
@@ -22,7 +23,7 @@ export function useCalendarSave(capture, onComplete) {
   async function attemptSave() {
     try {
       return await runCalendarOperation(capture.id, (dependencies) =>
-        saveToCalendar(saveChoices.choices, dependencies),
+        saveToCalendar(saveChoices.choices, dependencies, setProgress),
       );
     } catch (error) {
       return { ...EMPTY_SAVE_RESULT, error };
@@ -36,6 +37,7 @@ export function useCalendarSave(capture, onComplete) {
     }
     if (nextResult.error !== null) {
       setResult(nextResult);
+      setProgress(null);
       // The cause can be a revoked permission or a deleted calendar.
       await Promise.all([saveChoices.accessQuery.refetch(), saveChoices.conflictsQuery.refetch()]);
       return;
@@ -44,5 +46,5 @@ export function useCalendarSave(capture, onComplete) {
     showSaveToast(nextResult);
   });
 
-  return { ...saveChoices, result, saveSelection, isSaving };
+  return { ...saveChoices, result, progress, saveSelection, isSaving };
 }

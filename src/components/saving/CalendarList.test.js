@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFakeServices } from '../../../dev/fakes/services';
+import { createStore } from '../../store/store';
 import { pressButton } from '../../testing/renderApp';
 import {
   leaveAndReturnToApp,
@@ -77,5 +79,26 @@ describe('calendar access', () => {
 
     expect(screen.getByRole('heading', { name: 'No calendar to add to' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Add 3 events' })).toBeNull();
+  });
+});
+
+describe('the preselected calendar', () => {
+  const CLUB = { id: 'club', title: 'Club', isSystemDefault: false };
+  const FAMILY = { id: 'family', title: 'Family', isSystemDefault: true };
+  const WORK = { id: 'work', title: 'Work', isSystemDefault: false };
+
+  it.each([
+    ['the default calendar', [CLUB, FAMILY, WORK], 'Work'],
+    ["the system's once the default calendar is deleted", [CLUB, FAMILY], 'Family'],
+    ['the first one without any default', [CLUB], 'Club'],
+  ])('is %s', async (_description, calendars, expectedName) => {
+    const services = createFakeServices();
+    services.calendar.setCalendars(calendars);
+    await createStore(services).settings.updateSettings({ defaultCalendarId: 'work' });
+    await renderThreeEvents(services);
+
+    await openCalendarPicker();
+
+    expect(screen.getByRole('radio', { name: expectedName })).toBeChecked();
   });
 });

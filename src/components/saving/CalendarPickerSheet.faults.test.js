@@ -28,6 +28,10 @@ function interceptNextWrite(calendar, callback) {
   });
 }
 
+function suspendNextWrite({ calendar }) {
+  interceptNextWrite(calendar, () => new Promise(() => {}));
+}
+
 describe('a calendar write that fails part-way', () => {
   function saveWithFailedSecondWrite() {
     return saveWithFault(({ calendar }) => calendar.failNthWrite(2));
@@ -59,6 +63,14 @@ describe('a calendar write that fails part-way', () => {
   });
 });
 
+describe('a calendar that is slow to write', () => {
+  it('shows the progress on the disabled button', async () => {
+    await saveWithFault(suspendNextWrite);
+
+    expect(screen.getByRole('button', { name: 'Saving 1 of 3…' })).toBeDisabled();
+  });
+});
+
 describe('storage that fills up directly after a calendar write', () => {
   function saveWithFullStorage() {
     return saveWithFault(({ calendar, storage }) =>
@@ -84,9 +96,7 @@ describe('storage that fills up directly after a calendar write', () => {
 
 describe('the app killed during a calendar write', () => {
   async function saveAfterRestart() {
-    const services = await saveWithFault(({ calendar }) =>
-      interceptNextWrite(calendar, () => new Promise(() => {})),
-    );
+    const services = await saveWithFault(suspendNextWrite);
     await restartApp(services);
     await pressButton(/^Spring timetable/);
     await saveSelection();

@@ -7,11 +7,13 @@ import { Button } from '../ui/Button';
 /** `save` is the value of useCalendarSave. Nothing is saved until the duplicate check succeeds. */
 export function ConfirmSaveButton({ capture, save }) {
   const { t } = useTranslation();
-  const { conflictsQuery } = save;
+  const { conflictsQuery, progress } = save;
 
   function getLabel() {
     if (save.isSaving) {
-      return t('calendar.picker.saving');
+      return progress?.total > 1
+        ? t('calendar.picker.progress', progress)
+        : t('calendar.picker.saving');
     }
     if (conflictsQuery.isError || save.result.error !== null) {
       return t('common.retry');

@@ -55,10 +55,11 @@ async function executeStep(step, dependencies) {
 }
 
 /** Runs `steps` sequentially. A failure does not stop the others; `error` is the first. */
-export async function executeSteps(steps, dependencies) {
+export async function executeSteps(steps, dependencies, onStepStart) {
   const completedDraftIds = [];
   const errors = [];
-  for (const step of steps) {
+  for (const [index, step] of steps.entries()) {
+    onStepStart?.({ position: index + 1, total: steps.length });
     try {
       await executeStep(step, dependencies);
       completedDraftIds.push(step.draftId);

@@ -40,7 +40,7 @@ export async function findSaveConflicts(calendarId, dependencies) {
  * Saves the selected drafts, which must have no save blockers. Resolves to the result of
  * executeSteps, with the `previousDrafts` that undoSave takes.
  */
-export async function saveToCalendar({ calendarId, ...choices }, dependencies) {
+export async function saveToCalendar({ calendarId, ...choices }, dependencies, onStepStart) {
   const { calendar, updateCapture } = dependencies;
   await prepareCapture(dependencies);
   const capture = await updateCapture((storedCapture) => skipDuplicates(storedCapture, choices));
@@ -49,7 +49,7 @@ export async function saveToCalendar({ calendarId, ...choices }, dependencies) {
     ...planSave(draft, { calendar, calendarId, reminderMinutes: capture.reminderMinutes }),
     duplicateEventIds: findDraftConflict(choices.conflicts, draft)?.duplicateEventIds,
   }));
-  return { ...(await executeSteps(steps, dependencies)), previousDrafts: drafts };
+  return { ...(await executeSteps(steps, dependencies, onStepStart)), previousDrafts: drafts };
 }
 
 /** Deletes the events that a save created, and recreates those that it replaced. */
