@@ -6,6 +6,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
+import { DefaultCalendarRow } from '../components/saving/DefaultCalendarRow';
 import { Card } from '../components/ui/Card';
 import { ListRow } from '../components/ui/ListRow';
 import { Screen } from '../components/ui/Screen';
@@ -51,6 +52,7 @@ export function SettingsScreen() {
 
         <SectionTitle>{t('settings.events')}</SectionTitle>
         <Card>
+          <DefaultCalendarRow />
           <SelectRow
             icon={Timer}
             title={t('settings.defaultLength')}
