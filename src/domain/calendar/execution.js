@@ -54,7 +54,10 @@ async function executeStep(step, dependencies) {
   await storeDraft(step.draftId, (draft) => recordOutcome(draft, step.outcome), dependencies);
 }
 
-/** Runs `steps` sequentially. A failure does not stop the others; `error` is the first. */
+/**
+ * Runs `steps` sequentially, calling the optional `onStepStart({ position, total })` before each.
+ * A failure does not stop the others; `error` is the first.
+ */
 export async function executeSteps(steps, dependencies, onStepStart) {
   const completedDraftIds = [];
   const errors = [];
