@@ -22,14 +22,11 @@ from app.extraction.rule_based.readers.image_words import (
     recognize_word,
     split_at_rules,
 )
-from app.extraction.rule_based.readers.raster.arrays import (
-    Pixels,
-)
+from app.extraction.rule_based.readers.raster.arrays import Pixels
 from app.extraction.rule_based.readers.raster.rules import detect_rules
 
 # Leaves time for queueing, the page in progress and parsing within the extraction timeout.
 OCR_TIME_BUDGET_SECONDS = 30
-
 
 MIN_PHONE_ASPECT_RATIO = 1.7
 STATUS_BAR_HEIGHT_TO_WIDTH_RATIO = 0.1

@@ -24,6 +24,8 @@ ENGINE_PARAMETERS = {
     "Global.use_preprocess_img": False,
     "Global.use_vertical_padding": False,
     "Det.limit_side_len": MIN_INPUT_SIDE_LENGTH,
+    # The default of 0.5 drops up to half of blurred small print. Recognition rejects the noise.
+    "Det.box_thresh": 0.3,
     # Crops are padded to this width. The default of 320 doubles the time for short table cells.
     "Rec.rec_img_shape": [3, 48, 96],
     # Requests run in parallel in separate worker processes.

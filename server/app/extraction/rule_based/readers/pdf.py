@@ -32,10 +32,11 @@ def _read_page(pdf_page: pypdfium2.PdfPage, deadline: float) -> Page:
     width, height = pdf_page.get_size()
     scale = math.sqrt(GRAPHICS_PIXEL_COUNT / (width * height))
     text_layer = read_text_layer(pdf_page, scale)
-    if _requires_ocr(pdf_page, text_layer):
-        if time.monotonic() > deadline:
-            return Page(height, is_truncated=True)
+    requires_ocr = _requires_ocr(pdf_page, text_layer)
+    if (requires_ocr or _has_hidden_text(pdf_page)) and time.monotonic() < deadline:
         return recognize_page(render_pdf_page(pdf_page), deadline)
+    if requires_ocr:
+        return Page(height, is_truncated=True)
 
     pdf_page.set_rotation(text_layer.rotation)
     rules = _read_rules(pdf_page, scale, compute_body_size(text_layer.words))

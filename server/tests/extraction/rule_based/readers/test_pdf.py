@@ -25,10 +25,10 @@ def build_table_pdf(content_angle=0):
     return canvas.getpdfdata()
 
 
-def build_scanned_pdf(caption=""):
+def build_scanned_pdf(caption="", text_mode=None):
     canvas = Canvas(BytesIO(), pagesize=(500, 150))
     canvas.drawImage(ImageReader(draw_text_image("Book fair")), 0, 0, 500, 100)
-    canvas.drawString(20, 110, caption)
+    canvas.drawString(20, 110, caption, mode=text_mode)
     return canvas.getpdfdata()
 
 
@@ -88,6 +88,13 @@ def test_diagonal_watermark_is_dropped():
 )
 def test_scanned_page_is_read_with_ocr(caption, expected):
     assert read_contents(build_scanned_pdf(caption)) == expected
+
+
+def test_hidden_text_of_a_scanner_is_replaced_by_ocr(monkeypatch):
+    monkeypatch.setattr(pdf, "MAX_CAPTION_LENGTH", 0)
+    content = build_scanned_pdf("8ook falr", pypdfium2.raw.FPDF_TEXTRENDERMODE_INVISIBLE)
+
+    assert read_contents(content) == ["Book fair"]
 
 
 def test_scan_past_the_time_budget_is_skipped_and_text_pages_are_kept(monkeypatch):

@@ -3,6 +3,7 @@
 A week view is rewritten as a grid that states each block's times, which the grid parser then reads.
 """
 
+import math
 import statistics
 from collections.abc import Sequence
 from dataclasses import replace
@@ -44,11 +45,13 @@ def convert_week_views(document: Document) -> Document:
 
 def _convert_page(page: Page) -> list[Line | Table]:
     """Keep the text above and below the week, and drop the sidebar beside it."""
-    for header in find_day_headers(group_text_rows(page.words)):
-        axis_rows = _find_axis_rows(page, header)
+    headers = list(find_day_headers(group_text_rows(page.words)))
+    for header in headers:
+        next_week_top = _find_next_week_top(header, headers)
+        axis_rows = [row for row in _find_axis_rows(page, header) if row.box.bottom < next_week_top]
         if len(axis_rows) < MIN_AXIS_ROW_COUNT:
             continue
-        bottom = _estimate_grid_bottom(axis_rows)
+        bottom = min(_estimate_grid_bottom(axis_rows), next_week_top)
         if table := _build_grid(page, header, axis_rows, bottom):
             upper_words = [word for word in page.words if word.box.center_y < header.box.top]
             lower_words = [word for word in page.words if word.box.center_y >= bottom]
@@ -59,6 +62,12 @@ def _convert_page(page: Page) -> list[Line | Table]:
                 *(_convert_page(lower_page) or build_page_blocks(lower_page)),
             ]
     return []
+
+
+def _find_next_week_top(header: DayHeader, headers: Sequence[DayHeader]) -> float:
+    lower_area = replace(header.box, top=header.box.bottom, bottom=math.inf)
+    tops = [other.box.top for other in headers if lower_area.contains_center(other.box)]
+    return min(tops, default=math.inf)
 
 
 def _find_axis_rows(page: Page, header: DayHeader) -> list[TextRow]:
@@ -103,11 +112,10 @@ def _build_grid(
         blocks += find_blocks(page, Box(left, header.box.bottom, right, bottom), column_index)
 
     hour_axis = fit_hour_axis(axis_rows, page.rules.horizontal)
-    cells = (
-        build_hour_rows(blocks, hour_axis)
-        if hour_axis
-        else build_period_rows(blocks, axis_rows, header.column_width)
-    )
+    if hour_axis:
+        cells = build_hour_rows(blocks, hour_axis)
+    else:
+        cells = build_period_rows(blocks, axis_rows, header.column_width)
     header_cells = [
         Cell(f"{label.name} {label.date}", 0, column_index)
         for column_index, label in enumerate(header.labels, start=FIRST_BODY_INDEX)

@@ -3,6 +3,7 @@
 import math
 from bisect import bisect
 from collections.abc import Sequence
+from dataclasses import replace
 
 from app.extraction.rule_based.document import Cell, merge_boxes
 from app.extraction.rule_based.layouts.tables.matrix import has_majority
@@ -45,19 +46,7 @@ def build_hour_rows(blocks: Sequence[Block], axis: HourAxis) -> list[Cell]:
     cells = []
     sorted_blocks = sorted(blocks, key=lambda block: block.box.top)
     for row_index, block in enumerate(sorted_blocks, start=FIRST_BODY_INDEX):
-        text = join_words(block.words)
-        confidence = compute_confidence(block.words)
-        if printed_time := find_printed_time(block):
-            parts = [part.strip(" ,\n") for part in split_around_tokens(text, [printed_time])]
-            text = "\n".join(filter(None, parts))
-        elif not block.frame:
-            confidence = ESTIMATED_TIME_CONFIDENCE
-        if printed_time or not _is_all_day(block, axis):
-            time_range = format_time_range(compute_block_minutes(block, axis))
-            cells.append(Cell(time_range, row_index, 0))
-            # With the time in the cell, the grid parser keeps consecutive equal titles apart.
-            text = f"{time_range}\n{text}"
-        cells.append(Cell(text, row_index, block.column_index, confidence=confidence))
+        cells += _build_hour_row(block, axis, row_index)
     return cells
 
 
@@ -66,9 +55,8 @@ def build_period_rows(
 ) -> list[Cell]:
     """Span each block over the labels beside it. Return no cells unless most blocks are cards."""
     labels = split_between(axis_rows, lambda *pair: measure_gap(*pair) > MAX_LABEL_LINE_GAP)
-    if len(labels) < MIN_PERIOD_COUNT or not has_majority(
-        blocks, lambda block: _is_card(block, column_width)
-    ):
+    has_cards = has_majority(blocks, lambda block: _is_card(block, column_width))
+    if len(labels) < MIN_PERIOD_COUNT or not has_cards:
         return []
     cells = [
         Cell(join_words(list_words(label)), row_index, 0)
@@ -78,17 +66,32 @@ def build_period_rows(
     for block in blocks:
         start, end = bisect(centers, block.box.top), bisect(centers, block.box.bottom)
         if start == end and block.is_floating:
+            # No label lies beside this card, so the labels are not the axis of the cards.
             return []
         if start < end:
-            cell = Cell(
-                text=join_words(block.words),
-                row_index=FIRST_BODY_INDEX + start,
-                column_index=block.column_index,
-                row_span=end - start,
-                confidence=compute_confidence(block.words),
-            )
-            cells.append(cell)
+            cell = _build_cell(block, FIRST_BODY_INDEX + start)
+            cells.append(replace(cell, row_span=end - start))
     return cells
+
+
+def _build_hour_row(block: Block, axis: HourAxis, row_index: int) -> list[Cell]:
+    cell = _build_cell(block, row_index)
+    printed_time = find_printed_time(block)
+    if not printed_time and _is_all_day(block, axis):
+        return [cell]
+    if not printed_time and not block.frame:
+        cell = replace(cell, confidence=ESTIMATED_TIME_CONFIDENCE)
+
+    time_range = format_time_range(compute_block_minutes(block, axis))
+    parts = split_around_tokens(cell.text, [printed_time] if printed_time else [])
+    # With the time in the cell, the grid parser keeps consecutive equal titles apart.
+    lines = [time_range, *(part.strip(" ,\n") for part in parts)]
+    return [Cell(time_range, row_index, 0), replace(cell, text="\n".join(filter(None, lines)))]
+
+
+def _build_cell(block: Block, row_index: int) -> Cell:
+    confidence = compute_confidence(block.words)
+    return Cell(join_words(block.words), row_index, block.column_index, confidence=confidence)
 
 
 def _is_card(block: Block, column_width: float) -> bool:

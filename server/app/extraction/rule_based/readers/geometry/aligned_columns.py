@@ -17,6 +17,7 @@ from app.extraction.rule_based.readers.geometry.text_rows import (
 # In line heights.
 MIN_GUTTER_WIDTH = 0.15
 ALIGNMENT_TOLERANCE = 0.02
+MAX_BADGE_GAP = 1.0
 MAX_ROW_GAP = 7.0
 MAX_WRAPPED_LINE_GAP = 0.6
 
@@ -121,9 +122,10 @@ def _have_similar_size(rows: Sequence[TextRow], row: TextRow) -> bool:
 def _is_date_badge(upper: TextRow, lower: TextRow) -> bool:
     """Detect a weekday or month stacked on a day number, in either order."""
     first, second = upper.phrases[0], lower.phrases[0]
-    is_stacked = bool(list_stacked_phrases(first, second)) and measure_gap(first, second) < 1
+    if not list_stacked_phrases(first, second) or measure_gap(first, second) > MAX_BADGE_GAP:
+        return False
     has_day_number = first.text.isdecimal() != second.text.isdecimal()
-    return is_stacked and has_day_number and bool(first.tokens or second.tokens)
+    return has_day_number and bool(first.tokens or second.tokens)
 
 
 def _find_phrase_gutters(rows: Sequence[TextRow], text_size: float) -> list[Gutter]:

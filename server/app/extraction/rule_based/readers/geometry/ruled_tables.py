@@ -58,9 +58,8 @@ def _assign_words(words: Sequence[Word], cell_boxes: list[Box]) -> WordsByCell:
     y_values = [word.box.center_y for word in sorted_words]
     cells: WordsByCell = defaultdict(list)
     for box in cell_boxes:
-        for word in sorted_words[
-            bisect_left(y_values, box.top) : bisect_left(y_values, box.bottom)
-        ]:
+        start, end = bisect_left(y_values, box.top), bisect_left(y_values, box.bottom)
+        for word in sorted_words[start:end]:
             if box.contains_center(word.box):
                 cells[box].append(word)
     return cells
