@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useShowDialog } from '../../context/DialogContext';
 import { useTheme } from '../../context/ThemeContext';
 import { getSharedItemExcerpt, getSharedItemTitle } from '../../domain/sharedItems';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme/metrics';
 import { SourceRow } from '../sources/SourceRow';
 import { Button } from '../ui/Button';
@@ -13,6 +14,7 @@ export function SharedItemRow({ item, age, loadingItemId, onImport, onDelete }) 
   const { t } = useTranslation();
   const { colors } = useTheme();
   const showDialog = useShowDialog();
+  const stackedStyle = useIsLargeText() && styles.stackedAccessory;
   const isLoading = loadingItemId === item.id;
   const kindName = t(`sources.kinds.${item.kind}`);
   const title = getSharedItemTitle(item) ?? kindName;
@@ -30,7 +32,9 @@ export function SharedItemRow({ item, age, loadingItemId, onImport, onDelete }) 
     chosenAction?.(item);
   }
 
-  const spinner = <ActivityIndicator color={colors.accent} style={styles.spinner} />;
+  const spinner = (
+    <ActivityIndicator color={colors.accent} style={[styles.spinner, stackedStyle]} />
+  );
   const importButton = (
     <Button
       variant="tinted"
@@ -38,7 +42,7 @@ export function SharedItemRow({ item, age, loadingItemId, onImport, onDelete }) 
       label={t('inbox.import')}
       accessibilityLabel={t('inbox.importItem', { title })}
       disabled={loadingItemId !== null}
-      style={styles.importButton}
+      style={[styles.importButton, stackedStyle]}
       onPress={() => onImport(item)}
     />
   );
@@ -58,5 +62,6 @@ export function SharedItemRow({ item, age, loadingItemId, onImport, onDelete }) 
 
 const styles = StyleSheet.create({
   importButton: { marginRight: spacing.md },
+  stackedAccessory: { marginHorizontal: spacing.md, marginBottom: spacing.md },
   spinner: { marginHorizontal: spacing.xl },
 });

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { COMPACT_MAX_FONT_SCALE, MAX_CONTENT_WIDTH, spacing } from '../../theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -37,6 +38,7 @@ function DeleteAction({ isRevealed, onPress }) {
 export function DeletableRow({ label, accessory, style, onPress, onDelete, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const swipeableRef = useRef(null);
   const [isRevealed, setIsRevealed] = useState(false);
 
@@ -51,7 +53,7 @@ export function DeletableRow({ label, accessory, style, onPress, onDelete, child
       overshootRight={false}
       // A closed row must not claim a rightward drag, which is the back gesture on iOS.
       dragOffsetFromLeftEdge={isRevealed ? undefined : MAX_CONTENT_WIDTH}
-      childrenContainerStyle={[{ backgroundColor: colors.card }, styles.row]}
+      childrenContainerStyle={[{ backgroundColor: colors.card }, !isLargeText && styles.row]}
       renderRightActions={() => (
         <DeleteAction isRevealed={isRevealed} onPress={handleDeletePress} />
       )}
@@ -62,7 +64,7 @@ export function DeletableRow({ label, accessory, style, onPress, onDelete, child
       <Touchable
         label={label}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-        style={[styles.content, style]}
+        style={[!isLargeText && styles.content, style]}
         onAccessibilityAction={() => onDelete()}
         onLongPress={() => swipeableRef.current.openRight()}
         onPress={isRevealed ? undefined : onPress}
