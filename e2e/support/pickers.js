@@ -13,3 +13,8 @@ export function pickDate(app, fieldLabel, date) {
 export function pickTime(app, fieldLabel, time) {
   return pickValue(app, fieldLabel, 'Time picker', time);
 }
+
+export async function pickSlotTimes(app, slotName, startTime, endTime) {
+  await pickTime(app, `Start of ${slotName}`, startTime);
+  await pickTime(app, `End of ${slotName}`, endTime);
+}

@@ -12,19 +12,21 @@ import {
 
 const OFFSET_QUERY_PATTERN = /^(?:utc|gmt)?([+-])(\d{1,2}):?(\d{2})?$/;
 
-function compareByCity(firstZone, secondZone) {
-  return getTimeZoneCity(firstZone) < getTimeZoneCity(secondZone) ? -1 : 1;
+/** Sorts from west to east, an order that holds in every language, and then by name. */
+function sortByOffset(timeZones, epochMs) {
+  return [...timeZones]
+    .sort()
+    .sort(
+      (first, second) => getUtcOffsetMinutes(epochMs, first) - getUtcOffsetMinutes(epochMs, second),
+    );
 }
 
-/**
- * Lists `pinnedZones`, then the zones that `namesByTimeZone` has `{ aliases }` for, then the rest.
- * The last two groups are sorted by city.
- */
+/** Lists `pinnedZones`, then the zones that have `{ aliases }` in `namesByTimeZone`, then the rest. */
 export function listTimeZoneOptions({ epochMs, pinnedZones, namesByTimeZone }) {
   const timeZones = new Set([
     ...pinnedZones.filter(isValidTimeZone),
-    ...[...namesByTimeZone.keys()].sort(compareByCity),
-    ...listTimeZones().sort(compareByCity),
+    ...sortByOffset(namesByTimeZone.keys(), epochMs),
+    ...sortByOffset(listTimeZones(), epochMs),
   ]);
   return [...timeZones].map((timeZone) => {
     const aliases = namesByTimeZone.get(timeZone)?.aliases ?? [];

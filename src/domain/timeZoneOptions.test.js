@@ -14,11 +14,11 @@ describe('listTimeZoneOptions', () => {
     ],
     [
       ['Asia/Calcutta', 'Asia/Calcutta'],
-      ['Asia/Calcutta', 'Africa/Accra'],
+      ['Asia/Calcutta', 'Pacific/Honolulu'],
     ],
     [
       ['Mars/Olympus', 'Etc/GMT-8'],
-      ['Etc/GMT-8', 'Africa/Accra'],
+      ['Etc/GMT-8', 'Pacific/Honolulu'],
     ],
   ])('given pinnedZones=%j, starts with %j', (pinnedZones, expected) => {
     const options = listOptions(pinnedZones).slice(0, 2);

@@ -17,6 +17,7 @@ function omitRequiredErrors(errors) {
 /**
  * The state of a screen that stores its values on Save, and then closes. `validateValues` maps
  * fields to error codes; a `*_required` code is withheld from `errors` until a submit is rejected.
+ * `submitForm` optionally takes `{ submittedValues, onSaved }`, to store other values at once.
  */
 export function useForm({ getInitialValues, validateValues, saveValues }) {
   const { haptics } = useServices();

@@ -134,3 +134,5 @@ export const NAMES_BY_TIME_ZONE = new Map(
     { cityByLanguage: { zh: chineseCity }, aliases: [chineseCity, ...aliases] },
   ]),
 );
+
+export const SUGGESTED_ZONES_BY_LANGUAGE = { en: [], zh: ['Asia/Shanghai'] };

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEvent, buildUntimedEvent } from '../testing/domainFixtures';
-import { pickDate, pickTime, queryButton, setSwitch } from '../testing/formControls';
+import { isSwitchOn, pickDate, pickTime, queryButton, setSwitch } from '../testing/formControls';
 import {
   enterText,
   pressButton,
@@ -152,7 +152,7 @@ describe('An event whose code has no times', () => {
   it('is not shown as all-day', async () => {
     await renderEditEvent(codedEvent);
 
-    expect(screen.getByRole('switch', { name: 'All day' })).not.toBeChecked();
+    expect(isSwitchOn('All day')).toBe(false);
   });
 
   it.each([

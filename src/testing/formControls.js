@@ -18,8 +18,14 @@ export function pickTime(fieldLabel, time) {
   return pickValue(fieldLabel, 'time', time);
 }
 
+// Testing Library's role query and toBeChecked do not support Android's switch, whose prop is `on`.
+export function isSwitchOn(label) {
+  const { value, on } = screen.getByLabelText(label).props;
+  return value ?? on;
+}
+
 export async function setSwitch(label, isOn) {
-  fireEvent(screen.getByRole('switch', { name: label }), 'valueChange', isOn);
+  fireEvent(screen.getByLabelText(label), 'valueChange', isOn);
   await flushUpdates();
 }
 

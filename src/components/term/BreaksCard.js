@@ -38,7 +38,6 @@ function BreakRow({ number, dateRange, errorCode, onChange, onRemove }) {
 }
 
 export function BreaksCard({ form }) {
-  const { t } = useTranslation();
   const { today } = useLocale();
   const { values, errors, setValues } = form;
 

@@ -5,7 +5,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { useLocale } from '../../context/LocaleContext';
 import { listTimeZoneOptions, searchTimeZoneOptions } from '../../domain/timeZoneOptions';
-import { NAMES_BY_TIME_ZONE } from '../../locales/timeZoneNames';
+import { NAMES_BY_TIME_ZONE, SUGGESTED_ZONES_BY_LANGUAGE } from '../../locales/timeZoneNames';
 import { SCREEN_GUTTER, spacing } from '../../theme/metrics';
 import { FormHint } from '../form/FormHint';
 import { StatusIllustration } from '../illustrations/StatusIllustration';
@@ -19,13 +19,13 @@ import { TimeZoneRow } from './TimeZoneRow';
 /** A screen that lists `selectedZone` and the device's zone first. `hint` is optional. */
 export function TimeZonePicker({ selectedZone, hint, onSelect }) {
   const { t } = useTranslation();
-  const { timeZone: deviceZone } = useLocale();
+  const { timeZone: deviceZone, language } = useLocale();
   const [query, setQuery] = useState('');
   const [epochMs] = useState(Date.now);
   const [allOptions] = useState(() =>
     listTimeZoneOptions({
       epochMs,
-      pinnedZones: [selectedZone, deviceZone],
+      pinnedZones: [selectedZone, deviceZone, ...SUGGESTED_ZONES_BY_LANGUAGE[language]],
       namesByTimeZone: NAMES_BY_TIME_ZONE,
     }),
   );

@@ -63,7 +63,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  labels: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
+  // With the minimum width, rows with short titles and equal controls wrap together.
+  labels: { flexGrow: 1, flexShrink: 1, minWidth: 48, paddingVertical: spacing.xs },
   multilineLabels: { flexBasis: '30%' },
   trailing: {
     flexShrink: 1,
