@@ -24,6 +24,7 @@ export default defineConfig({
     launchOptions: { executablePath: findChromiumPath() },
     viewport: { width: 390, height: 844 },
     deviceScaleFactor: 2,
+    actionTimeout: 30_000,
     locale: 'en-GB',
     timezoneId: 'Europe/London',
   },

@@ -100,3 +100,13 @@ test('Google Calendar with skipped dates', async ({ app }) => {
   await app.pressButton('Google Calendar');
   await app.saveScreenshots('google-skipped-dates');
 });
+
+test('default calendar', async ({ app }) => {
+  await app.openHome({ extractor: 'canned' });
+  await app.pressButton('Settings');
+  await app.pressButton(/^Default calendar/);
+  await app.saveScreenshots('default-calendar-permission');
+
+  await app.pressButton('Allow access');
+  await app.saveScreenshots('default-calendar');
+});
