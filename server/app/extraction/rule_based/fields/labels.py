@@ -37,7 +37,7 @@ LABELS_BY_ROLE = {
         | {CHINESE_QUALIFIER}(?:[时時]\s*[间間]|日\s*期)(?:地点)?
     """,
     Role.LOCATION: rf"""
-        {QUALIFIER}(?:location|venue|place|room|classroom|address|building) | where
+        {QUALIFIER}(?:location|venue|place|room|classroom|address|building)(?:[ ]no\.?)? | where
         | (?:{HAN}{{2}})?(?:地\s*[点點址]) | 教室 | 场地 | 会场 | 考场
     """,
     Role.PERSON: rf"""

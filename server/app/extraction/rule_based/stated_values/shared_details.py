@@ -5,8 +5,9 @@ from itertools import takewhile
 
 from app.extraction.raw_schedule import RawEvent
 from app.extraction.rule_based.fields.event_words import is_class_break
-from app.extraction.rule_based.fields.labels import Role
+from app.extraction.rule_based.fields.labels import Role, split_at_labels, split_label
 from app.extraction.rule_based.segments.segment import Segment
+from app.extraction.rule_based.stated_values.term import read_term_statement
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
 # Fewer dated rows than this are exams and deadlines rather than a list of the class meetings.
@@ -28,14 +29,11 @@ def find_time_zone(segments: list[Segment]) -> str | None:
 
 def apply_venue(events: list[RawEvent], segments: list[Segment]) -> list[RawEvent]:
     """Give events without a location the only labelled one, if it is above all listed events."""
-    location_count = sum(segment.role is Role.LOCATION for segment in segments)
-    header = takewhile(
-        lambda segment: not (segment.timing.date and segment.is_title_line), segments
-    )
     has_labelled_blocks = sum(segment.role is Role.TITLE for segment in segments) > 1
-    venue = next((item.description.location for item in header if item.role is Role.LOCATION), None)
-    if venue is None or location_count > 1 or has_labelled_blocks:
+    if has_labelled_blocks or sum(map(_has_location_label, segments)) != 1:
         return events
+    header = takewhile(lambda segment: not _is_listed_event(segment), segments)
+    venue = next((item.description.location for item in header if _has_location_label(item)), None)
     return [replace(event, location=event.location or venue) for event in events]
 
 
@@ -54,6 +52,16 @@ def apply_class_time(events: list[RawEvent], segments: list[Segment]) -> list[Ra
         for event in events
         if event.date or event.start_time != statement.timing.start_time
     ]
+
+
+def _has_location_label(segment: Segment) -> bool:
+    if segment.timing.has_time and segment.title:
+        return False
+    return any(split_label(part)[0] is Role.LOCATION for part in split_at_labels(segment.remainder))
+
+
+def _is_listed_event(segment: Segment) -> bool:
+    return bool(segment.timing.date) and segment.is_title_line and not read_term_statement(segment)
 
 
 def _states_class_time(segment: Segment) -> bool:

@@ -14,7 +14,7 @@ SEASON = r"(?:spring|summer|fall|autumn|winter)"
 TERM_START_PATTERN = compile_pattern(rf"""
     \b{TERM}(?:[ ]\d)?[ ](?:start|begin|commence|run)
     | \b(?:first[ ]day|start)[ ]of[ ](?:the[ ])?{TERM}
-    | ^(?:effective|valid)\b | 学期开始 | 开学(?!典礼) | 开始上课 | 正式上课
+    | ^(?:effective|valid)\b | \bw\.?e\.?f\b | 学期开始 | 开学(?!典礼) | 开始上课 | 正式上课
 """)
 TERM_END_PATTERN = compile_pattern(rf"""
     \b{TERM}(?:[ ]\d)?[ ](?:end|finish) | \b(?:last[ ]day|end)[ ]of[ ](?:the[ ])?{TERM} | 学期结束

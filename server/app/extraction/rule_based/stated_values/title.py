@@ -5,7 +5,7 @@ import math
 from app.extraction.rule_based.description import join_wrapped_texts
 from app.extraction.rule_based.fields.cleaning import clean_field
 from app.extraction.rule_based.fields.event_words import is_generic_heading, is_institution
-from app.extraction.rule_based.segments.segment import Segment
+from app.extraction.rule_based.segments.segment import MIN_HEADING_PROMINENCE, Segment
 from app.extraction.rule_based.segments.wrapping import have_similar_prominence
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
@@ -16,7 +16,7 @@ MAX_OPENING_TITLE_LENGTH = 100
 FULL_WEIGHT_SIZE = 12
 # So does the name of a series or an institution, printed above the event's own title.
 SERIES_NAME_WEIGHT = 0.65
-MAX_NOISE_LENGTH = 3
+MAX_NOISE_LENGTH = 4
 MIN_SHORT_TEXT_CONFIDENCE = 0.95
 
 NOTICE_TITLE_PATTERN = compile_pattern(
@@ -38,10 +38,10 @@ def find_display_title(segments: list[Segment]) -> str | None:
     for segment in segments:
         if not _is_display_text(segment):
             blocks.append([])
-        elif blocks[-1] and not _continues_block(blocks[-1], segment):
-            blocks.append([segment])
-        else:
+        elif blocks[-1] and _continues_block(blocks[-1], segment):
             blocks[-1].append(segment)
+        else:
+            blocks.append([segment] if segment.is_heading else [])
     best_block = max(filter(None, blocks), key=_weigh_block, default=None)
     return _shorten_notice_title(_join_block(best_block)) if best_block else None
 
@@ -60,7 +60,8 @@ def find_opening_title(segments: list[Segment]) -> str | None:
 
 def _is_display_text(segment: Segment) -> bool:
     timing = segment.timing
-    if not segment.is_heading or segment.role or timing.date or timing.has_time:
+    is_enlarged = segment.is_heading or segment.line.prominence >= MIN_HEADING_PROMINENCE
+    if not is_enlarged or segment.role or timing.date or timing.has_time:
         return False
     text = clean_field(segment.remainder)
     # A drawing is often recognised as a few characters.

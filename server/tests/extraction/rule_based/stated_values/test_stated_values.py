@@ -118,6 +118,12 @@ def test_venue_applies_to_events_without_location():
     assert select_fields(events, "location") == ["The Old Mill", "Room 2"]
 
 
+def test_venue_is_found_among_other_labels_of_header_line():
+    events = extract_text_events("Year: 2, Room No: D12", "Maths Mon 9-10am", "Art Tue 9-10am")
+
+    assert select_fields(events, "location") == ["D12", "D12"]
+
+
 def test_class_time_applies_to_dated_topics_in_place_of_series():
     events = extract_text_events(
         "Class time: Tuesdays 2-4pm",

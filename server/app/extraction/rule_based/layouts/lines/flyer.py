@@ -119,9 +119,13 @@ def _is_bare_date(entry: Entry) -> bool:
 
 
 def _describe_one_event(entries: list[Entry]) -> bool:
-    if any(len(entry.timings) > 1 and entry.timing.has_bare_weekdays for entry in entries):
+    if any(map(_is_timetable_entry, entries)):
         return False
     return not any(_are_different_events(*pair) for pair in combinations(entries, 2))
+
+
+def _is_timetable_entry(entry: Entry) -> bool:
+    return entry.timing.has_bare_weekdays and (len(entry.timings) > 1 or bool(entry.course_title))
 
 
 def _are_different_events(first: Entry, second: Entry) -> bool:
