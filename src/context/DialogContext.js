@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 
 export const DialogContext = createContext(null);
+export const CancelDialogContext = createContext(null);
 
 /**
  * Returns `showDialog({ title, message, actions: [{ value, label, variant, icon }], cancelLabel })`.
@@ -8,4 +9,9 @@ export const DialogContext = createContext(null);
  */
 export function useShowDialog() {
   return useContext(DialogContext);
+}
+
+/** Returns `cancelDialog()`, for navigating away from the screen that an open dialog asks about. */
+export function useCancelDialog() {
+  return useContext(CancelDialogContext);
 }

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useShowDialog } from '../context/DialogContext';
+import { useExclusiveAction } from './useExclusiveAction';
 
 /**
  * Asks before a button or gesture leaves a screen that `hasUnsavedChanges`. Returns
@@ -14,18 +15,24 @@ export function useDiscardConfirmation(hasUnsavedChanges) {
   const showDialog = useShowDialog();
   const isSkippedRef = useRef(false);
 
-  function confirmDiscard() {
-    return showDialog({
+  // Android's Back reaches the navigator until the dialog has finished opening.
+  const [confirmDiscard] = useExclusiveAction(async (action) => {
+    const isConfirmed = await showDialog({
       title: t('common.discard.title'),
       message: t('common.discard.message'),
       actions: [{ value: true, label: t('common.discard.confirm'), variant: 'destructive' }],
       cancelLabel: t('common.discard.cancel'),
     });
-  }
+    if (isConfirmed) {
+      navigation.dispatch(action);
+    }
+  });
 
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isSkippedRef.current || (await confirmDiscard())) {
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    if (isSkippedRef.current) {
       navigation.dispatch(data.action);
+    } else {
+      confirmDiscard(data.action);
     }
   });
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useShowDialog } from '../context/DialogContext';
+import { useCancelDialog, useShowDialog } from '../context/DialogContext';
 import { useServices } from '../context/ServicesContext';
 import { useStore } from '../context/StoreContext';
 import { useShowToast } from '../context/ToastContext';
@@ -48,6 +48,13 @@ function useReceiveShare() {
   const showToast = useShowToast();
   const addSharedItem = useAddSharedItem();
   const { confirmRepeatedShare, showFailures } = useShareDialogs();
+  const cancelDialog = useCancelDialog();
+
+  // A screen's own sheet hides with it, but a dialog would stay open and act on the Inbox.
+  async function openInbox() {
+    await cancelDialog();
+    navigation.navigate('Inbox');
+  }
 
   /** Resolves to `{ name, error }` for each item. One at a time bounds the memory for images. */
   async function addItems(items) {
@@ -72,9 +79,9 @@ function useReceiveShare() {
 
     const failures = results.filter(({ error }) => error !== null);
     if (results.length > failures.length) {
-      navigation.navigate('Inbox');
+      await openInbox();
     } else if (plan.hasPendingItem) {
-      navigation.navigate('Inbox');
+      await openInbox();
       showToast({ message: t('inbox.alreadyPending') });
     }
     if (failures.length > 0) {

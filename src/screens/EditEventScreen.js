@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CaptureLoader } from '../components/captures/CaptureLoader';
@@ -6,6 +6,7 @@ import { DeleteEventButton } from '../components/editEvent/DeleteEventButton';
 import { DetailsCard } from '../components/editEvent/DetailsCard';
 import { OccurrenceNotice } from '../components/editEvent/OccurrenceNotice';
 import { RepeatCard } from '../components/editEvent/RepeatCard';
+import { SkippedDatesSheet } from '../components/editEvent/SkippedDatesSheet';
 import { TimesCard } from '../components/editEvent/TimesCard';
 import { TitleCard } from '../components/editEvent/TitleCard';
 import { WarningNotice } from '../components/editEvent/WarningNotice';
@@ -15,6 +16,7 @@ import { useEventForm } from '../hooks/useEventForm';
 function EventForm({ title, capture, params: { draftId, occurrenceDate, pickedTimeZone } }) {
   const form = useEventForm(capture, draftId);
   const { originalDraft, editedDraft, setValues, closeScreen } = form;
+  const skippedDatesSheetRef = useRef(null);
 
   useEffect(() => {
     if (pickedTimeZone) {
@@ -27,14 +29,21 @@ function EventForm({ title, capture, params: { draftId, occurrenceDate, pickedTi
   );
 
   return (
-    <FormScreen form={form} title={title} headerRight={deleteButton}>
-      <TitleCard form={form} />
-      <WarningNotice draft={editedDraft} />
-      {Boolean(occurrenceDate) && <OccurrenceNotice form={form} date={occurrenceDate} />}
-      <TimesCard form={form} />
-      <RepeatCard capture={capture} form={form} />
-      <DetailsCard form={form} />
-    </FormScreen>
+    <>
+      <FormScreen form={form} title={title} headerRight={deleteButton}>
+        <TitleCard form={form} />
+        <WarningNotice draft={editedDraft} />
+        {Boolean(occurrenceDate) && <OccurrenceNotice form={form} date={occurrenceDate} />}
+        <TimesCard form={form} />
+        <RepeatCard
+          capture={capture}
+          form={form}
+          onSkippedDatesPress={() => skippedDatesSheetRef.current.present()}
+        />
+        <DetailsCard form={form} />
+      </FormScreen>
+      <SkippedDatesSheet ref={skippedDatesSheetRef} capture={capture} form={form} />
+    </>
   );
 }
 

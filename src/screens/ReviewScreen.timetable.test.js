@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { buildEvent, buildUntimedEvent } from '../testing/domainFixtures';
 import { flushUpdates, pressButton, pressControl, renderReview } from '../testing/renderApp';
+import { MAX_CONTENT_WIDTH } from '../theme/metrics';
 
 const THREE_WEEK_RULE = 'FREQ=WEEKLY;UNTIL=20270125';
 
@@ -16,7 +17,8 @@ function getBlock(title) {
 }
 
 async function swipeToPage(pageIndex, pageCount) {
-  const { width } = Dimensions.get('window');
+  // The test window is wider than the content.
+  const width = MAX_CONTENT_WIDTH;
   fireEvent.scroll(getBlock('Maths'), {
     nativeEvent: {
       contentOffset: { x: pageIndex * width },

@@ -32,7 +32,7 @@ function useRepeatOptions(draft) {
   return listRepeatOptions(draft).map((option) => ({ value: option, label: formatOption(option) }));
 }
 
-export function RepeatCard({ capture, form }) {
+export function RepeatCard({ capture, form, onSkippedDatesPress }) {
   const { t } = useTranslation();
   const { values, errors, originalDraft, editedDraft, setValues, setField } = form;
   const repeatOptions = useRepeatOptions(originalDraft);
@@ -59,7 +59,7 @@ export function RepeatCard({ capture, form }) {
         />
       )}
       {editedDraft.repeatRule !== null && !errors.untilDate && (
-        <SkippedDatesRow capture={capture} form={form} />
+        <SkippedDatesRow excludedDates={editedDraft.excludedDates} onPress={onSkippedDatesPress} />
       )}
     </Card>
   );

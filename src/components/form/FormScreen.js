@@ -46,7 +46,7 @@ export function FormScreen({ form, title, headerRight, submitLabel, children }) 
   );
 
   return (
-    <Screen title={title} headerRight={headerRight} footer={footer}>
+    <Screen title={title} headerRight={headerRight} footer={footer} isKeyboardAware>
       <KeyboardAwareScrollView
         ref={scrollViewRef}
         bottomOffset={CARET_BOTTOM_OFFSET}

@@ -1,3 +1,4 @@
+import { useImperativeHandle } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePresentedSheet } from '../../hooks/usePresentedSheet';
@@ -5,9 +6,10 @@ import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { SheetContent } from './SheetContent';
 
-export function Dialog({ title, message, actions, cancelLabel, onClose }) {
+export function Dialog({ ref, title, message, actions, cancelLabel, onClose }) {
   const { t } = useTranslation();
   const { sheetProps, closeSheet } = usePresentedSheet(onClose);
+  useImperativeHandle(ref, () => ({ cancel: () => closeSheet() }));
 
   const footer = (
     <>

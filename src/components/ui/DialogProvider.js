@@ -1,12 +1,13 @@
 import { useCallback, useRef, useState } from 'react';
 
-import { DialogContext } from '../../context/DialogContext';
+import { CancelDialogContext, DialogContext } from '../../context/DialogContext';
 import { Dialog } from './Dialog';
 
 /** Shows requested dialogs one at a time, in order. */
 export function DialogProvider({ children }) {
   const [requests, setRequests] = useState([]);
   const lastRequestIdRef = useRef(0);
+  const dialogRef = useRef(null);
   const [request] = requests;
 
   const showDialog = useCallback((options) => {
@@ -17,6 +18,8 @@ export function DialogProvider({ children }) {
     });
   }, []);
 
+  const cancelDialog = useCallback(() => dialogRef.current?.cancel(), []);
+
   function handleClose(value) {
     setRequests((queuedRequests) => queuedRequests.slice(1));
     request.resolve(value);
@@ -24,8 +27,10 @@ export function DialogProvider({ children }) {
 
   return (
     <DialogContext value={showDialog}>
-      {children}
-      {request && <Dialog key={request.id} {...request.options} onClose={handleClose} />}
+      <CancelDialogContext value={cancelDialog}>{children}</CancelDialogContext>
+      {request && (
+        <Dialog key={request.id} ref={dialogRef} {...request.options} onClose={handleClose} />
+      )}
     </DialogContext>
   );
 }

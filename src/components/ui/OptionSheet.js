@@ -3,23 +3,23 @@ import { OptionRow } from './OptionRow';
 import { Sheet } from './Sheet';
 import { SheetContent } from './SheetContent';
 
-/** A sheet that closes on choosing one of `options`: `{ value, label, description, leading }`. */
+/** A sheet that closes on choosing one of `options`: `{ value, label }`. */
 export function OptionSheet({ ref, title, message, options, value, onChange }) {
-  async function selectValue(selectedValue) {
-    await ref.current.dismiss();
+  function selectValue(selectedValue) {
     onChange(selectedValue);
+    ref.current.dismiss();
   }
 
   return (
     <Sheet ref={ref}>
       <SheetContent title={title} message={message}>
         <Card role="radiogroup">
-          {options.map(({ value: optionValue, ...rowProps }) => (
+          {options.map((option) => (
             <OptionRow
-              key={String(optionValue)}
-              isSelected={optionValue === value}
-              onSelect={() => selectValue(optionValue)}
-              {...rowProps}
+              key={String(option.value)}
+              label={option.label}
+              isSelected={option.value === value}
+              onSelect={() => selectValue(option.value)}
             />
           ))}
         </Card>

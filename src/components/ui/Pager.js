@@ -4,47 +4,81 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { MAX_CONTENT_WIDTH } from '../../theme/metrics';
 
-// Scroll offsets are rounded to physical pixels, so a page can rest off its exact position.
-const PAGE_OFFSET_TOLERANCE = 1;
+function clampIndex(index, pages) {
+  return Math.min(Math.max(index, 0), pages.length - 1);
+}
 
-/** Pages that swipe horizontally. `pages` are unique strings, each given to `renderPage`. */
-export function Pager({ pages, pageIndex, renderPage, onPageIndexChange }) {
-  const windowDimensions = useWindowDimensions();
+/**
+ * Pages that swipe horizontally. `pages` are unique strings, each given to `renderPage`. Only
+ * `mountedPageCount` of them, around `pageIndex`, are mounted.
+ */
+export function Pager({
+  pages,
+  pageIndex,
+  mountedPageCount = pages.length,
+  renderPage,
+  onPageIndexChange,
+}) {
+  const { width: windowWidth } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef(null);
-  const restingIndexRef = useRef(pageIndex);
-  const [initialIndex] = useState(pageIndex);
-  const [width, setWidth] = useState(Math.min(windowDimensions.width, MAX_CONTENT_WIDTH));
+  // The page that the list shows or, while `isScrollingToTargetRef` is set, is moving to.
+  const targetIndexRef = useRef(pageIndex);
+  const isScrollingToTargetRef = useRef(false);
+  const [{ width, initialIndex }, setPageLayout] = useState({
+    width: Math.min(windowWidth, MAX_CONTENT_WIDTH),
+    initialIndex: pageIndex,
+  });
 
   useEffect(() => {
-    listRef.current.scrollToOffset({ offset: pageIndex * width, animated: !isMotionReduced });
-  }, [pageIndex, width, isMotionReduced]);
+    if (pageIndex !== targetIndexRef.current) {
+      targetIndexRef.current = pageIndex;
+      isScrollingToTargetRef.current = true;
+      listRef.current.scrollToIndex({ index: pageIndex, animated: !isMotionReduced });
+    }
+  }, [pageIndex, isMotionReduced]);
+
+  // A new width remounts the list on the current page, whose offset has changed.
+  function handleLayout({ nativeEvent: { layout } }) {
+    if (layout.width > 0 && layout.width !== width) {
+      setPageLayout({ width: layout.width, initialIndex: pageIndex });
+    }
+  }
+
+  function handleDragStart() {
+    isScrollingToTargetRef.current = false;
+  }
 
   function handleScroll({ nativeEvent: { contentOffset } }) {
-    const index = Math.round(contentOffset.x / width);
-    const isAtRest = Math.abs(contentOffset.x - index * width) <= PAGE_OFFSET_TOLERANCE;
-    if (isAtRest && index !== restingIndexRef.current) {
-      restingIndexRef.current = index;
+    const index = clampIndex(Math.round(contentOffset.x / width), pages);
+    if (index === targetIndexRef.current) {
+      isScrollingToTargetRef.current = false;
+    } else if (!isScrollingToTargetRef.current) {
+      targetIndexRef.current = index;
       onPageIndexChange(index);
     }
   }
 
   return (
     <FlatList
+      key={width}
       ref={listRef}
       horizontal
       pagingEnabled
       showsHorizontalScrollIndicator={false}
       data={pages}
       keyExtractor={(page) => page}
-      initialScrollIndex={initialIndex}
       getItemLayout={(_pages, index) => ({ length: width, offset: index * width, index })}
+      initialScrollIndex={clampIndex(initialIndex, pages)}
+      initialNumToRender={mountedPageCount}
+      windowSize={mountedPageCount}
       renderItem={({ item, index }) => (
         <View aria-hidden={index !== pageIndex} style={{ width }}>
-          {renderPage(item, index)}
+          {renderPage(item)}
         </View>
       )}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      onLayout={handleLayout}
+      onScrollBeginDrag={handleDragStart}
       onScroll={handleScroll}
     />
   );

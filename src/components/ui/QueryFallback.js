@@ -16,7 +16,8 @@ export function QueryFallback({ query }) {
   }
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      accessibilityLabel={t('common.loading')}
       color={colors.accent}
       style={styles.spinner}
     />

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../context/ThemeContext';
@@ -23,9 +23,18 @@ function useToastOffset(offset) {
 
 /**
  * The frame of every screen: safe areas, header, readable width, and a `footer` that stays above
- * the keyboard. `headerLeft` defaults to the back button; null removes it.
+ * the keyboard. `headerLeft` defaults to the back button; null removes it. The body shrinks for the
+ * keyboard, unless it `isKeyboardAware` and adds its own inset.
  */
-export function Screen({ title, headerLeft, headerRight, footer, hasFooterDivider, children }) {
+export function Screen({
+  title,
+  headerLeft,
+  headerRight,
+  footer,
+  hasFooterDivider,
+  isKeyboardAware = false,
+  children,
+}) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -40,20 +49,22 @@ export function Screen({ title, headerLeft, headerRight, footer, hasFooterDivide
 
   return (
     <View style={[{ backgroundColor: colors.background }, safeAreaPadding, styles.fill]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+      <KeyboardAvoidingView behavior="padding" enabled={!isKeyboardAware} style={styles.column}>
         <ScreenHeader title={title} left={headerLeft} right={headerRight} />
         <View style={styles.fill}>{children}</View>
         {footer && (
-          <View
+          <KeyboardStickyView
+            enabled={isKeyboardAware}
+            offset={{ opened: insets.bottom }}
             style={[
-              { borderColor: colors.divider },
+              { backgroundColor: colors.background, borderColor: colors.divider },
               styles.footer,
               hasFooterDivider && styles.divided,
             ]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}
-          </View>
+          </KeyboardStickyView>
         )}
       </KeyboardAvoidingView>
     </View>

@@ -13,30 +13,41 @@ import { MAX_CONTENT_WIDTH, radii } from '../../theme/metrics';
 export function Sheet({ ref, isDismissible = true, onDismiss, children }) {
   const { colors } = useTheme();
   const nativeSheetRef = useRef(null);
-  const isOpenRef = useRef(false);
+  // While the sheet is open, `{ presentation, dismissal }` holds the promise of each transition.
+  const transitionsRef = useRef(null);
   const [hasContent, setHasContent] = useState(false);
 
   // A programmatic dismissal reports twice: through its promise and through onDidDismiss.
   function handleDismiss() {
-    if (isOpenRef.current) {
-      isOpenRef.current = false;
+    if (transitionsRef.current) {
+      transitionsRef.current = null;
       setHasContent(false);
       onDismiss?.();
     }
   }
 
+  // iOS ignores a dismissal until the presentation has finished, yet resolves its promise.
+  async function dismissAfter(presentation) {
+    await presentation;
+    await nativeSheetRef.current?.dismiss();
+    handleDismiss();
+  }
+
   useImperativeHandle(ref, () => ({
-    async present() {
-      if (!isOpenRef.current) {
-        isOpenRef.current = true;
+    present() {
+      if (!transitionsRef.current) {
         Keyboard.dismiss();
         setHasContent(true);
-        await nativeSheetRef.current.present();
+        transitionsRef.current = { presentation: nativeSheetRef.current.present() };
       }
     },
     async dismiss() {
-      await nativeSheetRef.current.dismiss();
-      handleDismiss();
+      const transitions = transitionsRef.current;
+      if (transitions) {
+        // A second native dismissal would resolve while the sheet is still on screen.
+        transitions.dismissal ??= dismissAfter(transitions.presentation);
+        await transitions.dismissal;
+      }
     },
   }));
 
@@ -48,6 +59,8 @@ export function Sheet({ ref, isDismissible = true, onDismiss, children }) {
       cornerRadius={radii.sheet}
       maxContentWidth={MAX_CONTENT_WIDTH}
       dismissible={isDismissible}
+      // Otherwise Android's Back closes the screen under a sheet that is not dismissible.
+      onBackPress={() => true}
       onDidDismiss={handleDismiss}
     >
       {hasContent && children}

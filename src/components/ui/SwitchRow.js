@@ -10,7 +10,8 @@ export function SwitchRow({ icon, title, subtitle, value, onChange }) {
   return (
     <ListRow icon={icon} title={title} subtitle={subtitle}>
       <Switch
-        aria-label={title}
+        // Unlike View, the native Switch does not read aria-label.
+        accessibilityLabel={title}
         value={value}
         hitSlop={spacing.md}
         trackColor={{ false: colors.switchTrack, true: colors.accent }}
