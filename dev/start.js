@@ -30,13 +30,13 @@ function checkServerPackages() {
 }
 
 function applyMigrations() {
-  const { status, stderr } = runPython('-m', 'alembic', 'upgrade', 'head');
-  if (stderr.includes('OperationalError')) {
+  const { status, stdout, stderr } = runPython('-m', 'alembic', 'upgrade', 'head');
+  if (stdout.includes('PostgreSQL is unreachable')) {
     console.log(
       'The PostgreSQL database at DATABASE_URL is unreachable: usage events are dropped, and extraction still works.',
     );
   } else if (status !== 0) {
-    exitWithError(stderr);
+    exitWithError(stdout + stderr);
   }
 }
 
