@@ -29,6 +29,7 @@ MIN_SINGLE_CHARACTER_CONFIDENCE = 0.85
 # Fractions of the height of a detected segment.
 DETECTION_PADDING = 0.12
 MIN_PART_WIDTH = 0.6
+MIN_BORDER_LENGTH = 1.5
 MIN_CELL_GAP = 0.22
 
 MAX_BLANK_CONTRAST_RATIO = 0.3
@@ -46,10 +47,11 @@ def split_at_rules(
     """Split a segment that the detector extended across the border between two cells."""
     (left, top), (right, bottom) = quad.min(axis=0), quad.max(axis=0)
     min_part_width = MIN_PART_WIDTH * (bottom - top)
+    min_length = MIN_BORDER_LENGTH * (bottom - top)
     center_y = (top + bottom) / 2
     crossing_rules = [rule for rule in vertical_rules if rule.start < center_y < rule.end]
     positions = [left]
-    for position in sorted(rule.position for rule in crossing_rules if rule.length > bottom - top):
+    for position in sorted(rule.position for rule in crossing_rules if rule.length > min_length):
         is_inside = positions[-1] + min_part_width < position < right - min_part_width
         if is_inside and _is_gap(crop_quad(pixels, quad), (position - left) / (right - left)):
             positions.append(position)

@@ -183,3 +183,21 @@ def test_table_with_a_row_for_each_hour_is_left_unchanged():
     document = build_document([page])
 
     assert convert_week_views(document).blocks == document.blocks
+
+
+def test_table_cell_that_ends_between_two_hours_is_timed_by_its_position():
+    page = build_page("""
+        +=======+=====+=====+=====+
+        |       | Mon | Tue | Wed |
+        +=======+=====+=====+=====+
+        | 09:00 | Art |     |     |
+        +=======+     +=====+=====+
+        | 10:00 +=====+     |     |
+        +=======+=====+=====+=====+
+        | 11:00 |     |     |     |
+        +=======+=====+=====+=====+
+        | 12:00 |     |     |     |
+        +=======+=====+=====+=====+
+    """)
+
+    assert format_events(parse_page(page)) == ["9:00-10:30 Art"]

@@ -113,7 +113,7 @@ def _build_grid(
 
     hour_axis = fit_hour_axis(axis_rows, page.rules.horizontal)
     if hour_axis:
-        cells = build_hour_rows(blocks, hour_axis)
+        cells = build_hour_rows(blocks, hour_axis, header.column_width)
     else:
         cells = build_period_rows(blocks, axis_rows, header.column_width)
     header_cells = [

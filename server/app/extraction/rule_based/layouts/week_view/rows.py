@@ -4,6 +4,7 @@ import math
 from bisect import bisect
 from collections.abc import Sequence
 from dataclasses import replace
+from itertools import pairwise
 
 from app.extraction.rule_based.document import Cell, merge_boxes
 from app.extraction.rule_based.layouts.tables.matrix import has_majority
@@ -14,9 +15,11 @@ from app.extraction.rule_based.layouts.week_view.block_times import (
 )
 from app.extraction.rule_based.layouts.week_view.blocks import Block
 from app.extraction.rule_based.layouts.week_view.hour_axis import HourAxis
+from app.extraction.rule_based.readers.geometry.merged_cells import MIN_TEXT_GAP
 from app.extraction.rule_based.readers.geometry.text_rows import (
     TextRow,
     compute_confidence,
+    group_text_rows,
     join_words,
     list_words,
     measure_gap,
@@ -39,9 +42,9 @@ MAX_CARD_WIDTH_RATIO = 0.97
 MIN_OFF_GRID_RATIO = 0.2
 
 
-def build_hour_rows(blocks: Sequence[Block], axis: HourAxis) -> list[Cell]:
+def build_hour_rows(blocks: Sequence[Block], axis: HourAxis, column_width: float) -> list[Cell]:
     """Give each block a row. Return no cells for an ordinary table with a row for each hour."""
-    if not _is_positioned_by_time(blocks, axis):
+    if not _is_positioned_by_time(blocks, axis, column_width):
         return []
     cells = []
     sorted_blocks = sorted(blocks, key=lambda block: block.box.top)
@@ -53,10 +56,9 @@ def build_hour_rows(blocks: Sequence[Block], axis: HourAxis) -> list[Cell]:
 def build_period_rows(
     blocks: Sequence[Block], axis_rows: Sequence[TextRow], column_width: float
 ) -> list[Cell]:
-    """Span each block over the labels beside it. Return no cells unless most blocks are cards."""
+    """Span each block over the labels beside it. Return no cells unless the blocks float."""
     labels = split_between(axis_rows, lambda *pair: measure_gap(*pair) > MAX_LABEL_LINE_GAP)
-    has_cards = has_majority(blocks, lambda block: _is_card(block, column_width))
-    if len(labels) < MIN_PERIOD_COUNT or not has_cards:
+    if len(labels) < MIN_PERIOD_COUNT or not _are_floating(blocks, column_width):
         return []
     cells = [
         Cell(join_words(list_words(label)), row_index, 0)
@@ -94,21 +96,31 @@ def _build_cell(block: Block, row_index: int) -> Cell:
     return Cell(join_words(block.words), row_index, block.column_index, confidence=confidence)
 
 
-def _is_card(block: Block, column_width: float) -> bool:
-    """A card has a gap beside it, unlike a filled table cell."""
-    return block.is_floating and block.box.width < MAX_CARD_WIDTH_RATIO * column_width
+def _are_floating(blocks: Sequence[Block], column_width: float) -> bool:
+    """Tell blocks from filled table cells, of which two with one color look like one block."""
+    has_separate_texts = any(map(_holds_separate_texts, blocks))
+    max_width = MAX_CARD_WIDTH_RATIO * column_width if has_separate_texts else math.inf
+    return has_majority(blocks, lambda block: block.is_floating and block.box.width < max_width)
 
 
-def _is_positioned_by_time(blocks: Sequence[Block], axis: HourAxis) -> bool:
+def _holds_separate_texts(block: Block) -> bool:
+    row_pairs = pairwise(group_text_rows(block.words))
+    return any(measure_gap(upper, lower) >= MIN_TEXT_GAP for upper, lower in row_pairs)
+
+
+def _is_positioned_by_time(blocks: Sequence[Block], axis: HourAxis, column_width: float) -> bool:
     if not has_majority(blocks, lambda block: block.frame):
         return has_majority(blocks, find_printed_time)
-    if axis.has_labels_on_gridlines or has_majority(blocks, lambda block: block.is_floating):
+    if axis.has_labels_on_gridlines or _are_floating(blocks, column_width):
         return True
-    first_minutes = axis.labels[0].minutes
-    row_minutes = math.gcd(*(label.minutes - first_minutes for label in axis.labels)) or 1
-    starts = [compute_block_minutes(block, axis)[0] for block in blocks]
-    off_grid_count = sum((start - first_minutes) % row_minutes != 0 for start in starts)
-    return off_grid_count >= MIN_OFF_GRID_RATIO * len(blocks)
+    return sum(_is_off_grid(block, axis) for block in blocks) >= MIN_OFF_GRID_RATIO * len(blocks)
+
+
+def _is_off_grid(block: Block, axis: HourAxis) -> bool:
+    """Return whether `block` starts or ends between two labels."""
+    origin = axis.labels[0].minutes
+    row_minutes = math.gcd(*(label.minutes - origin for label in axis.labels)) or 1
+    return any((minutes - origin) % row_minutes for minutes in compute_block_minutes(block, axis))
 
 
 def _is_all_day(block: Block, axis: HourAxis) -> bool:
