@@ -30,7 +30,8 @@ export function listTimeZoneOptions({ epochMs, pinnedZones, namesByTimeZone }) {
   ]);
   return [...timeZones].map((timeZone) => {
     const aliases = namesByTimeZone.get(timeZone)?.aliases ?? [];
-    const names = [timeZone, getTimeZoneCity(timeZone), ...listTimeZoneAbbreviations(timeZone)];
+    const abbreviations = listTimeZoneAbbreviations(timeZone, epochMs);
+    const names = [timeZone, getTimeZoneCity(timeZone), ...abbreviations];
     return {
       timeZone,
       aliases,

@@ -1,12 +1,11 @@
-// This build holds the five years on either side of its release in 60 kB; all years take 750 kB.
-import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
+import moment from 'moment-timezone';
 
 import { formatUtcWallClock, getTimePart, MS_PER_MINUTE, parseUtcWallClock } from './dates';
 
-const FUTURE_YEAR_COUNT = 5;
+// January and July; in either hemisphere, daylight time applies in only one of them.
+const SEASON_MONTH_INDEXES = [0, 6];
 const TIME_ZONE_NAMES = new Set(moment.tz.names());
 
-export const LAST_ZONE_DATA_YEAR = parseInt(moment.tz.dataVersion, 10) + FUTURE_YEAR_COUNT;
 // The dates of one instant in two zones differ by at most this many days.
 export const MAX_ZONE_DAY_DIFFERENCE = 2;
 
@@ -51,16 +50,16 @@ export function formatUtcOffset(offsetMinutes) {
   return sign + getTimePart(formatUtcWallClock(Math.abs(offsetMinutes) * MS_PER_MINUTE));
 }
 
-/** Lists every known change of the UTC offset, in ascending order. */
-export function listOffsetTransitions(timeZone) {
+/** Lists the changes of the UTC offset from `startMs` to `endMs`, in ascending order. */
+export function listOffsetTransitions(timeZone, startMs, endMs) {
   const { untils, offsets } = getZone(timeZone);
   return untils
-    .slice(0, -1)
     .map((epochMs, index) => ({
       epochMs,
       fromOffsetMinutes: toMinutesEast(offsets[index]),
       toOffsetMinutes: toMinutesEast(offsets[index + 1]),
     }))
+    .filter(({ epochMs }) => startMs <= epochMs && epochMs <= endMs)
     .filter((transition) => transition.fromOffsetMinutes !== transition.toOffsetMinutes);
 }
 
@@ -75,6 +74,10 @@ export function listTimeZones() {
   return [...new Set(['UTC', ...countryZones])];
 }
 
-export function listTimeZoneAbbreviations(timeZone) {
-  return [...new Set(getZone(timeZone).abbrs)];
+/** Lists the abbreviations of standard and daylight time in the year of `epochMs`. */
+export function listTimeZoneAbbreviations(timeZone, epochMs) {
+  const year = new Date(epochMs).getUTCFullYear();
+  return SEASON_MONTH_INDEXES.map((monthIndex) =>
+    getZone(timeZone).abbr(Date.UTC(year, monthIndex)),
+  );
 }

@@ -3,7 +3,7 @@ import { addDays, getDatePart, moveToDate } from '../dates';
 import { listSelectedDrafts } from '../drafts/selection';
 import { trimSeries } from '../schedule/occurrences';
 import { sanitizeText } from '../text';
-import { toEpochMs, toWallClock } from '../timeZones';
+import { toWallClock } from '../timeZones';
 import {
   formatDate,
   formatLocalDateTime,
@@ -101,8 +101,8 @@ function buildEventLines(draft, reminderMinutes, nowMs) {
 function buildAllTimeZoneLines(drafts) {
   const timedDrafts = drafts.filter((draft) => !draft.allDay);
   return [...groupBy(timedDrafts, (draft) => draft.timeZone)].flatMap(([timeZone, zoneDrafts]) => {
-    const firstEpochMs = Math.min(...zoneDrafts.map((draft) => toEpochMs(draft.start, timeZone)));
-    return buildTimeZoneLines(timeZone, firstEpochMs);
+    const starts = zoneDrafts.map((draft) => draft.start);
+    return buildTimeZoneLines(timeZone, starts);
   });
 }
 

@@ -88,6 +88,25 @@ describe('buildIcsContent', () => {
     expect(formatOccurrences(occurrences)).toEqual(expected.map((time) => `2027-${time}Z Maths`));
   });
 
+  it.each([
+    ['2019-07-01', 'Europe/London', '2019-07-01T08:00Z'],
+    ['2045-07-01', 'Europe/London', '2045-07-01T08:00Z'],
+    ['2006-03-20', 'America/New_York', '2006-03-20T14:00Z'],
+    ['1990-07-01', 'Asia/Shanghai', '1990-07-01T00:00Z'],
+  ])('given 09:00 on %s in %s, is read back at %s', (date, timeZone, expected) => {
+    const occurrences = readIcsOccurrences(exportEvent({ date, timeZone }));
+
+    expect(formatOccurrences(occurrences)).toEqual([`${expected} Maths`]);
+  });
+
+  it.each([
+    ['Europe/London', 2],
+    ['America/New_York', 2],
+    ['Asia/Shanghai', 1],
+  ])('defines %s in %i observances', (timeZone, expected) => {
+    expect(exportEvent({ timeZone }).match(/^TZOFFSETTO/gm)).toHaveLength(expected);
+  });
+
   it('defines each zone once', () => {
     const capture = buildCapture([MADRID_EVENT, LOS_ANGELES_SERIES, MADRID_EVENT].map(buildEvent));
 

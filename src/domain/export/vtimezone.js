@@ -6,18 +6,16 @@ import {
   getDatePart,
   getTimePart,
   getWeekdayIndex,
+  getYear,
   MS_PER_MINUTE,
 } from '../dates';
-import {
-  formatUtcOffset,
-  getUtcOffsetMinutes,
-  LAST_ZONE_DATA_YEAR,
-  listOffsetTransitions,
-} from '../timeZones';
+import { MAX_SERIES_YEAR_COUNT } from '../limits';
+import { formatUtcOffset, getUtcOffsetMinutes, listOffsetTransitions } from '../timeZones';
 import { formatLocalDateTime } from './icsValues';
 
 const WEEKDAY_CODES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
-const FIXED_OFFSET_ONSET = '1970-01-01T00:00';
+// Covers the longest bounded series, and enough years for a rule to fall on each of its days.
+const LOOKAHEAD_YEAR_COUNT = MAX_SERIES_YEAR_COUNT + 2;
 
 function splitDate(wallClock) {
   const [year, month, day] = getDatePart(wallClock).split('-').map(Number);
@@ -30,6 +28,10 @@ function addOnset(transition) {
     transition.epochMs + transition.fromOffsetMinutes * MS_PER_MINUTE,
   );
   return { ...transition, onset, ...splitDate(onset) };
+}
+
+function isInLastWeekOfMonth({ onset, month }) {
+  return splitDate(addDays(onset, DAYS_PER_WEEK)).month !== month;
 }
 
 function getYearlyPatternKey({ fromOffsetMinutes, toOffsetMinutes, month, onset }) {
@@ -45,11 +47,7 @@ function getYearlyPatternKey({ fromOffsetMinutes, toOffsetMinutes, month, onset 
 // Tries "last Sunday", "second Sunday" and "Sunday on or after the 2nd", in that order.
 function findDayRule(transitions) {
   const weekdayCode = WEEKDAY_CODES[getWeekdayIndex(transitions[0].onset)];
-  if (
-    transitions.every(
-      ({ onset, month }) => splitDate(addDays(onset, DAYS_PER_WEEK)).month !== month,
-    )
-  ) {
+  if (transitions.every(isInLastWeekOfMonth)) {
     return `BYDAY=-1${weekdayCode}`;
   }
   const days = transitions.map((transition) => transition.day);
@@ -66,13 +64,11 @@ function findDayRule(transitions) {
   return null;
 }
 
-// Only a pattern that occurs every year until the zone data ends is written as a rule.
-function findYearlyRule(transitions) {
+// Only a pattern that recurs every year until `lastYear` is written as a rule.
+function findYearlyRule(transitions, lastYear) {
   const { year: firstYear, month } = transitions[0];
-  const lastYear = transitions.at(-1).year;
-  const isOngoing = lastYear >= LAST_ZONE_DATA_YEAR && lastYear > firstYear;
-  const isYearly = transitions.length === lastYear - firstYear + 1;
-  const dayRule = isOngoing && isYearly ? findDayRule(transitions) : null;
+  const isYearly = transitions.length > 1 && transitions.length === lastYear - firstYear + 1;
+  const dayRule = isYearly ? findDayRule(transitions) : null;
   return dayRule === null ? null : `FREQ=YEARLY;BYMONTH=${month};${dayRule}`;
 }
 
@@ -88,37 +84,38 @@ function buildObservanceLines({ onset, fromOffsetMinutes, toOffsetMinutes }, rul
   ];
 }
 
-function buildFixedOffsetLines(offsetMinutes) {
+function buildFixedOffsetLines(timeZone, epochMs) {
+  const offsetMinutes = getUtcOffsetMinutes(epochMs, timeZone);
   return buildObservanceLines({
-    onset: FIXED_OFFSET_ONSET,
+    onset: formatUtcWallClock(epochMs),
     fromOffsetMinutes: offsetMinutes,
     toOffsetMinutes: offsetMinutes,
   });
 }
 
 // Outlook mishandles RDATE lists, so each irregular transition is an observance of its own.
-function buildPatternLines(transitions, firstEpochMs) {
-  const rule = findYearlyRule(transitions);
-  if (rule !== null) {
-    return buildObservanceLines(transitions[0], rule);
-  }
-  return transitions
-    .filter((transition) => transition.epochMs >= firstEpochMs)
-    .flatMap((transition) => buildObservanceLines(transition));
+function buildPatternLines(transitions, lastYear) {
+  const rule = findYearlyRule(transitions, lastYear);
+  return rule === null
+    ? transitions.flatMap((transition) => buildObservanceLines(transition))
+    : buildObservanceLines(transitions[0], rule);
 }
 
-/** Returns the lines of a VTIMEZONE that is correct from `firstEpochMs` onwards. */
-export function buildTimeZoneLines(timeZone, firstEpochMs) {
-  const transitions = listOffsetTransitions(timeZone).map(addOnset);
-  const activeTransition = transitions.filter(({ epochMs }) => epochMs <= firstEpochMs).at(-1);
+/** Returns the lines of a VTIMEZONE for events and series with the wall clocks `starts`. */
+export function buildTimeZoneLines(timeZone, starts) {
+  const years = starts.map(getYear);
+  const precedingYear = Math.min(...years) - 1;
+  const lastYear = Math.max(...years) + LOOKAHEAD_YEAR_COUNT;
+  const startMs = Date.UTC(precedingYear, 0);
+  const endMs = Date.UTC(lastYear + 1, 0);
+  const transitions = listOffsetTransitions(timeZone, startMs, endMs).map(addOnset);
+  const hasInitialObservance = transitions[0]?.year === precedingYear;
   const patterns = [...groupBy(transitions, getYearlyPatternKey).values()];
   return [
     'BEGIN:VTIMEZONE',
     `TZID:${timeZone}`,
-    ...(activeTransition ? [] : buildFixedOffsetLines(getUtcOffsetMinutes(firstEpochMs, timeZone))),
-    ...patterns.flatMap((pattern) =>
-      buildPatternLines(pattern, activeTransition?.epochMs ?? firstEpochMs),
-    ),
+    ...(hasInitialObservance ? [] : buildFixedOffsetLines(timeZone, startMs)),
+    ...patterns.flatMap((pattern) => buildPatternLines(pattern, lastYear)),
     'END:VTIMEZONE',
   ];
 }
