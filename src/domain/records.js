@@ -66,20 +66,19 @@ const writtenEventSchema = z.object({
 
 const deviceEventSchema = z.object({
   calendarId: z.string(),
-  deviceEventId: z.string(),
+  // Null while the result of the createEvent call is unknown; the draft then has a `pendingStep`.
+  deviceEventId: z.string().nullable(),
   // Set where a series was written as one device event an occurrence.
   occurrenceDate: dateSchema.nullable(),
   // Index into the draft's `writtenEvents`; the occurrences of a series share one entry.
   writtenEventIndex: z.int().default(0),
 });
 
-// A createEvent call whose result is not recorded yet. It outlives a killed process.
-const pendingWriteSchema = z.object({
-  calendarId: z.string(),
-  occurrenceDate: dateSchema.nullable(),
-  event: writtenEventSchema,
-  // Events with the same title and start that the calendar held before the call.
-  duplicateEventIds: z.array(z.string()),
+// Calendar calls that were started and may not all have taken effect. It outlives a killed process.
+const pendingStepSchema = z.object({
+  deletedEventIds: z.array(z.string()),
+  // Events with the title and start of a created one that the calendar held before the calls.
+  preexistingEventIds: z.array(z.string()),
 });
 
 export const draftSchema = z.object({
@@ -106,7 +105,7 @@ export const draftSchema = z.object({
   state: z.enum(['draft', 'saved', 'exported']).default('draft'),
   deviceEvents: z.array(deviceEventSchema).default([]),
   writtenEvents: z.array(writtenEventSchema).default([]),
-  pendingWrite: pendingWriteSchema.nullable().default(null),
+  pendingStep: pendingStepSchema.nullable().default(null),
   isChangedSinceSave: z.boolean().default(false),
   isManual: z.boolean().default(false),
   editedFields: z

@@ -12,21 +12,25 @@ export function useCalendarOperation() {
   const { calendar } = useServices();
   const store = useStore();
 
-  async function updateExistingCapture(captureId, applyUpdate) {
-    const capture = await store.captures.updateRecord(captureId, applyUpdate);
-    if (capture === null) {
-      throw new AppError('capture_not_found', `captureId=${captureId} is deleted`);
+  function createDependencies(captureId) {
+    function requireCapture(capture) {
+      if (capture === null) {
+        throw new AppError('capture_not_found', `captureId=${captureId} is deleted`);
+      }
+      return capture;
     }
-    return capture;
+
+    return {
+      calendar,
+      readCapture: () => store.captures.getRecord(captureId).then(requireCapture),
+      updateCapture: (update) =>
+        store.captures.updateRecord(captureId, update).then(requireCapture),
+    };
   }
 
   const { mutateAsync } = useMutation({
     scope: { id: 'calendar' },
-    mutationFn: ({ captureId, operation }) =>
-      operation({
-        calendar,
-        updateCapture: (applyUpdate) => updateExistingCapture(captureId, applyUpdate),
-      }),
+    mutationFn: ({ captureId, operation }) => operation(createDependencies(captureId)),
   });
 
   return function runCalendarOperation(captureId, operation) {

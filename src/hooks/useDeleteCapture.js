@@ -4,6 +4,7 @@ import { useShowDialog } from '../context/DialogContext';
 import { useServices } from '../context/ServicesContext';
 import { useStore } from '../context/StoreContext';
 import { isInDeviceCalendar } from '../domain/drafts/updates';
+import { getErrorCode } from '../domain/errors';
 import { isFileKind } from '../domain/sources';
 import { formatCaptureTitle } from './useCaptureTitle';
 import { useRemoveFromCalendar } from './useRemoveFromCalendar';
@@ -24,6 +25,13 @@ function buildDialogContent(capture, t) {
       { value: 'withEvents', label: t('home.delete.removeEvents'), variant: 'destructive' },
     ],
   };
+}
+
+// The events are deleted even then, and a capture that is deleted next needs no record of it.
+function ignoreFullStorage(error) {
+  if (getErrorCode(error) !== 'storage_full') {
+    throw error;
+  }
 }
 
 /**
@@ -47,7 +55,7 @@ export function useDeleteCapture() {
       return false;
     }
     if (choice === 'withEvents') {
-      await removeFromCalendar(id);
+      await removeFromCalendar(id).catch(ignoreFullStorage);
     }
     if (isFileKind(capture.sourceKind)) {
       await files.deleteSource(capture.sourceUri);

@@ -34,7 +34,7 @@ export function useSaveToast(captureId) {
     haptics.playSuccess();
     showToast({
       message,
-      action: { label: t('calendar.result.undo'), onPress: () => restoreDrafts(previousDrafts) },
+      action: { label: t('common.undo'), onPress: () => restoreDrafts(previousDrafts) },
     });
   };
 }

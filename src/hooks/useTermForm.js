@@ -37,9 +37,7 @@ export function useTermForm(capture) {
     const isConfirmed = await showDialog({
       title: t('captureOptions.term.remove.title'),
       message: t('captureOptions.term.remove.message'),
-      actions: [
-        { value: true, label: t('captureOptions.term.remove.confirm'), variant: 'destructive' },
-      ],
+      actions: [{ value: true, label: t('common.remove'), variant: 'destructive' }],
     });
     if (isConfirmed) {
       await storeTerm(null);

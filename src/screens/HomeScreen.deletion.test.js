@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../dev/fakes/services';
+import { AppError } from '../domain/errors';
 import { createCalendarHarness } from '../testing/calendarHarness';
 import { buildCapture, buildEvent } from '../testing/domainFixtures';
 import { queryButton } from '../testing/formControls';
@@ -64,6 +65,18 @@ describe('deleting a capture', () => {
 
     expect(await readCaptures(services)).toEqual([]);
     expect(services.calendar.getEvents()).toHaveLength(expectedEventCount);
+  });
+
+  it('removes the capture and its device events while storage is full', async () => {
+    const services = await renderSavedCapture();
+    const error = new AppError('storage_full', 'Injected setItem failure');
+    jest.spyOn(services.storage, 'setItem').mockRejectedValue(error);
+
+    await deleteRow(/^Rota/);
+    await pressButton('Delete and remove from calendar');
+
+    expect(await readCaptures(services)).toEqual([]);
+    expect(services.calendar.getEvents()).toEqual([]);
   });
 
   it('keeps the capture when a device event cannot be removed', async () => {

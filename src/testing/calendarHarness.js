@@ -10,6 +10,7 @@ export function createCalendarHarness(capture, calendar = createFakeCalendar()) 
   const harness = {
     capture,
     calendar,
+    readCapture: async () => harness.capture,
     async updateCapture(update) {
       harness.capture = captureSchema.parse(update(harness.capture));
       return harness.capture;

@@ -1,10 +1,9 @@
 /**
- * A conflict is `{ draft, kind, dates, duplicateEventIds, isWholeDraft }`. Its `kind` is
- * `duplicate` or `already_saved`, and `dates` are the occurrences that the calendar already holds.
+ * A conflict is `{ draft, kind, dates, isWholeDraft }`. Its `kind` is `duplicate` or
+ * `already_saved`, and `dates` are the occurrences that the calendar already holds.
  */
 
-import { groupBy } from '../collections';
-import { addDays, getEnclosingDateRange, getTimePart, joinDateAndTime } from '../dates';
+import { moveToDate } from '../dates';
 import { listSelectedDrafts } from '../drafts/selection';
 import { updateDrafts } from '../drafts/updates';
 import {
@@ -13,61 +12,42 @@ import {
   listOccurrenceDates,
 } from '../schedule/occurrences';
 import { applyTerm } from '../schedule/term';
-import { normalizeText } from '../text';
-import { MAX_ZONE_DAY_DIFFERENCE, toEpochMs } from '../timeZones';
+import { listEventIds } from './deviceEvents';
 import { isSavedAndUnchanged } from './planning';
+import { queryCalendar } from './queries';
 
-/** Returns the range for listEvents that covers `dates`, whatever their zone. */
-export function getQueryDateRange(dates) {
-  const { startDate, endDate } = getEnclosingDateRange(dates);
-  return {
-    startDate: addDays(startDate, -MAX_ZONE_DAY_DIFFERENCE),
-    endDate: addDays(endDate, MAX_ZONE_DAY_DIFFERENCE),
-  };
-}
-
-/** Returns a function that lists the ids of the events with a given event's title and start. */
-export function createEventFinder(listedEvents) {
-  const eventsByStart = groupBy(listedEvents, (listedEvent) => listedEvent.start);
-  const titles = [...new Set(listedEvents.map((listedEvent) => listedEvent.title))];
-  const titleKeys = new Map(titles.map((title) => [title, normalizeText(title)]));
-  return function findEventIds({ title, allDay, start, timeZone }, date) {
-    const titleKey = normalizeText(title);
-    const listedStart = allDay
-      ? date
-      : toEpochMs(joinDateAndTime(date, getTimePart(start)), timeZone);
-    return (eventsByStart.get(listedStart) ?? [])
-      .filter((listedEvent) => titleKeys.get(listedEvent.title) === titleKey)
-      .map((listedEvent) => listedEvent.deviceEventId);
-  };
-}
-
-function findConflict(draft, findEventIds) {
+function findConflict(draft, isDuplicated) {
   if (isSavedAndUnchanged(draft)) {
-    return { draft, kind: 'already_saved', dates: [], duplicateEventIds: [], isWholeDraft: true };
+    return { draft, kind: 'already_saved', dates: [], isWholeDraft: true };
   }
-  const ownEventIds = new Set(draft.deviceEvents.map((record) => record.deviceEventId));
-  const occurrences = listOccurrenceDates(draft, getLookaheadDateRange(draft)).map((date) => ({
-    date,
-    eventIds: findEventIds(draft, date).filter((eventId) => !ownEventIds.has(eventId)),
-  }));
-  const duplicates = occurrences.filter(({ eventIds }) => eventIds.length > 0);
-  if (duplicates.length === 0) {
+  const occurrenceDates = listOccurrenceDates(draft, getLookaheadDateRange(draft));
+  const dates = occurrenceDates.filter((date) => isDuplicated(draft, date));
+  if (dates.length === 0) {
     return null;
   }
-  const isEndlesslyDuplicated = isUnboundedSeries(draft) && duplicates.includes(occurrences.at(-1));
-  return {
-    draft,
-    kind: 'duplicate',
-    dates: duplicates.map(({ date }) => date),
-    duplicateEventIds: [...new Set(duplicates.flatMap(({ eventIds }) => eventIds))],
-    isWholeDraft: isEndlesslyDuplicated || duplicates.length === occurrences.length,
-  };
+  const isEndlesslyDuplicated = isUnboundedSeries(draft) && dates.at(-1) === occurrenceDates.at(-1);
+  const isWholeDraft = isEndlesslyDuplicated || dates.length === occurrenceDates.length;
+  return { draft, kind: 'duplicate', dates, isWholeDraft };
 }
 
-export function listConflicts(drafts, listedEvents) {
-  const findEventIds = createEventFinder(listedEvents);
-  return drafts.map((draft) => findConflict(draft, findEventIds)).filter(Boolean);
+/** Lists the conflicts of saving `drafts` together to `calendarId`, from one calendar query. */
+export async function findConflicts(drafts, calendarId, calendar) {
+  if (drafts.length === 0) {
+    return [];
+  }
+  const lastOccurrences = drafts.map((draft) =>
+    moveToDate(draft, getLookaheadDateRange(draft).endDate),
+  );
+  const eventIndex = await queryCalendar(calendar, calendarId, [...drafts, ...lastOccurrences]);
+  // The save itself updates these events, so a draft may move to the old time of another.
+  const updatedDrafts = drafts.filter((draft) => !isSavedAndUnchanged(draft));
+  const updatedIds = new Set(updatedDrafts.flatMap((draft) => listEventIds(draft.deviceEvents)));
+
+  function isDuplicated(draft, date) {
+    return eventIndex.findEventIds(draft, date).some((id) => !updatedIds.has(id));
+  }
+
+  return drafts.map((draft) => findConflict(draft, isDuplicated)).filter(Boolean);
 }
 
 export function findDraftConflict(conflicts, draft) {

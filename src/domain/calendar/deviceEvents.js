@@ -4,7 +4,6 @@
  */
 
 import { moveToDate } from '../dates';
-import { markContentChanged } from '../drafts/updates';
 
 export function getEventKey(event) {
   const { title, start, end, timeZone, location, notes, reminderMinutes, recurrence } = event;
@@ -16,7 +15,11 @@ function getOccurrenceEvent(event, occurrenceDate) {
   return occurrenceDate === null ? event : { ...event, ...moveToDate(event, occurrenceDate) };
 }
 
-/** Lists the draft's completed writes, each with its `deviceEventId`. */
+export function listEventIds(records) {
+  return records.map((record) => record.deviceEventId);
+}
+
+/** Lists the draft's writes, each with its `deviceEventId`. */
 export function listRecordedWrites(draft) {
   return draft.deviceEvents.map(({ writtenEventIndex, ...record }) => ({
     ...record,
@@ -24,38 +27,22 @@ export function listRecordedWrites(draft) {
   }));
 }
 
-export function recordWrite(draft, { calendarId, occurrenceDate, event }, deviceEventId) {
-  const existingIndex = draft.writtenEvents.findIndex(
-    (written) => getEventKey(getOccurrenceEvent(written, occurrenceDate)) === getEventKey(event),
-  );
-  const isNew = existingIndex === -1;
-  const writtenEventIndex = isNew ? draft.writtenEvents.length : existingIndex;
-  const record = { calendarId, deviceEventId, occurrenceDate, writtenEventIndex };
-  return {
-    ...draft,
-    deviceEvents: [...draft.deviceEvents, record],
-    writtenEvents: isNew ? [...draft.writtenEvents, event] : draft.writtenEvents,
-    pendingWrite: null,
-  };
-}
-
-/** A saved draft counts as changed until its step completes. */
-export function recordDeletion(draft, deviceEventId) {
-  const deviceEvents = draft.deviceEvents.filter(
-    (record) => record.deviceEventId !== deviceEventId,
-  );
-  return {
-    ...draft,
-    deviceEvents,
-    writtenEvents: deviceEvents.length === 0 ? [] : draft.writtenEvents,
-    isChangedSinceSave: draft.state === 'saved',
-  };
-}
-
-/** A draft that changed after `outcome` was planned stays marked as changed. */
-export function recordOutcome(draft, { state, isChangedSinceSave, sequence }) {
-  const completedDraft = { ...draft, state, isChangedSinceSave };
-  return draft.sequence === sequence ? completedDraft : markContentChanged(completedDraft);
+/** The inverse of listRecordedWrites: returns a draft's `deviceEvents` and `writtenEvents`. */
+export function packWrites(writes) {
+  const deviceEvents = [];
+  const writtenEvents = [];
+  for (const { event, ...record } of writes) {
+    const eventKey = getEventKey(event);
+    let writtenEventIndex = writtenEvents.findIndex(
+      (written) => getEventKey(getOccurrenceEvent(written, record.occurrenceDate)) === eventKey,
+    );
+    if (writtenEventIndex === -1) {
+      writtenEventIndex = writtenEvents.length;
+      writtenEvents.push(event);
+    }
+    deviceEvents.push({ ...record, writtenEventIndex });
+  }
+  return { deviceEvents, writtenEvents };
 }
 
 /** Returns the calendar that `drafts` were last written to, or null. */

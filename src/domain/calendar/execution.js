@@ -1,76 +1,97 @@
 /**
- * Runs planned steps. `dependencies` is `{ calendar, updateCapture }`: the calendar service, and a
- * function that stores `update(capture)` for one capture and resolves to the stored capture.
+ * Runs planned steps. `dependencies` is `{ calendar, readCapture, updateCapture }`: the calendar
+ * service, and functions that read one capture and store `update(capture)`, resolving to it.
+ *
+ * One storage write a step holds its start and the results of the steps before it, so a kill leaves
+ * one step for recovery.js.
  */
 
-import { getDatePart } from '../dates';
 import { updateDraft } from '../drafts/updates';
 import { AppError, getErrorCode } from '../errors';
-import { createEventFinder, getQueryDateRange } from './conflicts';
-import { recordDeletion, recordOutcome, recordWrite } from './deviceEvents';
+import { queryCalendarsOfWrites } from './queries';
+import { recordStepResult, recordStepStart } from './stepRecords';
 
-export function readCapture({ updateCapture }) {
-  return updateCapture((capture) => capture);
-}
-
-function storeDraft(draftId, update, { updateCapture }) {
-  return updateCapture((capture) => updateDraft(capture, draftId, update));
-}
-
-function clearPendingWrite(draft) {
-  return { ...draft, pendingWrite: null };
-}
-
-async function createDeviceEvent(draftId, { calendarId, event }, dependencies) {
+async function runCalendarCalls(step, calendar) {
+  const result = { step, createdWrites: [], deletedEventIds: [], error: null };
   try {
-    return await dependencies.calendar.createEvent(calendarId, event);
+    for (const write of step.writes) {
+      const deviceEventId = await calendar.createEvent(write.calendarId, write.event);
+      result.createdWrites.push({ ...write, deviceEventId });
+    }
+    for (const deviceEventId of step.deletedEventIds) {
+      await calendar.deleteEvent(deviceEventId);
+      result.deletedEventIds.push(deviceEventId);
+    }
   } catch (error) {
-    await storeDraft(draftId, clearPendingWrite, dependencies);
-    throw error;
+    result.error = error;
   }
+  return result;
 }
 
-// Each write is stored as pending before it starts, by the update that records the previous one.
-async function executeWrites({ draftId, writes, duplicateEventIds = [] }, dependencies) {
-  function setPendingWrite(draft, index) {
-    const pendingWrite = index < writes.length ? { ...writes[index], duplicateEventIds } : null;
-    return { ...draft, pendingWrite };
-  }
-
-  await storeDraft(draftId, (draft) => setPendingWrite(draft, 0), dependencies);
-  for (const [index, write] of writes.entries()) {
-    const deviceEventId = await createDeviceEvent(draftId, write, dependencies);
-    const update = (draft) => setPendingWrite(recordWrite(draft, write, deviceEventId), index + 1);
-    await storeDraft(draftId, update, dependencies);
-  }
+function applyResult(capture, result) {
+  return updateDraft(capture, result.step.draft.id, (draft) => recordStepResult(draft, result));
 }
 
-async function executeStep(step, dependencies) {
-  await executeWrites(step, dependencies);
-  for (const deviceEventId of step.deletedEventIds) {
-    await dependencies.calendar.deleteEvent(deviceEventId);
-    await storeDraft(step.draftId, (draft) => recordDeletion(draft, deviceEventId), dependencies);
+/** Holds step results until a storage write that includes them succeeds. */
+function createResultBuffer(updateCapture) {
+  const bufferedResults = [];
+  const storedResults = [];
+
+  /** Also applies `update`. Resolves to the error of the write, or to null. */
+  async function flushResults(update = (capture) => capture) {
+    try {
+      await updateCapture((capture) => update(bufferedResults.reduce(applyResult, capture)));
+    } catch (error) {
+      return error;
+    }
+    storedResults.push(...bufferedResults.splice(0));
+    return null;
   }
-  await storeDraft(step.draftId, (draft) => recordOutcome(draft, step.outcome), dependencies);
+
+  return { addResult: (result) => bufferedResults.push(result), flushResults, storedResults };
+}
+
+/** Resolves to the error of the step, or to null. */
+async function executeStep(step, { calendar, eventIndexes, buffer }) {
+  const preexistingEventIds = step.writes.flatMap(({ calendarId, event }) =>
+    eventIndexes.get(calendarId).findEventIds(event),
+  );
+  const storageError = await buffer.flushResults((capture) =>
+    updateDraft(capture, step.draft.id, (draft) =>
+      recordStepStart(draft, step, preexistingEventIds),
+    ),
+  );
+  // An unrecorded creation would be doubled by a retry, whereas a deletion can be repeated.
+  if (storageError !== null && step.writes.length > 0) {
+    return storageError;
+  }
+  const result = await runCalendarCalls(step, calendar);
+  buffer.addResult(result);
+  return result.error;
 }
 
 /**
  * Runs `steps` sequentially, calling the optional `onStepStart({ position, total })` before each.
  * A failure does not stop the others; `error` is the first.
  */
-export async function executeSteps(steps, dependencies, onStepStart) {
-  const completedDraftIds = [];
+export async function executeSteps(steps, { calendar, updateCapture }, onStepStart) {
+  const writes = steps.flatMap((step) => step.writes);
+  const eventIndexes = await queryCalendarsOfWrites(calendar, writes);
+  const buffer = createResultBuffer(updateCapture);
   const errors = [];
   for (const [index, step] of steps.entries()) {
     onStepStart?.({ position: index + 1, total: steps.length });
-    try {
-      await executeStep(step, dependencies);
-      completedDraftIds.push(step.draftId);
-    } catch (error) {
-      errors.push(error);
-    }
+    errors.push(await executeStep(step, { calendar, eventIndexes, buffer }));
   }
-  return { completedDraftIds, failedCount: errors.length, error: errors[0] ?? null };
+  if (steps.length > 0) {
+    errors.push(await buffer.flushResults());
+  }
+  const completedResults = buffer.storedResults.filter((result) => result.error === null);
+  return {
+    completedDraftIds: completedResults.map((result) => result.step.draft.id),
+    failedCount: steps.length - completedResults.length,
+    error: errors.find(Boolean) ?? null,
+  };
 }
 
 /** Throws if a step failed. A failure of the calendar itself gets `errorCode` and the count. */
@@ -85,25 +106,4 @@ export function assertStepsCompleted({ error, failedCount }, errorCode) {
     details: { count: failedCount },
     cause: error,
   });
-}
-
-async function findPendingEventId({ pendingWrite, deviceEvents }, calendar) {
-  const { calendarId, event, duplicateEventIds } = pendingWrite;
-  const date = getDatePart(event.start);
-  const listedEvents = await calendar.listEvents(calendarId, getQueryDateRange([date]));
-  const findEventIds = createEventFinder(listedEvents);
-  const knownIds = [...duplicateEventIds, ...deviceEvents.map((record) => record.deviceEventId)];
-  return findEventIds(event, date).find((eventId) => !knownIds.includes(eventId));
-}
-
-/** Records each event that was written but not recorded, and resolves to the current capture. */
-export async function recoverPendingWrites(dependencies) {
-  let capture = await readCapture(dependencies);
-  for (const pendingDraft of capture.drafts.filter((draft) => draft.pendingWrite !== null)) {
-    const eventId = await findPendingEventId(pendingDraft, dependencies.calendar);
-    const recordEvent = (draft) => recordWrite(draft, pendingDraft.pendingWrite, eventId);
-    const update = eventId === undefined ? clearPendingWrite : recordEvent;
-    capture = await storeDraft(pendingDraft.id, update, dependencies);
-  }
-  return capture;
 }

@@ -1,5 +1,5 @@
 /**
- * A step is `{ draftId, writes, deletedEventIds, outcome }`: the difference between what a draft
+ * A step is `{ draft, writes, deletedEventIds, outcome }`: the difference between what a draft
  * has in the device calendar and what it should have. Planning again resumes an interrupted step.
  */
 
@@ -7,7 +7,7 @@ import { groupBy, pickFields } from '../collections';
 import { moveToDate } from '../dates';
 import { isUnboundedSeries, listOccurrenceDates, trimSeries } from '../schedule/occurrences';
 import { parseRepeatRule } from '../schedule/recurrence';
-import { getEventKey, listRecordedWrites } from './deviceEvents';
+import { getEventKey, listEventIds, listRecordedWrites } from './deviceEvents';
 
 export const MAX_WRITE_COUNT_PER_DRAFT = 400;
 
@@ -55,10 +55,6 @@ function getWriteKey({ calendarId, event }) {
   return `${calendarId} ${getEventKey(event)}`;
 }
 
-function listEventIds(records) {
-  return records.map((record) => record.deviceEventId);
-}
-
 function diffWrites(draft, expectedWrites) {
   const unusedRecords = groupBy(listRecordedWrites(draft), getWriteKey);
   const writes = [];
@@ -102,21 +98,16 @@ export function planSave(draft, target) {
     ? rewriteCalendarCopy(draft, expectedWrites, target.calendarId)
     : updateCalendarCopies(draft, expectedWrites, target.calendarId);
   const outcome = { state: 'saved', isChangedSinceSave: false, sequence: draft.sequence };
-  return { draftId: draft.id, ...operations, outcome };
+  return { draft, ...operations, outcome };
 }
 
 export function planRemoval(draft) {
   const outcome = { state: 'draft', isChangedSinceSave: false, sequence: draft.sequence };
-  return {
-    draftId: draft.id,
-    writes: [],
-    deletedEventIds: listEventIds(draft.deviceEvents),
-    outcome,
-  };
+  return { draft, writes: [], deletedEventIds: listEventIds(draft.deviceEvents), outcome };
 }
 
 /** Restores the device events and the state of `previousDraft`, a snapshot from before a save. */
 export function planUndo(draft, previousDraft) {
   const outcome = pickFields(previousDraft, ['state', 'isChangedSinceSave', 'sequence']);
-  return { draftId: draft.id, ...diffWrites(draft, listRecordedWrites(previousDraft)), outcome };
+  return { draft, ...diffWrites(draft, listRecordedWrites(previousDraft)), outcome };
 }

@@ -4,36 +4,27 @@
  */
 
 import { listSelectedDrafts } from '../drafts/selection';
-import { findDraft, isInDeviceCalendar } from '../drafts/updates';
-import { getLookaheadDateRange } from '../schedule/occurrences';
+import { findDraft, isInDeviceCalendar, updateDrafts } from '../drafts/updates';
 import { assertPermissionGranted } from './access';
-import {
-  findDraftConflict,
-  getQueryDateRange,
-  listConflicts,
-  listDraftsToSave,
-  skipDuplicates,
-} from './conflicts';
-import { executeSteps, readCapture, recoverPendingWrites } from './execution';
+import { findConflicts, listDraftsToSave, skipDuplicates } from './conflicts';
+import { executeSteps } from './execution';
 import { planRemoval, planSave, planUndo } from './planning';
+import { createRecoveryUpdate, hasPendingStep } from './recovery';
 
-/** Rejects without permission. Resolves to the capture, with interrupted writes recorded. */
-export async function prepareCapture(dependencies) {
-  await assertPermissionGranted(dependencies.calendar);
-  return recoverPendingWrites(dependencies);
+/** Rejects without permission. Resolves to the capture, with interrupted steps recovered. */
+export async function prepareCapture({ calendar, readCapture, updateCapture }) {
+  await assertPermissionGranted(calendar);
+  const capture = await readCapture();
+  if (!capture.drafts.some(hasPendingStep)) {
+    return capture;
+  }
+  const recoverDraft = await createRecoveryUpdate(capture, calendar);
+  return updateCapture((storedCapture) => updateDrafts(storedCapture, recoverDraft));
 }
 
-/** Lists the conflicts of the selected drafts with `calendarId`, from one calendar query. */
 export async function findSaveConflicts(calendarId, dependencies) {
   const drafts = listSelectedDrafts(await prepareCapture(dependencies));
-  if (drafts.length === 0) {
-    return [];
-  }
-  const dates = drafts
-    .map(getLookaheadDateRange)
-    .flatMap((range) => [range.startDate, range.endDate]);
-  const listedEvents = await dependencies.calendar.listEvents(calendarId, getQueryDateRange(dates));
-  return listConflicts(drafts, listedEvents);
+  return findConflicts(drafts, calendarId, dependencies.calendar);
 }
 
 /**
@@ -45,10 +36,8 @@ export async function saveToCalendar({ calendarId, ...choices }, dependencies, o
   await prepareCapture(dependencies);
   const capture = await updateCapture((storedCapture) => skipDuplicates(storedCapture, choices));
   const drafts = listDraftsToSave(capture, choices);
-  const steps = drafts.map((draft) => ({
-    ...planSave(draft, { calendar, calendarId, reminderMinutes: capture.reminderMinutes }),
-    duplicateEventIds: findDraftConflict(choices.conflicts, draft)?.duplicateEventIds,
-  }));
+  const target = { calendar, calendarId, reminderMinutes: capture.reminderMinutes };
+  const steps = drafts.map((draft) => planSave(draft, target));
   return { ...(await executeSteps(steps, dependencies, onStepStart)), previousDrafts: drafts };
 }
 
@@ -62,14 +51,20 @@ export async function undoSave(previousDrafts, dependencies) {
   return executeSteps(steps, dependencies);
 }
 
-/** Deletes exactly the device events that the drafts with `draftIds` wrote; by default, all. */
+/**
+ * Deletes exactly the device events that the drafts with `draftIds` wrote; by default, all. If
+ * storage is full, they are still deleted, and `error` is that of storing the result.
+ */
 export async function removeFromCalendar(draftIds, dependencies) {
-  const listRemovedDrafts = ({ drafts }) =>
-    drafts.filter((draft) => isInDeviceCalendar(draft) && (draftIds?.includes(draft.id) ?? true));
-
-  if (listRemovedDrafts(await readCapture(dependencies)).length === 0) {
+  const { calendar, readCapture } = dependencies;
+  const capture = await readCapture();
+  const drafts = capture.drafts.filter(
+    (draft) => isInDeviceCalendar(draft) && (draftIds?.includes(draft.id) ?? true),
+  );
+  if (drafts.length === 0) {
     return executeSteps([], dependencies);
   }
-  const capture = await prepareCapture(dependencies);
-  return executeSteps(listRemovedDrafts(capture).map(planRemoval), dependencies);
+  await assertPermissionGranted(calendar);
+  const recoverDraft = await createRecoveryUpdate(capture, calendar);
+  return executeSteps(drafts.map(recoverDraft).map(planRemoval), dependencies);
 }

@@ -24,7 +24,7 @@ function hasSameContent(previous, next) {
 
 /** True also for a draft whose save stopped part-way. */
 export function isInDeviceCalendar(draft) {
-  return draft.state === 'saved' || draft.deviceEvents.length > 0 || draft.pendingWrite !== null;
+  return draft.state === 'saved' || draft.deviceEvents.length > 0;
 }
 
 /** Raises SEQUENCE, and marks the saved or exported copy as outdated. */

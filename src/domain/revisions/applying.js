@@ -17,7 +17,7 @@ const SOURCE_FIELDS = [
   'pageCount',
   'captureDate',
 ];
-const NO_DEVICE_EVENTS = { deviceEvents: [], writtenEvents: [], pendingWrite: null };
+const NO_DEVICE_EVENTS = { deviceEvents: [], writtenEvents: [] };
 
 // The past part of a changed series takes over the device events, so past occurrences stay.
 function listReplacementDrafts(draft, { nextDraft }, { today, term, createUuid }) {
