@@ -1,6 +1,6 @@
 from app.extraction.rule_based.document import Box, Document, Line
 from app.extraction.rule_based.parsing import parse_document
-from app.extraction.rule_based.readers.text import read_text
+from app.extraction.rule_based.readers.text.reader import read_text
 from tests.support.normalization import build_response
 
 

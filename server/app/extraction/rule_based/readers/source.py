@@ -3,7 +3,7 @@
 from app.extraction.rule_based.document import Document
 from app.extraction.rule_based.readers.image import read_image
 from app.extraction.rule_based.readers.pdf import read_pdf
-from app.extraction.rule_based.readers.text import read_text
+from app.extraction.rule_based.readers.text.reader import read_text
 from app.extraction.sources import ImageSource, PdfSource, Source, TextSource
 
 

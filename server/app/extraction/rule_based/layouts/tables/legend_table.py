@@ -3,8 +3,8 @@
 from dataclasses import replace
 
 from app.extraction.raw_schedule import RawSchedule, SlotDefinition
-from app.extraction.rule_based.layouts.tables.matrix import Matrix, Row, list_filled_cells
-from app.extraction.rule_based.layouts.tables.shifts import is_shift_code
+from app.extraction.rule_based.layouts.tables.shared.matrix import Matrix, Row, list_filled_cells
+from app.extraction.rule_based.layouts.tables.shared.shifts import is_shift_code
 
 
 def parse_legend_table(matrix: Matrix) -> RawSchedule | None:

@@ -5,31 +5,31 @@ from itertools import groupby, pairwise
 
 from app.extraction.raw_schedule import CalendarDate, RawSchedule
 from app.extraction.rule_based.layouts.table_context import TableContext
-from app.extraction.rule_based.layouts.tables.cells import MatrixCell
-from app.extraction.rule_based.layouts.tables.day_labels import (
+from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell
+from app.extraction.rule_based.layouts.tables.shared.day_labels import (
     apply_caption,
     assign_months,
     is_next_day,
 )
-from app.extraction.rule_based.layouts.tables.day_rows import (
+from app.extraction.rule_based.layouts.tables.shared.day_rows import (
     MAX_CAPTION_ROW_COUNT,
     read_weekday_row,
 )
-from app.extraction.rule_based.layouts.tables.entries import (
+from app.extraction.rule_based.layouts.tables.shared.entries import (
     DATED_TOKEN_TYPES,
     TIME_TOKEN_TYPES,
     Entry,
     read_entries,
 )
-from app.extraction.rule_based.layouts.tables.field_values import read_day_number
-from app.extraction.rule_based.layouts.tables.matrix import (
+from app.extraction.rule_based.layouts.tables.shared.field_values import read_day_number
+from app.extraction.rule_based.layouts.tables.shared.matrix import (
     Matrix,
     Row,
     has_majority,
     join_cells,
     list_filled_cells,
 )
-from app.extraction.rule_based.layouts.tables.shifts import is_shift_code, read_shift_entries
+from app.extraction.rule_based.layouts.tables.shared.shifts import is_shift_code, read_shift_entries
 from app.extraction.rule_based.tokens.named_dates import DAY, MAX_DAY, MONTH_NAME
 from app.extraction.rule_based.tokens.rule import compile_pattern
 

@@ -5,27 +5,27 @@ from dataclasses import replace
 from app.extraction.raw_schedule import RawEvent, RawSchedule, WeekdayDate
 from app.extraction.rule_based.document import Table
 from app.extraction.rule_based.layouts.table_context import TableContext
-from app.extraction.rule_based.layouts.tables.column_groups import find_column_groups
-from app.extraction.rule_based.layouts.tables.day_sections import find_day_sections
-from app.extraction.rule_based.layouts.tables.grid import parse_grid
+from app.extraction.rule_based.layouts.tables.grid.parsing import parse_grid
+from app.extraction.rule_based.layouts.tables.grid.time_axis import read_slots
 from app.extraction.rule_based.layouts.tables.legend_table import parse_legend_table
-from app.extraction.rule_based.layouts.tables.matrix import (
+from app.extraction.rule_based.layouts.tables.month_calendar import (
+    parse_month_calendar,
+    parse_year_planner,
+)
+from app.extraction.rule_based.layouts.tables.roster.parsing import parse_roster
+from app.extraction.rule_based.layouts.tables.row_list.column_groups import find_column_groups
+from app.extraction.rule_based.layouts.tables.row_list.parsing import parse_row_list
+from app.extraction.rule_based.layouts.tables.row_list.row_groups import (
+    find_row_groups,
+    is_list_header,
+)
+from app.extraction.rule_based.layouts.tables.shared.day_sections import find_day_sections
+from app.extraction.rule_based.layouts.tables.shared.matrix import (
     Matrix,
     build_matrix,
     has_majority,
     transpose_matrix,
 )
-from app.extraction.rule_based.layouts.tables.month_calendar import (
-    parse_month_calendar,
-    parse_year_planner,
-)
-from app.extraction.rule_based.layouts.tables.roster import parse_roster
-from app.extraction.rule_based.layouts.tables.row_groups import (
-    find_row_groups,
-    is_list_header,
-)
-from app.extraction.rule_based.layouts.tables.row_list import parse_row_list
-from app.extraction.rule_based.layouts.tables.time_axis import read_slots
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
 # Rows or columns: one for each day of a year, and several times what a response can hold.

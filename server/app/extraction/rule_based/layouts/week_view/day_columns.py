@@ -7,14 +7,14 @@ from itertools import pairwise
 
 from app.extraction.rule_based.document import Box, Rule, merge_boxes
 from app.extraction.rule_based.layouts.table_context import TableContext
-from app.extraction.rule_based.layouts.tables.cells import MatrixCell
-from app.extraction.rule_based.layouts.tables.day_labels import is_next_day
-from app.extraction.rule_based.layouts.tables.day_rows import (
+from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell
+from app.extraction.rule_based.layouts.tables.shared.day_labels import is_next_day
+from app.extraction.rule_based.layouts.tables.shared.day_rows import (
     is_date_label,
     read_date_row,
     read_weekday_row,
 )
-from app.extraction.rule_based.layouts.tables.field_values import read_day_number
+from app.extraction.rule_based.layouts.tables.shared.field_values import read_day_number
 from app.extraction.rule_based.readers.geometry.text_rows import TextRow, measure_gap
 from app.extraction.rule_based.timing import collect_timing
 from app.extraction.rule_based.tokens.weekdays import DAYS_PER_WEEK, ENGLISH_PREFIXES

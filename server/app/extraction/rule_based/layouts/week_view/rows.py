@@ -7,7 +7,7 @@ from dataclasses import replace
 from itertools import pairwise
 
 from app.extraction.rule_based.document import Cell, merge_boxes
-from app.extraction.rule_based.layouts.tables.matrix import has_majority
+from app.extraction.rule_based.layouts.tables.shared.matrix import has_majority
 from app.extraction.rule_based.layouts.week_view.block_times import (
     compute_block_minutes,
     find_printed_time,

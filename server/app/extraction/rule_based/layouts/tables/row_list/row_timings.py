@@ -1,0 +1,138 @@
+"""Reads when each row's event happens, carrying days and times down to rows that omit them."""
+
+import re
+from dataclasses import dataclass, field, replace
+from functools import reduce
+from itertools import islice, product
+
+from app.extraction.raw_schedule import CalendarDate, RawDate
+from app.extraction.rule_based.description import split_description
+from app.extraction.rule_based.layouts.lines.events import MIN_CONFIDENCE
+from app.extraction.rule_based.layouts.table_context import TableContext
+from app.extraction.rule_based.layouts.tables.row_list.columns import Column, select_columns
+from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell
+from app.extraction.rule_based.layouts.tables.shared.day_labels import (
+    apply_caption,
+    attach_weekday,
+    read_day_counter,
+    resolve_in_week,
+    resolve_weekdays,
+)
+from app.extraction.rule_based.layouts.tables.shared.entries import is_vacant
+from app.extraction.rule_based.layouts.tables.shared.field_values import (
+    read_field_timing,
+    read_field_timings,
+    read_header_time_zone,
+)
+from app.extraction.rule_based.layouts.tables.shared.fields import TIMING_FIELDS, Field
+from app.extraction.rule_based.layouts.tables.shared.matrix import Row, list_filled_cells
+from app.extraction.rule_based.layouts.tables.shared.time_arithmetic import (
+    resolve_half_day,
+)
+from app.extraction.rule_based.timing import Timing, merge_timings
+
+_MAX_TIMINGS_PER_ROW = 20
+_CLOCK_DIGITS_PATTERN = re.compile(r"^\W*\d+[:.]\d")
+
+
+def read_row_timings(row: Row, columns: list[Column]) -> list[Timing]:
+    """Return what the row itself states. Where two columns give a value, the first wins."""
+    alternatives = [
+        read_field_timings(row[column.index], column.field)
+        for column in columns
+        if column.field in TIMING_FIELDS and column.field is not Field.END
+    ]
+    combinations = islice(product(*alternatives), _MAX_TIMINGS_PER_ROW)
+    timings = [reduce(merge_timings, parts) if parts else Timing() for parts in combinations]
+    for column in columns:
+        timings = [_apply_column(timing, column, row[column.index]) for timing in timings]
+    return timings
+
+
+def has_illegible_timing(row: Row, columns: list[Column], timing: Timing) -> bool:
+    """Detect a day that could not be read, or digits left over beside a time."""
+    for column in select_columns(columns, *TIMING_FIELDS):
+        cell = row[column.index]
+        is_day_column = column.field in (Field.DATE, Field.WEEKDAY)
+        if cell.confidence < MIN_CONFIDENCE:
+            return True
+        if is_day_column and not (timing.has_day or cell.tokens or is_vacant(cell.label)):
+            return True
+        if cell.timing.start_time and _CLOCK_DIGITS_PATTERN.search(cell.remainder):
+            return True
+        if column.field is Field.TIME and not timing.has_time and re.search(r"\d", cell.remainder):
+            return True
+    return False
+
+
+def _apply_column(timing: Timing, column: Column, cell: MatrixCell) -> Timing:
+    """Apply an end, a duration, or the zone in a header such as "Time (ET)"."""
+    if column.field is Field.END:
+        end = read_field_timing(cell, column.field)
+        end_time = timing.end_time or (end.start_time if timing.start_time else None)
+        return replace(timing, end_time=end_time, end_date=timing.end_date or end.date)
+    if column.field is Field.DURATION:
+        return merge_timings(timing, read_field_timing(cell, column.field))
+    if column.field in (Field.TIME, Field.START) and timing.time_zone is None:
+        time_zone = read_header_time_zone(column.header)
+        return replace(timing, time_zone=time_zone) if time_zone else timing
+    return timing
+
+
+def _select_day(timing: Timing) -> Timing:
+    return replace(timing, start_time=None, end_time=None, slot_codes=(), week_numbers=())
+
+
+@dataclass
+class TimingCursor:
+    """The month, day, time and venue in force while the rows are read from top to bottom."""
+
+    context: TableContext
+    day: Timing | None = None
+    time: Timing = field(default_factory=Timing)
+    venue: str | None = None
+
+    def read_day_heading(self, cell: MatrixCell) -> None:
+        self.start_day(cell.timing)
+        self.venue = split_description(cell.remainder).location
+
+    def read_captions(self, row: Row) -> None:
+        """Apply a month, or a day counter such as "Day 2", at the start of `row`."""
+        self.context = apply_caption(self.context, list_filled_cells(row)[:1])
+        if date := read_day_counter(row[0], self.context):
+            self.start_day(Timing(date=date))
+
+    def start_day(self, timing: Timing) -> None:
+        day = _select_day(timing)
+        if day != self.day:
+            self.day, self.time = day, Timing()
+
+    def complete_timing(self, timing: Timing) -> Timing:
+        """Fill what the row omits from the rows above it or from the heading."""
+        if self.day and not timing.is_recurring and not self.day.end_date:
+            timing = resolve_in_week(timing, self.day.date)
+        if timing.has_day:
+            self.start_day(timing)
+        if timing.has_time:
+            timing = resolve_half_day(timing, self.time.start_time)
+            self.time = timing
+        elif not timing.has_day:
+            timing = merge_timings(timing, self.time)
+
+        if self.day is None:
+            timing = merge_timings(timing, _select_day(self.context.day_timing))
+            return resolve_weekdays(timing, self.context)
+        timing = merge_timings(timing, self.day)
+        if timing.date is None:
+            return resolve_weekdays(timing, self.context)
+        timing = replace(timing, date=self._fill_month(timing.date))
+        is_series = timing.has_time and (timing.end_date or len(timing.weekdays) > 1)
+        if timing.weekdays and (is_series or timing.is_recurring):
+            return replace(timing, is_recurring=True)
+        return attach_weekday(replace(timing, week_numbers=(), week_parity=None))
+
+    def _fill_month(self, date: RawDate) -> RawDate:
+        month = self.context.month
+        if month is None or not isinstance(date, CalendarDate) or date.month is not None:
+            return date
+        return replace(date, month=month.month, year=month.year)

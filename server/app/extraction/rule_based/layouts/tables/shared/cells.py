@@ -1,0 +1,94 @@
+"""A table cell, with what the token grammar finds in its text."""
+
+from dataclasses import dataclass, field, replace
+from functools import cache
+
+from app.extraction.rule_based.layouts.tables.shared.cell_descriptions import split_cell_description
+from app.extraction.rule_based.timing import Timing, collect_timing
+from app.extraction.rule_based.tokens.token_types import MonthToken, Token
+from app.extraction.rule_based.tokens.tokenizer import remove_tokens, tokenize
+
+# Allows for a footnote mark or a recognition error beside a date or a time.
+_MAX_STRAY_BYTE_COUNT = 6
+
+
+@dataclass(frozen=True)
+class _Analysis:
+    tokens: list[Token]
+    timing: Timing
+    month: MonthToken | None
+    remainder: str
+    has_only_tokens: bool
+
+
+class TextAnalyzer:
+    """Caches the grammar's results for one table, so that no text outlives its request."""
+
+    def __init__(self) -> None:
+        self.tokenize = cache(tokenize)
+        self.split_description = cache(split_cell_description)
+        self.format_label = cache(_format_label)
+        self._analyses: dict[str, _Analysis] = {}
+
+    def analyze_text(self, text: str) -> _Analysis:
+        if text not in self._analyses:
+            self._analyses[text] = self._analyze_label(self.format_label(text))
+        return self._analyses[text]
+
+    def _analyze_label(self, label: str) -> _Analysis:
+        tokens = self.tokenize(label)
+        month = next((token for token in tokens if isinstance(token, MonthToken)), None)
+        remainder = remove_tokens(label, tokens).strip()
+        stray_byte_count = len("".join(filter(str.isalpha, remainder)).encode())
+        has_only_tokens = bool(tokens) and stray_byte_count <= _MAX_STRAY_BYTE_COUNT
+        return _Analysis(tokens, collect_timing(tokens), month, remainder, has_only_tokens)
+
+
+@dataclass(frozen=True, eq=False)
+class MatrixCell:
+    """Cells compare by identity, so two positions hold equal cells only if they are merged."""
+
+    text: str
+    analyzer: TextAnalyzer = field(default_factory=TextAnalyzer)
+    confidence: float = 1.0
+
+    @property
+    def label(self) -> str:
+        return self.analyzer.format_label(self.text)
+
+    @property
+    def tokens(self) -> list[Token]:
+        """The tokens of `label`."""
+        return self.analyzer.analyze_text(self.text).tokens
+
+    @property
+    def timing(self) -> Timing:
+        return self.analyzer.analyze_text(self.text).timing
+
+    @property
+    def month(self) -> MonthToken | None:
+        return self.analyzer.analyze_text(self.text).month
+
+    @property
+    def remainder(self) -> str:
+        """`label` without its tokens."""
+        return self.analyzer.analyze_text(self.text).remainder
+
+    @property
+    def has_only_tokens(self) -> bool:
+        return self.analyzer.analyze_text(self.text).has_only_tokens
+
+
+def has_timing(cell: MatrixCell) -> bool:
+    return cell.timing.has_day or cell.timing.has_time
+
+
+def split_cell_lines(cell: MatrixCell) -> list[MatrixCell]:
+    return [replace(cell, text=line.strip()) for line in cell.text.split("\n")]
+
+
+def _format_label(text: str) -> str:
+    """Put `text` on one line, and close up a letter-spaced or vertical word: "星 期 一"."""
+    words = text.split()
+    is_letter_spaced = all(len(word) == 1 and word.isalpha() for word in words)
+    return "".join(words) if is_letter_spaced else " ".join(words)

@@ -1,0 +1,143 @@
+"""Plain-text tables whose cells are separated by pipes, tabs, commas or semicolons."""
+
+import csv
+import re
+from dataclasses import dataclass
+from itertools import groupby, zip_longest
+
+from app.extraction.rule_based.readers.text.markup import is_rule
+from app.extraction.rule_based.readers.text.table_format import Rows
+
+_PIPE = re.compile(r"(?<!\\)[|｜│┃║]")
+_NUMBER = re.compile(r"\d+")
+_HEADER_AND_BODY_SECTION_COUNT = 2
+_MAX_QUOTED_ROW_LINE_COUNT = 40
+_MAX_HEADER_WORD_COUNT = 4
+_MAX_HEADER_BYTE_COUNT = 24
+_MIN_HEADERLESS_COLUMN_COUNT = 3
+
+
+class PipeFormat:
+    """Markdown, reStructuredText and box-drawn tables."""
+
+    def count_row_lines(self, lines: list[str], index: int) -> int:
+        return 1 if _PIPE.search(lines[index]) else 0
+
+    def split_rows(self, lines: list[str]) -> Rows:
+        content_lines = [line.strip() for line in lines if _PIPE.sub("", line).strip()]
+        has_left_border = all(_PIPE.match(line) or is_rule(line) for line in content_lines)
+        first_cell_index = 1 if has_left_border else 0
+        sections = [
+            [_strip_cells(_PIPE.split(line)[first_cell_index:]) for line in section_lines]
+            for is_separator, section_lines in groupby(content_lines, key=is_rule)
+            if not is_separator
+        ]
+        if len(sections) > _HEADER_AND_BODY_SECTION_COUNT:
+            return [_join_wrapped_row(section) for section in sections]
+        return [row for section in sections for row in section]
+
+
+class TabFormat:
+    """Cells copied from a spreadsheet or a web page."""
+
+    def count_row_lines(self, lines: list[str], index: int) -> int:
+        return _count_record_lines(lines, index, "\t")
+
+    def split_rows(self, lines: list[str]) -> Rows:
+        rows = _split_records(lines, "\t")
+        is_only_indented = all(_count_filled_cells(row) <= 1 for row in rows)
+        return [] if is_only_indented else rows
+
+
+@dataclass(frozen=True)
+class PunctuationFormat:
+    """CSV. Its `delimiter` also occurs in prose, so a table needs a header or unspaced cells."""
+
+    delimiter: str
+
+    def count_row_lines(self, lines: list[str], index: int) -> int:
+        return _count_record_lines(lines, index, self.delimiter)
+
+    def split_rows(self, lines: list[str]) -> Rows:
+        rows = _split_records(lines, self.delimiter)
+        first_row = next((row for row in rows if _count_filled_cells(row) > 1), None)
+        if first_row is None:
+            return []
+        overflowing_row_count = sum(any(row[len(first_row) :]) for row in rows)
+        if overflowing_row_count * 2 >= len(rows):
+            return []
+        return rows if _is_header(first_row) or self._is_machine_written(lines, rows) else []
+
+    def _is_machine_written(self, lines: list[str], rows: Rows) -> bool:
+        column_count = len(rows[0])
+        if not self.delimiter.isascii() or column_count < _MIN_HEADERLESS_COLUMN_COUNT:
+            return False
+        unspaced_count = lines[0].count(self.delimiter) - lines[0].count(f"{self.delimiter} ")
+        return unspaced_count >= column_count - 1
+
+
+def _strip_cells(cells: list[str]) -> list[str]:
+    return [cell.strip() for cell in cells]
+
+
+def _count_filled_cells(row: list[str]) -> int:
+    """Count the cells with a letter or digit, which excludes a bullet before a tab."""
+    return sum(any(character.isalnum() for character in cell) for cell in row)
+
+
+def _join_wrapped_row(line_rows: Rows) -> list[str]:
+    """Join the lines between two rules, in a table that has a rule after every row."""
+    return ["\n".join(filter(None, column)) for column in zip_longest(*line_rows, fillvalue="")]
+
+
+def _is_header(row: list[str]) -> bool:
+    """Accept short words, or a name followed by dates of one form."""
+    later_cell_forms = {_NUMBER.sub("0", cell) for cell in row[1:]}
+    if len(row) >= _MIN_HEADERLESS_COLUMN_COUNT and len(later_cell_forms) == 1:
+        return True
+    # The byte count admits fewer Chinese characters than Latin letters.
+    return all(
+        len(cell.encode(errors="replace")) <= _MAX_HEADER_BYTE_COUNT
+        and len(cell.split()) <= _MAX_HEADER_WORD_COUNT
+        and not any(character.isdigit() for character in cell)
+        and not cell.endswith(("!", "?", ":", "。", "！", "？", "："))
+        for cell in row
+    )
+
+
+def _has_quoted_cell(line: str, delimiter: str) -> bool:
+    """A quotation mark alone in a cell is a ditto mark."""
+    if '"' not in line:
+        return False
+    return any(cell.startswith('"') and cell != '"' for cell in _strip_cells(line.split(delimiter)))
+
+
+def _count_record_lines(lines: list[str], index: int, delimiter: str) -> int:
+    """Return the line count of a CSV record, whose quoted cells may contain line breaks."""
+    first_line = lines[index]
+    if _has_quoted_cell(first_line, delimiter):
+        record = ""
+        for line_count, line in enumerate(lines[index : index + _MAX_QUOTED_ROW_LINE_COUNT], 1):
+            record += line
+            if record.count('"') % 2 == 0:
+                return line_count if delimiter in record else 0
+    return 1 if delimiter in first_line else 0
+
+
+def _split_records(lines: list[str], delimiter: str) -> Rows:
+    """Parse record by record, so that an unclosed quote cannot consume the following rows."""
+    rows = []
+    index = 0
+    while index < len(lines):
+        end_index = index + max(_count_record_lines(lines, index, delimiter), 1)
+        record_lines = [f"{line}\n" for line in lines[index:end_index] if not is_rule(line)]
+        is_quoted = _has_quoted_cell(lines[index], delimiter)
+        records = csv.reader(
+            record_lines,
+            delimiter=delimiter,
+            quoting=csv.QUOTE_MINIMAL if is_quoted else csv.QUOTE_NONE,
+            skipinitialspace=True,
+        )
+        rows += [_strip_cells(record) for record in records]
+        index = end_index
+    return [row for row in rows if any(row)]
