@@ -1,12 +1,11 @@
 """Combines the schedules of concurrent calls into the schedule of the whole source."""
 
-import re
-import unicodedata
 from collections.abc import Iterable
 from dataclasses import replace
 from itertools import chain
 from typing import TypeVar
 
+from app.extraction.participant_names import find_listed_name
 from app.extraction.raw_schedule import RawSchedule
 
 Value = TypeVar("Value")
@@ -44,16 +43,6 @@ def _remove_other_participants_events(
 ) -> RawSchedule:
     """If a roster does not list `participant_name`, any events in it are another person's."""
     names = schedule.participant_names
-    if not names or any(_is_same_name(name, participant_name or "") for name in names):
+    if not names or find_listed_name(participant_name, names):
         return schedule
     return replace(schedule, events=())
-
-
-def _is_same_name(first_name: str, second_name: str) -> bool:
-    """Ignore letter case and punctuation, and either spacing or word order."""
-    first_words, second_words = _split_name(first_name), _split_name(second_name)
-    return "".join(first_words) == "".join(second_words) or set(first_words) == set(second_words)
-
-
-def _split_name(name: str) -> list[str]:
-    return re.findall(r"\w+", unicodedata.normalize("NFKC", name).casefold())

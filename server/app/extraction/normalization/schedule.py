@@ -1,25 +1,19 @@
 """Converts what an extractor transcribed into the API response."""
 
-from collections.abc import Iterable, Iterator
-from dataclasses import replace
 from datetime import date
-from itertools import product
 
 from app.extraction.normalization.dates import DateResolver, RawSpan
 from app.extraction.normalization.duplicates import remove_duplicate_events
+from app.extraction.normalization.events import ResolvedEvent, resolve_events
 from app.extraction.normalization.partial_dates import SUPPORTED_YEARS, ResolvedDate
-from app.extraction.normalization.series import Series, SeriesBuilder
-from app.extraction.normalization.texts import clean_single_line, join_notes
+from app.extraction.normalization.series import SeriesBuilder
+from app.extraction.normalization.texts import clean_single_line
 from app.extraction.normalization.times import (
-    Timing,
     build_slot_legend,
-    expand_slot_title,
-    find_time_zone,
-    resolve_timings,
 )
 from app.extraction.raw_schedule import RawDate, RawEvent, RawSchedule
 from app.limits import MAX_EVENT_COUNT
-from app.schemas import DateRange, ExtractedEvent, ExtractionResponse, WarningCode
+from app.schemas import DateRange, ExtractionResponse
 
 # Date arithmetic near date.min and date.max overflows.
 _MIN_CAPTURE_DATE = date(SUPPORTED_YEARS[0], 1, 1)
@@ -41,17 +35,15 @@ def normalize_schedule(
 
     series_builder = SeriesBuilder(resolver, term_start_date)
     legend = build_slot_legend(schedule.slot_definitions)
-    events: list[ExtractedEvent] = []
-    for raw_event, start in zip(schedule.events, event_starts, strict=True):
+    events: list[ResolvedEvent] = []
+    for raw_event, start in dict.fromkeys(zip(schedule.events, event_starts, strict=True)):
         series_list = series_builder.build_series(raw_event, start)
-        timings = resolve_timings(raw_event, legend)
-        titled_event = replace(raw_event, title=expand_slot_title(raw_event, legend))
-        events += _build_events(titled_event, product(series_list, timings), schedule.time_zone)
+        events += resolve_events(raw_event, series_list, legend, schedule.time_zone)
     events = remove_duplicate_events(events)
 
     participant_names = dict.fromkeys(map(clean_single_line, schedule.participant_names))
     return ExtractionResponse(
-        events=events[:MAX_EVENT_COUNT],
+        events=[event.to_response() for event in events[:MAX_EVENT_COUNT]],
         model_used=model_used,
         title=clean_single_line(schedule.title),
         dropped_event_count=max(len(events) - MAX_EVENT_COUNT, 0),
@@ -84,38 +76,3 @@ def _build_date_range(
     if start is None or end_date is None:
         return None
     return DateRange(start_date=start.value, end_date=end_date)
-
-
-def _build_events(
-    event: RawEvent, variants: Iterable[tuple[Series, Timing]], schedule_time_zone: str | None
-) -> Iterator[ExtractedEvent]:
-    title = clean_single_line(event.title)
-    location = clean_single_line(event.location)
-    notes = join_notes(event.notes, event.unsupported_recurrence_text)
-    stated_time_zone = clean_single_line(event.time_zone) or clean_single_line(schedule_time_zone)
-    time_zone = find_time_zone(stated_time_zone)
-
-    event_warnings = set(event.warnings)
-    if title is None:
-        event_warnings.add(WarningCode.TITLE_MISSING)
-    if event.unsupported_recurrence_text:
-        event_warnings.add(WarningCode.UNSUPPORTED_RECURRENCE)
-    if stated_time_zone and time_zone is None and event.start_time:
-        event_warnings.add(WarningCode.AMBIGUOUS_TIME)
-
-    for series, timing in variants:
-        warnings = event_warnings.union(series.warnings, timing.warnings)
-        yield ExtractedEvent(
-            title=title or "",
-            date=series.start_date,
-            start_time=timing.start_time,
-            end_time=timing.end_time,
-            location=location,
-            notes=notes,
-            recurrence=series.rule,
-            end_date=series.end_date,
-            time_zone=time_zone,
-            week_numbers=list(series.week_numbers),
-            slot_codes=list(timing.slot_codes),
-            warnings=sorted(warnings),
-        )

@@ -1,6 +1,6 @@
 """Expands one raw event into the first day, last day and repeat rule of each API event."""
 
-from dataclasses import dataclass, replace
+from dataclasses import dataclass, field, replace
 from datetime import date, timedelta
 
 from app.extraction.normalization.dates import DateResolver
@@ -28,7 +28,7 @@ class Series:
     duration: timedelta = timedelta()
     rule: str | None = None
     week_numbers: tuple[int, ...] = ()
-    warnings: tuple[WarningCode, ...] = ()
+    warnings: tuple[WarningCode, ...] = field(default=(), compare=False)
 
     @property
     def end_date(self) -> date | None:

@@ -11,7 +11,9 @@ _UTF16_UNIT_BYTE_COUNT = 2
 
 def clean_single_line(text: str | None) -> str | None:
     """Return `text` as one line within MAX_TITLE_LENGTH, or None if it is blank."""
-    return _truncate_text(_collapse_spaces(text or ""), MAX_TITLE_LENGTH) or None
+    if not text:
+        return None
+    return _truncate_text(_collapse_spaces(text), MAX_TITLE_LENGTH) or None
 
 
 def join_notes(*texts: str | None) -> str | None:

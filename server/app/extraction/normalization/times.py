@@ -1,7 +1,7 @@
 """Resolves the clock times, slot codes and time zone of an event."""
 
 from collections.abc import Iterable, Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from functools import cache
 from zoneinfo import available_timezones
 
@@ -22,7 +22,7 @@ class Timing:
     start_time: str | None = None
     end_time: str | None = None
     slot_codes: tuple[str, ...] = ()
-    warnings: tuple[WarningCode, ...] = ()
+    warnings: tuple[WarningCode, ...] = field(default=(), compare=False)
 
 
 def build_slot_legend(definitions: Iterable[SlotDefinition]) -> SlotLegend:

@@ -4,6 +4,7 @@ import re
 from dataclasses import replace
 from itertools import islice
 
+from app.extraction.participant_names import find_listed_name, fold_name
 from app.extraction.raw_schedule import RawEvent, RawSchedule, SlotDefinition
 from app.extraction.rule_based.document import Line
 from app.extraction.rule_based.fields.cleaning import has_content
@@ -54,12 +55,13 @@ def parse_roster(sections: list[DaySection], context: TableContext) -> RawSchedu
     people = [person for section in sections for person in list_people(section)]
     if not people or not _is_roster(sections[0], people, context):
         return None
-    names = {_fold_name(person.name): person.name for person in people}
+    names = {fold_name(person.name): person.name for person in people}
     # One person below an earlier table may be the last page of a longer roster.
     has_choice = len(names) > 1 or bool(people[0].name and _follows_roster(context))
+    chosen_name = find_listed_name(context.participant_name, names.values())
     events = []
     for person in people:
-        if not has_choice or _fold_name(person.name) == _fold_name(context.participant_name or ""):
+        if not has_choice or names[fold_name(person.name)] == chosen_name:
             events += _read_shifts(person, context)
     first_day = _resolve_day(sections[0].days[0], context)
     last_day = _resolve_day(sections[-1].days[-1], context)
@@ -75,10 +77,6 @@ def _follows_roster(context: TableContext) -> bool:
     matrix = build_matrix(context.previous_table) if context.previous_table else []
     sections = find_day_sections(matrix, context) if matrix else []
     return any(len(list_people(section)) > 1 for section in sections)
-
-
-def _fold_name(name: str) -> str:
-    return "".join(filter(str.isalnum, name.casefold()))
 
 
 def _is_roster(section: DaySection, people: list[Person], context: TableContext) -> bool:
