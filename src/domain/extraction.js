@@ -1,5 +1,5 @@
 import { refreshCaptureStatus } from './captures';
-import { listDraftEvents, matchEvents, SAME_EVENT_KEYS } from './drafts/matching';
+import { getIdentityKey, listDraftEvents, matchEvents, SAME_EVENT_KEYS } from './drafts/matching';
 import { createExtractedDraft, findSourceTimeZone } from './drafts/normalization';
 import { isInDeviceCalendar } from './drafts/updates';
 import { MAX_EVENT_COUNT } from './limits';
@@ -37,46 +37,69 @@ function inheritUid(draft, replacedDraft) {
   return { ...draft, uid: replacedDraft.uid, sequence: replacedDraft.sequence + 1 };
 }
 
-function createNewDrafts(capture, { createUuid, ...draftOptions }) {
+/** Returns one draft for each event: the kept draft that matches it, or else a new one. */
+function listEventDrafts(capture, keyFunctions, { createUuid, ...draftOptions }) {
   const events = capture.extractedEvents;
-  const matches = matchEvents(listDraftEvents(capture.drafts), events, SAME_EVENT_KEYS);
-  return events.flatMap((event) => {
+  const matches = matchEvents(listDraftEvents(capture.drafts), events, keyFunctions);
+  return events.map((event) => {
     const previousDraft = matches.get(event)?.draft;
     if (previousDraft !== undefined && isKeptOnExtraction(previousDraft)) {
-      return [];
+      return previousDraft;
     }
     const draft = createExtractedDraft(capture, event, { ...draftOptions, id: createUuid() });
-    return [inheritUid(draft, previousDraft)];
+    return inheritUid(draft, previousDraft);
   });
 }
 
-/** Replaces the capture's drafts with those of `response`, except manual and saved ones. */
-export function applyExtraction(capture, response, { defaultDurationMin, createUuid }) {
+// The saved shifts of the previous participant stay listed, so that they can still be removed.
+function selectParticipantDrafts(drafts, participantDrafts) {
+  return drafts.map((draft) =>
+    draft.isManual || !isInDeviceCalendar(draft)
+      ? draft
+      : { ...draft, selected: participantDrafts.includes(draft) },
+  );
+}
+
+function applyResponseFields(capture, response) {
   const extractedEvents = response.events.map((event) => extractedEventSchema.parse(event));
-  const sourceTimeZone = findSourceTimeZone(extractedEvents);
-  const sourceTerm = getSourceTerm(response);
-  const extractedCapture = {
+  return {
     ...capture,
     status: 'ready',
     errorCode: null,
     title: capture.title ?? response.title ?? null,
     modelUsed: response.modelUsed,
-    timeZone: getCaptureTimeZone(capture, sourceTimeZone),
-    term: capture.term ?? sourceTerm,
+    timeZone: getCaptureTimeZone(capture, findSourceTimeZone(extractedEvents)),
+    term: capture.term ?? getSourceTerm(response),
     participantNames: response.participantNames ?? [],
     coveredDateRange: response.coveredDateRange ?? null,
     isTruncated: capture.isSourceTruncated || (response.isTruncated ?? false),
     extractedEvents,
   };
-  const draftOptions = { createUuid, defaultDurationMin, sourceTimeZone, sourceTerm };
-  const drafts = [
-    ...capture.drafts.filter(isKeptOnExtraction),
-    ...createNewDrafts(extractedCapture, draftOptions),
-  ];
-  const excessCount = Math.max(0, drafts.length - MAX_EVENT_COUNT);
+}
+
+/**
+ * Replaces the capture's drafts with those of `response`, except manual and saved ones.
+ * `participantName` is that of the request.
+ */
+export function applyExtraction(capture, response, options) {
+  const { participantName = capture.participantName, ...draftOptions } = options;
+  const extractedCapture = applyResponseFields(capture, response);
+  // Another person's shift is a different event even with the same day and title.
+  const isOtherParticipant = participantName !== capture.participantName;
+  const keyFunctions = isOtherParticipant ? [getIdentityKey] : SAME_EVENT_KEYS;
+  const eventDrafts = listEventDrafts(extractedCapture, keyFunctions, {
+    ...draftOptions,
+    sourceTimeZone: findSourceTimeZone(extractedCapture.extractedEvents),
+    sourceTerm: getSourceTerm(response),
+  });
+  const allDrafts = [...new Set([...capture.drafts.filter(isKeptOnExtraction), ...eventDrafts])];
+  const drafts = allDrafts.slice(0, MAX_EVENT_COUNT);
   return refreshCaptureStatus({
     ...extractedCapture,
-    drafts: drafts.slice(0, MAX_EVENT_COUNT),
-    droppedEventCount: (response.droppedEventCount ?? 0) + excessCount,
+    participantName,
+    // A kept draft keeps its own event; a revision would take any other for a deleted one.
+    extractedEvents: eventDrafts.map((draft) => draft.extractedEvent),
+    drafts: isOtherParticipant ? selectParticipantDrafts(drafts, eventDrafts) : drafts,
+    droppedEventCount: (response.droppedEventCount ?? 0) + allDrafts.length - drafts.length,
   });
 }

@@ -115,6 +115,27 @@ describe('applyExtraction on a capture with drafts', () => {
   });
 });
 
+describe('applyExtraction for another participant', () => {
+  const capture = overrideDrafts(buildCapture([buildEvent()], { participantName: 'Ben' }), {
+    state: 'saved',
+  });
+
+  it('adds a shift with the same day and title, and deselects the saved one', () => {
+    const events = [buildEvent({ endTime: '17:00' })];
+
+    expect(extractEvents(capture, events, { participantName: 'Ana' }).drafts).toMatchObject([
+      { end: '2027-01-11T10:00', state: 'saved', selected: false },
+      { end: '2027-01-11T17:00', state: 'draft', selected: true },
+    ]);
+  });
+
+  it('does not duplicate an identical saved shift', () => {
+    const { drafts } = extractEvents(capture, [buildEvent()], { participantName: 'Ana' });
+
+    expect(drafts).toEqual(capture.drafts);
+  });
+});
+
 describe('countReplaceableEdits', () => {
   it.each([
     [{}, 0],

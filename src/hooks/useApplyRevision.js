@@ -22,10 +22,11 @@ export function useApplyRevision({ earlier, revised, today }) {
   const showToast = useShowToast();
   const runCalendarOperation = useCalendarOperation();
 
-  function showResult(changeCount, { failedCount, blockedCount }) {
-    const unsavedCount = failedCount + blockedCount;
-    if (unsavedCount > 0) {
-      showToast({ message: t('revision.result.unsaved', { count: unsavedCount }), isError: true });
+  function showResult(changeCount, { failedCount, blockedCount, duplicateCount }) {
+    const count = failedCount + blockedCount + duplicateCount;
+    if (count > 0) {
+      const causeName = count === duplicateCount ? 'duplicate' : 'unsaved';
+      showToast({ message: t(`revision.result.${causeName}`, { count }), isError: true });
       return;
     }
     const changedResultName = earlier.drafts.some(isInDeviceCalendar) ? 'saved' : 'exported';

@@ -65,9 +65,9 @@ export function useExtraction({ captureId, participantName }) {
     try {
       const capture = await store.captures.updateRecord(captureId, startExtraction);
       const response = await requestEvents(capture, signal);
-      const options = { defaultDurationMin, createUuid };
+      const options = { participantName, defaultDurationMin, createUuid };
       await updateUnlessAborted(
-        (current) => applyExtraction({ ...current, participantName }, response, options),
+        (current) => applyExtraction(current, response, options),
         'extraction_succeeded',
       );
     } catch (error) {

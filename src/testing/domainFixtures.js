@@ -34,9 +34,13 @@ export function buildPendingCapture(fields) {
   });
 }
 
-export function extractEvents(capture, events, responseFields) {
+export function extractEvents(capture, events, { participantName, ...responseFields } = {}) {
   const response = { events, modelUsed: 'rule_based', ...responseFields };
-  return applyExtraction(capture, response, { defaultDurationMin: 60, createUuid });
+  return applyExtraction(capture, response, {
+    participantName,
+    defaultDurationMin: 60,
+    createUuid,
+  });
 }
 
 export function buildCapture(events, captureFields) {

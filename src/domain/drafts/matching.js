@@ -30,8 +30,8 @@ function getDayTimeAndTitleKey(event) {
   return `${getDayAndTimeKey(event)} ${getTitleKey(event)}`;
 }
 
-function getIdentityKey(event) {
-  return `${getDayTimeAndTitleKey(event)} ${event.location}`;
+export function getIdentityKey(event) {
+  return `${getDayTimeAndTitleKey(event)} ${event.endTime} ${event.location}`;
 }
 
 /** Key functions under which two events are the same event, strictest first. */

@@ -1,4 +1,5 @@
 import { getSaveBlockerCode } from '../blockers';
+import { findConflicts } from '../calendar/conflicts';
 import { findSavedCalendarId } from '../calendar/deviceEvents';
 import { assertStepsCompleted, executeSteps } from '../calendar/execution';
 import { planSave } from '../calendar/planning';
@@ -6,8 +7,9 @@ import { prepareCapture, removeFromCalendar } from '../calendar/saving';
 import { pickFields } from '../collections';
 import { assertDraftCount } from '../drafts/editing';
 import { findDraft, isInDeviceCalendar } from '../drafts/updates';
+import { mergeCaptureSettings } from './captureSettings';
 import { listDeletedEvents } from './changes';
-import { getPastPart, mergeCaptureSettings } from './merging';
+import { getPastPart } from './merging';
 
 const SOURCE_FIELDS = [
   'sourceKind',
@@ -42,6 +44,12 @@ function isReplacedDayOff(draft, changes) {
   );
 }
 
+function listAddedDrafts(earlier, changes) {
+  return changes
+    .filter(({ id, kind }) => kind === 'added' && findDraft(earlier, id) === null)
+    .map(({ nextDraft }) => ({ ...nextDraft, selected: true }));
+}
+
 function applyChanges(earlier, { revised, changes, today, createUuid }) {
   const capture = mergeCaptureSettings(earlier, revised);
   const options = { today, term: capture.term, createUuid };
@@ -51,10 +59,7 @@ function applyChanges(earlier, { revised, changes, today, createUuid }) {
       const change = changes.find(({ previousDraft }) => previousDraft?.id === draft.id);
       return change === undefined ? [draft] : listReplacementDrafts(draft, change, options);
     });
-  const addedDrafts = changes
-    .filter(({ id, kind }) => kind === 'added' && findDraft(earlier, id) === null)
-    .map(({ nextDraft }) => ({ ...nextDraft, selected: true }));
-  const drafts = [...keptDrafts, ...addedDrafts];
+  const drafts = [...keptDrafts, ...listAddedDrafts(earlier, changes)];
   assertDraftCount(drafts.length);
   const draftEvents = drafts.map((draft) => draft.extractedEvent).filter(Boolean);
   return { ...capture, drafts, extractedEvents: [...draftEvents, ...listDeletedEvents(earlier)] };
@@ -69,37 +74,49 @@ function findTargetCalendarId(draft, earlier) {
   return findSavedCalendarId(draft.selected ? [...earlier.drafts, draft] : [draft]);
 }
 
-async function saveRevisedDrafts(earlier, capture, dependencies) {
+async function listDuplicateIds(earlier, changes, calendar) {
+  const calendarId = findSavedCalendarId(earlier.drafts);
+  const checkedDrafts = calendarId === null ? [] : listAddedDrafts(earlier, changes);
+  const conflicts = await findConflicts(checkedDrafts, calendarId, calendar);
+  return conflicts.map(({ draft }) => draft.id);
+}
+
+async function saveRevisedDrafts(capture, { earlier, duplicateIds }, dependencies) {
   const { calendar } = dependencies;
   const { reminderMinutes } = capture;
   const targets = capture.drafts
+    .filter((draft) => !duplicateIds.includes(draft.id))
     .map((draft) => ({ draft, calendarId: findTargetCalendarId(draft, earlier) }))
     .filter(({ calendarId }) => calendarId !== null);
   const steps = targets
     .filter(({ draft }) => getSaveBlockerCode(draft, capture, calendar) === null)
     .map(({ draft, calendarId }) => planSave(draft, { calendar, calendarId, reminderMinutes }));
-  const result = await executeSteps(steps, dependencies);
-  return { ...result, blockedCount: targets.length - steps.length };
+  return {
+    ...(await executeSteps(steps, dependencies)),
+    blockedCount: targets.length - steps.length,
+    duplicateCount: duplicateIds.length,
+  };
 }
 
 /**
  * Applies `revision`, which is `{ revised, changes, today, createUuid }`, to `earlier` and to the
  * device calendar. `dependencies` are those of `earlier`. Rejects with its drafts still unrevised
  * if the result has too many, permission is missing or a removal fails. A draft whose write fails
- * or is blocked is left for an ordinary save.
+ * or is blocked, and an added one that the calendar already holds, is left for an ordinary save.
  */
 export async function applyRevision(earlier, revision, dependencies) {
   const preview = applyChanges(earlier, revision);
   if (earlier.drafts.some(isInDeviceCalendar)) {
     await prepareCapture(dependencies);
   }
+  const duplicateIds = await listDuplicateIds(earlier, revision.changes, dependencies.calendar);
   const removedDraftIds = earlier.drafts
     .map(({ id }) => id)
     .filter((id) => findDraft(preview, id) === null);
   const removalResult = await removeFromCalendar(removedDraftIds, dependencies);
   assertStepsCompleted(removalResult, 'calendar_removal_failed');
   const capture = await dependencies.updateCapture((stored) => applyChanges(stored, revision));
-  return saveRevisedDrafts(earlier, capture, dependencies);
+  return saveRevisedDrafts(capture, { earlier, duplicateIds }, dependencies);
 }
 
 /** Returns `capture` with the source of `sourceCapture`. */

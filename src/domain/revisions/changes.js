@@ -19,7 +19,8 @@ import {
 import { findDraft, listChangedFields } from '../drafts/updates';
 import { isUnboundedSeries, listOccurrenceDates } from '../schedule/occurrences';
 import { normalizeText } from '../text';
-import { getUpcomingPart, mergeCaptureSettings, mergeDrafts, moveDraftToCapture } from './merging';
+import { mergeCaptureSettings, moveDraftToCapture } from './captureSettings';
+import { getUpcomingPart, mergeDrafts } from './merging';
 
 /** Lists the capture's extracted events whose draft the user deleted. */
 export function listDeletedEvents(capture) {

@@ -4,6 +4,8 @@ import {
   buildEvent,
   buildWeeklyEvent,
   editFirstDraft,
+  extractEvents,
+  overrideDrafts,
 } from '../../testing/domainFixtures';
 import { addManualDraft, deleteDraft } from '../drafts/editing';
 import { getFormValues } from '../drafts/form';
@@ -61,6 +63,13 @@ describe('listRevisionChanges', () => {
     const earlier = deleteDraft(EARLIER, EARLIER.drafts[0].id);
 
     expect(describeChanges(earlier, buildRevised([MATHS, ART]))).toEqual([]);
+  });
+
+  it('does not remove a saved event that a second extraction read differently', () => {
+    const events = [{ ...MATHS, location: 'B2' }, ART];
+    const earlier = extractEvents(overrideDrafts(EARLIER, { state: 'saved' }), events);
+
+    expect(describeChanges(earlier, buildRevised(events))).toEqual(['changed Maths location']);
   });
 
   it('ignores the inferred date of a weekly event', () => {

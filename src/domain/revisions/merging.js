@@ -4,7 +4,6 @@ import { pickFields } from '../collections';
 import { addDays, getDatePart, moveToDate } from '../dates';
 import { applyFormValues } from '../drafts/editing';
 import { getFormValues, setFormStart } from '../drafts/form';
-import { resolveSchedule } from '../drafts/normalization';
 import { markContentChanged } from '../drafts/updates';
 import { findRuleDateOnOrAfter, listOccurrenceDates } from '../schedule/occurrences';
 import { setUntilDate } from '../schedule/recurrence';
@@ -21,21 +20,6 @@ const FORM_FIELDS_BY_EDITED_FIELD = {
 };
 
 const IDENTITY_FIELDS = ['id', 'uid', 'sequence', 'selected', 'state'];
-
-/** Returns `earlier` with the term and slot times that only `revised` has. */
-export function mergeCaptureSettings(earlier, revised) {
-  return {
-    ...earlier,
-    term: earlier.term ?? revised.term,
-    slotTimes: { ...revised.slotTimes, ...earlier.slotTimes },
-  };
-}
-
-/** Returns `draft` under the zone, term and slot times of `capture`. */
-export function moveDraftToCapture(draft, capture) {
-  const timeZone = draft.hasOwnTimeZone ? draft.timeZone : capture.timeZone;
-  return resolveSchedule({ ...draft, captureId: capture.id, timeZone }, capture);
-}
 
 /** Returns `next` with the identity of `previous`, and the user's edits outside `changedFields`. */
 export function mergeDrafts(previous, next, { changedFields, capture }) {
