@@ -6,7 +6,7 @@ from dataclasses import dataclass, field
 
 from app.extraction.rule_based.fields.cleaning import clean_field, remove_trailing_connector
 from app.extraction.rule_based.fields.event_words import has_event_noun
-from app.extraction.rule_based.fields.labels import Role, split_at_labels, split_label
+from app.extraction.rule_based.fields.labels import NOTE_ROLES, Role, split_at_labels, split_label
 from app.extraction.rule_based.fields.locations import (
     is_location,
     is_placeholder,
@@ -20,7 +20,7 @@ MIN_WORD_COUNT_BEFORE_SPEAKER = 3
 # Text beyond this length goes to the notes unread, which bounds the cost of one description.
 MAX_SPLIT_LENGTH = 600
 
-COLUMN_BOUNDARY_PATTERN = compile_pattern(r"[|｜•◇]|[ ]·[ ]|(?=📍)|(?<=[ ])(?=@)")
+COLUMN_BOUNDARY_PATTERN = compile_pattern(r"[|｜•◇]|[ ]?·[ ]|(?=📍)|(?<=[ ])(?=@)")
 PART_BOUNDARY_PATTERN = compile_pattern(rf"""(
     [,;][ ] | [，；] | [ ][-–—/]{{1,2}}[ ]
     # An opening parenthesis
@@ -122,7 +122,7 @@ def _read_fields(line: str, parts: _Parts) -> list[str]:
             role, value = split_label(labelled_text)
             if role is Role.LOCATION and clean_field(value):
                 parts.locations.append(clean_field(value))
-            elif role in (Role.PERSON, Role.NOTE) and value:
+            elif role in NOTE_ROLES and value:
                 parts.notes.append(clean_field(labelled_text))
             else:
                 fields.append(clean_field(value))

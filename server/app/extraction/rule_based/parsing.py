@@ -19,11 +19,11 @@ from app.extraction.rule_based.stated_values.heading_dates import find_year
 from app.extraction.rule_based.stated_values.legend import apply_shift_codes
 from app.extraction.rule_based.stated_values.shared_details import (
     apply_class_time,
-    apply_venue,
     find_time_zone,
 )
 from app.extraction.rule_based.stated_values.term import find_term, read_term_statement
 from app.extraction.rule_based.stated_values.title import find_document_title
+from app.extraction.rule_based.stated_values.venue import apply_venue
 
 Value = TypeVar("Value")
 

@@ -14,7 +14,7 @@ from app.extraction.raw_schedule import (
     WeekdayDate,
 )
 from app.extraction.rule_based.description import Description
-from app.extraction.rule_based.tokens.clock import add_minutes
+from app.extraction.rule_based.tokens.clock import add_minutes, count_minutes
 from app.extraction.rule_based.tokens.term_units import select_weeks
 from app.extraction.rule_based.tokens.token_types import MonthToken, Token
 from app.schemas import WarningCode
@@ -98,6 +98,14 @@ def have_conflict(first: Timing, second: Timing) -> bool:
         return first.date != second.date
     first_numbers, second_numbers = _get_date_numbers(first.date), _get_date_numbers(second.date)
     return not (first_numbers <= second_numbers or second_numbers <= first_numbers)
+
+
+def starts_during(timing: Timing, other: Timing) -> bool:
+    """Return whether `timing` starts within the hours of `other`, whatever their days."""
+    if not (timing.start_time and other.start_time and other.end_time):
+        return False
+    remaining_minutes = count_minutes(timing.start_time, other.end_time)
+    return remaining_minutes <= count_minutes(other.start_time, other.end_time)
 
 
 def build_event(timing: Timing, description: Description) -> RawEvent:

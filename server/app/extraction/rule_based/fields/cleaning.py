@@ -10,8 +10,10 @@ MAX_CONNECTOR_LENGTH = 30
 
 EMOJI_PATTERN = re.compile(
     "[\U0001f000-\U0001faff\u2300-\u23ff\u25a0-\u27bf\u2b00-\u2bff\ufe0f\u200d]"
+    r"|\B:[a-z_]{3,30}:\B"  # a Markdown short code
 )
 ALPHANUMERIC_PATTERN = re.compile(r"[^\W_]")
+QUOTATION_PATTERN = re.compile(r'["“]([^"“”]+)["”]')
 CONNECTOR = r"""(?:
     on | at | from | by | between | until | around | of | for | in | to | and | the | every | is
     | are | starting | beginning | commencing | w/c | ko
@@ -26,10 +28,12 @@ def has_content(text: str) -> bool:
 
 
 def clean_field(text: str) -> str:
-    """Strip emoji, edge punctuation and unpaired brackets; "" if no letter or digit remains."""
+    """Strip emoji, edge punctuation, quotes and unpaired brackets; "" if no text remains."""
     if not has_content(text):
         return ""
     text = " ".join(EMOJI_PATTERN.sub(" ", text).split()).strip(EDGE_CHARACTERS)
+    if quotation := QUOTATION_PATTERN.fullmatch(text):
+        text = quotation[1]
     for opening, closing in BRACKET_PAIRS:
         if opening not in text and closing not in text:
             continue

@@ -16,7 +16,7 @@ EVENT_NOUN = r"""\b(?:
 )s?\b"""
 CHINESE_EVENT_NOUN = r"""(?:
     会议 | 讲座 | 报告 | 活动 | 考试 | 测验 | 比赛 | [大决初]赛 | 培训 | 典礼 | 仪式 | 沙龙 | 论坛
-    | 面试 | 答辩 | 门诊 | 聚餐 | 体检 | 演出 | 彩排 | 团建 | 放假 | [春秋]游 | [上补]课
+    | 面试 | 答辩 | 门诊 | 聚餐 | 体检 | 演出 | 彩排 | 团建 | 放假 | [春秋]游 | [上补]课 | 宣讲
     | [开例班年晚大聚长动讨谈讲享乐聘员审结周组]会
 )(?![室厅楼])"""
 COURSE_CODE = (
@@ -29,15 +29,16 @@ COURSE_HEADING_PATTERN = compile_pattern(rf"""
     | [a-z][^\d]{{2,60}} (?: [-–][ ]{COURSE_CODE}[ ][-–][ ]\w{{1,4}} | \({COURSE_CODE}\) )$
 """)
 GENERIC_HEADING_PATTERN = compile_pattern(r"""
-    (?:(?:my|your|our|the|full|weekly|daily|upcoming|important|key|event|class|course|work)[ ]){0,3}
+    (?:(?: my | your | our | the | full | weekly | daily | upcoming | important | key | tentative
+        | general | event | class | course | meeting | work )[ ]){0,3}
     (?: schedule | timetable | agenda | program(?:me)? | calendar | itinerary | events | dates
-    | notice
-        | circular | memo | announcement | reminder | invitation | details | week | plans?
-        | fixtures | times )
+        | notice | circular | memo | announcements? | reminder | invitation | details | week
+        | plans? | fixtures | times | info(?:rmation)? | logistics | about(?:[ ]us)? | map )
     | (?:notice|skip)[ ]to[ ].{1,30} | .{0,20}confirmation
     | (?:hi|hello|hey|dear)\b.{0,30} | save[ ]the[ ]date | you(?:['’]re|[ ]are)[ ]invited(?:[ ]to)?
     | (?:please[ ])?join[ ]us(?:[ ]for)?
     | (?:重要|会议|活动|讲座|温馨)?(?:通知|公告|提示|提醒|预告|日程|议程|安排|日程安排) | 课程?表
+    | (?:活动|会议|课程|基本)(?:信息|简介|介绍|详情|流程) | 报名方式 | 联系(?:我们|方式)
     | 邀请函 | (?:各[位学部单班]|尊敬的|亲爱的|@?所有人).{0,12}
 """)
 CLASS_BREAK_PATTERN = compile_pattern(

@@ -13,27 +13,34 @@ class Role(StrEnum):
     LOCATION = auto()
     PERSON = auto()
     NOTE = auto()
+    # A note whose dates are not those of the event: an abstract, a reading list.
+    BACKGROUND = auto()
     # A date under this label belongs to the document, not to an event.
     METADATA = auto()
 
 
 MAX_LABEL_LENGTH = 30
 TIMING_ROLES = (Role.START, Role.END, Role.WHEN, Role.METADATA)
+NOTE_ROLES = (Role.PERSON, Role.NOTE, Role.BACKGROUND)
 
 QUALIFIER = r"(?:(?:event|class|course|meeting|exam|appointment|talk|session|seminar)[ ]){0,2}"
+OCCASION = r"(?:(?:event|exam|meeting)[ ])?"
+DATE_OR_TIME = r"(?:[ _](?:date|time)|时间|日期)?"
 CHINESE_QUALIFIER = r"""(?:
     活动|会议|讲座|报告|[上授]课|[考面]试|比赛|培训|演出|课程|举办|直播|答辩|宣讲|就诊|预约
+    |演[讲講]|分享|聚[会會]|活動|會議|講座|課程
 )?"""
 LABELS_BY_ROLE = {
     Role.TITLE: rf"""
         {QUALIFIER}(?:title|topic|sub(?:ject)?) | what
         | (?:event|course|module|activity)(?:[ ]name)?
-        | {CHINESE_QUALIFIER}(?:主\s*题|题\s*目|标题|名称|科目) | 课程 | 活动 | 事项
+        | {CHINESE_QUALIFIER}(?:主\s*[题題]|[题題]\s*目|标题|名[称稱]|科目) | 课程 | 活动 | 事项
     """,
-    Role.START: r"(?:starts?|begins?|departs)(?:[ ](?:date|time))? | from | 开始(?:时间|日期)?",
-    Role.END: r"(?:ends?|finish(?:es)?|arrives)(?:[ ](?:date|time))? | to | 结束(?:时间|日期)?",
+    Role.START: rf"{OCCASION}(?:starts?|begins?|departs){DATE_OR_TIME} | from | 开始{DATE_OR_TIME}",
+    Role.END: rf"{OCCASION}(?:ends?|finish(?:es)?|arrives){DATE_OR_TIME} | to | 结束{DATE_OR_TIME}",
     Role.WHEN: rf"""
-        {QUALIFIER}(?:(?:date|day)s?(?:[ ]?(?:(?:and|&|/)[ ]?)?times?)?|times?) | when | due
+        {QUALIFIER}(?:(?:date|day)s?(?:[ ]?(?:(?:and|&|/)[ ]?)?times?)?|times?) | due
+        | when(?:[ ](?:and|&)[ ]where)?
         | {CHINESE_QUALIFIER}(?:[时時]\s*[间間]|日\s*期)(?:地点)?
     """,
     Role.LOCATION: rf"""
@@ -42,14 +49,18 @@ LABELS_BY_ROLE = {
     """,
     Role.PERSON: rf"""
         (?:speaker|presenter|instructor|teacher|lecturer|tutor|professor|host|chair|moderator
-            |panell?ist|coach|organi[sz]er|facilitator)s?
+            |panell?ist|coach|organi[sz]er|facilitator|author|sponsor)s?
         | (?:主讲|报告|主持|演讲|分享)(?:人|嘉宾)? | (?:{HAN}{{2}})?(?:教师|老师) | 讲师 | 嘉宾
+        | (?:[主协協承][办辦]|赞助)(?:方|[单單]位)?
     """,
     Role.NOTE: r"""
         notes? | details | description | cost | price | fee | bring | contact | 备?注 | 说明
+        | website | url | link | e-?mail | phone | tel | parking | 费用 | 交通 | 联系(?:人|方式)
     """,
+    Role.BACKGROUND: r"abstract | bio(?:graphy)? | readings | references | 摘要 | 简介",
     Role.METADATA: r"""
-        sent | status | (?:last[ ])?(?:updated|modified|revised)(?:[ ]on)?
+        layout | categories | tags | slug | permalink | dated
+        | sent | status | (?:last[ ])?(?:updated|modified|revised)(?:[ ]on)?
         | (?:date[ ])?(?:posted|published|printed|issued|created|exported|generated)(?:[ ]on)?
         | (?:发布|发送|更新|打印|制表|发文)(?:时间|日期)
     """,
@@ -57,10 +68,14 @@ LABELS_BY_ROLE = {
 ROLE_BY_ICON = {**dict.fromkeys("📅📆🗓⏰🕐🕒🕖", Role.WHEN), "📍": Role.LOCATION}
 
 LABEL = "|".join(f"(?P<{role}>{labels})" for role, labels in LABELS_BY_ROLE.items())
+# "地点 A101", "Venue is" and "Location -" need no colon.
+LABEL_END = r"""(?:
+    [:：】] | [ ] (?: (?<=[时時日地][间間期点點址][ ]) | (?<=venue[ ]|ation[ ])(?:is|[-–])[ ] )
+)"""
 LEADING_LABEL_PATTERN = compile_pattern(
-    rf"(?:[一二三四五六七八九]、|[^\w一-鿿]{{0,4}})(?:{LABEL})[ ]*[:：】][:：\s]*"
+    rf"(?:[一二三四五六七八九]、|[^\w一-鿿]{{0,4}})(?:{LABEL})[ ]*{LABEL_END}[:：\s]*"
 )
-LABEL_END_PATTERN = compile_pattern(r"(?<!\d)[:：】]")
+LABEL_END_PATTERN = compile_pattern(rf"{LABEL_END}(?<!\d.)")
 INLINE_LABEL_PATTERN = compile_pattern(rf"(?<=[\s,，;；/])(?=(?:{LABEL})[ ]?[:：])")
 
 

@@ -8,9 +8,12 @@ NUMBERED_ROOM = r"""\b
     (?:(?:lecture|seminar|conference|meeting|computer|training|science|sports|main)[ ])?
     (?: room|rm|classroom|hall|lab|studio|building|bldg|theat(?:re|er)|auditorium|suite|store|ward
         |court|field|pitch|rink|gym|pool|gate|stage|floor|ballroom|terminal|office )
-    \.?(?:[ ]\#?|\#|(?=\d)) (?:[a-z]{0,3}[.-]?\d[\w./-]*+|[a-z]\b(?![ ][a-z]))
+    \.?(?:[ ]\#?|\#|(?=\d))
+    (?:(?:(?-i:[A-Z]{2,4})[ ]|[a-z]{0,3}[.-]?)\d[\w./-]*+|[a-z]\b(?![ ][a-z]))
 """
 ROOM_CODE = r"(?:[a-z]{1,6}\d?[.-]?\d{1,4}(?:[.-]\d{1,4})?[a-z]?|\d{1,2}[a-z]-?\d{2,4})"
+# "B2B", and a course with its section: "MATH 210-002".
+NON_ROOM_CODE = r"(?:\w2[a-z]|[a-z]{2,5}[ ]?\d{3,4}-0\d\d?)"
 BUILDING_AND_NUMBER = r"(?-i:[A-Z][A-Z0-9]{1,7}(?:[ ][A-Z])?[ ][A-Z]?\d{1,4}(?:[.-]\d{1,4})?[A-Z]?)"
 VENUE_NOUN = r"""(?:
     (?:class|board|ball|show|tap)?room | hall | cent(?:er|re) | library | auditorium
@@ -21,7 +24,7 @@ VENUE_NOUN = r"""(?:
     | studio | building | campus | lounge | lobby | foyer | atrium | plaza | square | gardens?
     | lawn | quad | courtyard | terrace | rooftop | beach | pavilion | (?:club|boat)house | office
     | floor | clinic | hospital | airport | stage | playground | union | commons | hq | school
-    | store
+    | store | resort | lodge | mall | (?:maker|hacker|hack)space
 )"""
 STREET_ADDRESS = r"""\b\d{1,5}[a-z]?,?[ ](?:[\w.'’]++[ ]){1,3}
     (?:st|street|ave|avenue|rd|road|blvd|boulevard|drive|lane|ln|way|place|hwy|pkwy
@@ -32,7 +35,7 @@ ONLINE_SERVICE = r"""(?:
     | tencent[ ]meeting | 线上 | 腾讯会议 | 钉钉 | 飞书
 )"""
 CHINESE_VENUE = rf"""(?:
-    {HAN}(?:[楼室馆厅]|中心|公园|酒店|大厦|剧[场院]|医院) | [操广球会动育径]场
+    {HAN}(?:[楼室馆厅樓館廳]|中心|公园|酒店|大厦|剧[场院]|医院) | [操广球会动育径]场
     | [礼食]堂 | 机房 | 校区 | 门口 | [东西南北正校]门 | \d[楼层室]
 )"""
 CHINESE_ROOM = rf"""
@@ -50,7 +53,7 @@ LOCATION_PATTERN = compile_pattern(rf"""
     ) [ ]? (?:$|[,(/])
     | {STREET_ADDRESS}
     | {CHINESE_VENUE}[a-z]?(?:$|[(（]) | {CHINESE_ROOM} | [路街]\d+号
-    | ^(?!\w2[a-z]$)(?:{ROOM_CODE}|{BUILDING_AND_NUMBER}|{NAME_AND_NUMBER}|\d{{3}}[a-z]?)$
+    | ^(?!{NON_ROOM_CODE}$)(?:{ROOM_CODE}|{BUILDING_AND_NUMBER}|{NAME_AND_NUMBER}|\d{{3}}[a-z]?)$
 """)
 # Within running text only these forms mark where a location starts.
 TRAILING_LOCATION_PATTERN = compile_pattern(rf"""

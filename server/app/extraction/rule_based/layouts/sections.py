@@ -1,9 +1,10 @@
 """Divides a document at its recognised tables, and reads every other table as lines."""
 
 from dataclasses import dataclass, replace
+from datetime import date, timedelta
 from itertools import groupby
 
-from app.extraction.raw_schedule import RawSchedule, SlotDefinition
+from app.extraction.raw_schedule import CalendarDate, RawSchedule, SlotDefinition
 from app.extraction.rule_based.description import join_wrapped_texts
 from app.extraction.rule_based.document import Cell, Document, Line, Table
 from app.extraction.rule_based.fields.labels import is_bare_label
@@ -14,8 +15,9 @@ from app.extraction.rule_based.stated_values.heading_dates import HeadingDates
 from app.extraction.rule_based.stated_values.legend import extract_legend
 from app.extraction.rule_based.stated_values.term import read_term_statement
 from app.extraction.rule_based.stated_values.title import find_display_title
-from app.extraction.rule_based.timing import collect_timing
+from app.extraction.rule_based.timing import Timing, collect_timing
 from app.extraction.rule_based.tokens.tokenizer import tokenize
+from app.extraction.rule_based.tokens.weekdays import DAYS_PER_WEEK
 
 # A cell with more lines than this holds a list or a paragraph rather than one wrapped value.
 MAX_WRAPPED_CELL_LINE_COUNT = 3
@@ -111,9 +113,23 @@ def _update_context(context: TableContext, segments: list[Segment]) -> TableCont
     return replace(
         context,
         heading=page_heading or (headings[-1].title if headings else context.heading),
-        day_timing=day_heading.timing if day_heading else context.day_timing,
+        day_timing=_read_day_timing(day_heading) if day_heading else context.day_timing,
         month=months[-1] if months else context.month,
     )
+
+
+def _read_day_timing(heading: Segment) -> Timing:
+    """Extend "Week of 18 January 2027" to its seven days, so that it is not a date of issue."""
+    match heading.timing:
+        case Timing(date=CalendarDate(day, int(month), int(year)), end_date=None) if (
+            heading.is_week_heading
+        ):
+            # `day` may exceed the length of the month.
+            first_date = date(year, month, 1) + timedelta(days=day - 1)
+            last_date = first_date + timedelta(days=DAYS_PER_WEEK - 1)
+            end_date = CalendarDate(last_date.day, last_date.month, last_date.year)
+            return replace(heading.timing, end_date=end_date)
+    return heading.timing
 
 
 def _find_day_heading(segments: list[Segment]) -> Segment | None:

@@ -10,7 +10,8 @@ MAX_ITEM_WORD_COUNT = 15
 SENTENCE_WORD_PATTERN = compile_pattern(r"""
     \b(?:
         (?-i: ^We | ^You | ^Our | ^I[ '’] | we | your? | us | our | WE | YOUR? | IS | ARE | WILL
-            | is | are | was | were | will | has | have | must | should | received | joined )
+            | is | are | was | were | will | has | have | must | should | can | held
+            | received | joined | takes?[ ]place )
         | please | let['’]?s | don['’]?t | it['’]s | remember
     )\b
 """)
@@ -21,10 +22,11 @@ CHINESE_SENTENCE_PATTERN = compile_pattern(rf"""
 NON_EVENT_PATTERN = compile_pattern(r"""
     \b(?:
         was | were | had | did | said | wrote | met | went | received | joined | graduated
-        | founded | born | died | ago | yesterday | since | as[ ]of | from[ ]the[ ]\t
+        | (?:minutes|recording)[ ]of | founded
+        | born | died | ago | yesterday | since | as[ ]of | from[ ]the[ ]\t
         | last[ ](?:week|night|month|year) | thanks?(?:[ ]you)?[ ]for | cancell?ed | in[ ]case[ ]of
     )(?![a-z])
-    | 昨[天日晚] | 上周 | (?:成立|生|毕业)于 | 曾[任在于获] | (?:举[办行]|召开)了 | 取消
+    | 昨[天日晚] | 上周 | (?:成立|生|毕业)于 | 以来 | 曾[任在于获] | (?:举[办行]|召开)了 | 取消
 """)
 PLAN_PATTERN = compile_pattern(
     r"\b(?:will(?![ ](?:be[ ]cancel|move))|rescheduled|moved[ ]to)\b|将于"

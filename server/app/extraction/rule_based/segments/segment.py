@@ -12,7 +12,11 @@ from app.extraction.rule_based.fields.locations import is_placeholder
 from app.extraction.rule_based.fields.people import is_person
 from app.extraction.rule_based.segments.clauses import Clause, split_clauses
 from app.extraction.rule_based.segments.date_badges import join_date_badges
-from app.extraction.rule_based.segments.day_numbers import prefix_month_names, remove_row_numbers
+from app.extraction.rule_based.segments.leading_numbers import (
+    prefix_month_names,
+    punctuate_compact_times,
+    remove_row_numbers,
+)
 from app.extraction.rule_based.segments.prose import describes_no_event
 from app.extraction.rule_based.segments.sentences import describe_sentence
 from app.extraction.rule_based.segments.timestamps import remove_timestamps
@@ -31,8 +35,12 @@ MIN_MEASURED_HEADING_PROMINENCE = 1.25
 WORD_PATTERN = compile_pattern(rf"{LETTER}|{HAN}|[^\x00-\u036f\u2000-\u2bff]")
 FILLER_PATTERN = compile_pattern(r"""
     day[ ]?(?:\d\d?|one|two|three) | 第.天 | week | meets | (?:lec|tut)[ ]\d+ | all[ -]day | 全天
-    | morning | afternoon | evening | [上下]午 | 晚上 | [\d.]+[ ]?(?:hours?|hrs?|h|min(?:ute)?s?)
+    | [一二三四五六日] | morning | afternoon | evening | [上下]午 | 晚上
+    | [\d.]+[ ]?(?:hours?|hrs?|h|min(?:ute)?s?)
 """)
+WEEK_HEADING_PATTERN = compile_pattern(
+    r"\b(?:week[ ](?:of|commencing|beginning|starting)|w/[cb])\b"
+)
 
 
 @dataclass(frozen=True)
@@ -76,6 +84,10 @@ class Segment:
         return self.is_heading or self.line.text.endswith((":", "："))
 
     @property
+    def is_week_heading(self) -> bool:
+        return WEEK_HEADING_PATTERN.search(self.remainder) is not None
+
+    @property
     def month(self) -> MonthToken | None:
         return next((token for token in self.tokens if isinstance(token, MonthToken)), None)
 
@@ -94,6 +106,8 @@ class Segment:
         description = split_description(self.remainder)
         if self.role is Role.TITLE or description.title is None:
             return description
+        if self.role is Role.WHEN and description.location is None:
+            return replace(description, title=None, location=read_location(description.title))
         if self.role is not None or not _is_title(description.title):
             return replace(description, title=None)
         if not self.timings and is_person(description.title):
@@ -120,6 +134,7 @@ def build_segments(lines: list[Line]) -> list[Segment]:
         join_wrapped_lines,
         remove_row_numbers,
         prefix_month_names,
+        punctuate_compact_times,
     ):
         lines = prepare_lines(lines)
     return [
@@ -136,7 +151,9 @@ def _build_segment(clause: Clause, line: Line, *, starts_line: bool) -> Segment:
     remainder = remove_tokens(clause.text, tokens).strip(" ")
     role = split_label(text)[0] or (read_timing_label(remainder) if tokens else None)
     is_sentence = role is None and clause.is_prose
-    is_ignored = role is Role.METADATA or (is_sentence and describes_no_event(remainder))
+    is_ignored = role in (Role.METADATA, Role.BACKGROUND) or (
+        is_sentence and describes_no_event(remainder)
+    )
     if text != line.text:
         line = replace(line, text=text, starts_paragraph=line.starts_paragraph and starts_line)
     return Segment(

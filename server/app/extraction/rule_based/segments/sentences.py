@@ -12,7 +12,8 @@ from app.extraction.rule_based.fields.event_words import (
     EVENT_NOUN,
     has_event_noun,
 )
-from app.extraction.rule_based.fields.locations import is_location
+from app.extraction.rule_based.fields.locations import ONLINE_SERVICE, is_location
+from app.extraction.rule_based.tokens.numbers import SMALL_NUMBER
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
 VERB = r"""(?:
@@ -30,7 +31,9 @@ FUNCTION_WORD = r"""(?:
 )\b"""
 CONTENT_WORD = rf"(?!{FUNCTION_WORD})[^\s,.;:!?()–—-][^\s,.;:!?()]*+"
 NOUN_PHRASE = rf"{CONTENT_WORD}(?:[ ](?:(?:of|and|&)[ ])?{CONTENT_WORD}){{0,7}}"
-DETERMINER = r"(?:(?:an?|the|our|your|my|their|its|this|next|upcoming)[ ]){0,2}"
+DETERMINER = r"""
+    (?:(?:an?|the|our|your|my|their|its|this|next|upcoming|(?:week|month|year)['’]s)[ ]){0,2}
+"""
 COMPLEMENT = rf"""(?:
     [ ] (?:with|for|(?<=trip[ ])to|(?<=flight[ ])to) [ ] {DETERMINER} (?:dr\.[ ])? {NOUN_PHRASE}
 )"""
@@ -46,10 +49,21 @@ TASK = r"""
 CHINESE_TEXT = r"[^\t，。；！？,;!?：:]"
 CHINESE_VERB = r"(?:举办|举行|召开|开展|进行|组织|参加)"
 
+FINAL_STATE_PATTERN = compile_pattern(rf"[ ]{STATE}$")
 DEADLINE_PATTERN = compile_pattern(rf"{TASK}[^\t]{{0,80}}\b(?:by|before)[ ]\t")
 THEME_PATTERN = compile_pattern(
     rf"题[为是][:：]?[ ]?(?P<title>{CHINESE_TEXT}{{2,60}}?)(?:(?<=[”》])|[，。；,]|$)"
 )
+# 二、春节：2月5日至13日放假
+NUMBERED_ITEM_PATTERN = compile_pattern(
+    rf"^{SMALL_NUMBER}[、.][ ]?(?P<title>{CHINESE_TEXT}{{2,20}})[:：][ ]?\t"
+)
+# "a talk on Quantum Dots"
+TOPIC_PATTERN = compile_pattern(rf"""
+    \b(?:talk|lecture|seminar|presentation|webinar),?[ ](?:on|about|(?:en)?titled|called):?[ ]
+    (?!{ONLINE_SERVICE}) (?P<title> ["“][^"”]{{3,120}}["”] | (?=(?-i:[A-Z])){NOUN_PHRASE} )
+""")
+DEFINITE_TITLE_PATTERNS = (THEME_PATTERN, TOPIC_PATTERN, DEADLINE_PATTERN, NUMBERED_ITEM_PATTERN)
 # In order of reliability.
 TITLE_PATTERNS = (
     # "Join us for a picnic"
@@ -86,9 +100,16 @@ TITLE_PATTERNS = (
     compile_pattern(rf"(?P<title>(?:提交|上交|完成|缴纳|领取|办理){CHINESE_TEXT}{{2,20}})"),
 )
 
+PROPER_NOUN = r"(?-i:[A-Z][a-z]++)"
+# "the Green" and "Palo Alto, CA"
+PLACE_NAME = rf"""(?:
+    the[ ]{PROPER_NOUN}[ ](?:on|at|from)[ ]\t | (?:{PROPER_NOUN}[ ]?){{1,3}},[ ](?-i:[A-Z]{{2}})\b
+)"""
 # After a `definite` preposition, or before a `verb`, any name is a location.
 LOCATION_PATTERN = compile_pattern(rf"""
-    (?:\b(?P<definite>at)|@|\bin|\bon|\bvia) [ ] (?:the[ ]|our[ ])? (?!least|all\b)
+    (?: (?P<definite> \bat | \t[ ]in(?=[ ]{PROPER_NOUN}) | \b[io]n(?=[ ]{PLACE_NAME}) )
+        | @ | \t, | \b(?:in|on|via) )
+    [ ] (?:the[ ]|our[ ])? (?!(?:least|latest|all|end|start|beginning|moment|same|time)\b)
     (?P<name>
         (?:st\.[ ]|my[ ])? {CONTENT_WORD}
         (?: (?:[ ]|\.(?=\d)|,[ ](?=\d|room\b)|[ ]of[ ]) {CONTENT_WORD} | [ ](?-i:A)\b ){{0,7}}
@@ -106,12 +127,18 @@ CHINESE_LOCATION_PATTERN = compile_pattern(rf"""
 
 def describe_sentence(sentence: str) -> Description:
     sentence = sentence[:MAX_SPLIT_LENGTH]
-    return Description(_find_title(sentence), _find_location(sentence))
+    return Description(_find_title(sentence), find_sentence_location(sentence))
+
+
+def names_event(title: str) -> bool:
+    """Return whether the title of a sentence is that of an event: "Concert", "Forms due"."""
+    return has_event_noun(title) or FINAL_STATE_PATTERN.search(title) is not None
 
 
 def _find_title(sentence: str) -> str | None:
-    if definite_match := THEME_PATTERN.search(sentence) or DEADLINE_PATTERN.search(sentence):
-        return _read_title(definite_match)
+    for pattern in DEFINITE_TITLE_PATTERNS:
+        if match := pattern.search(sentence):
+            return _read_title(match)
     titles = [
         _read_title(match) for pattern in TITLE_PATTERNS if (match := pattern.search(sentence))
     ]
@@ -123,9 +150,11 @@ def _read_title(match: re.Match[str]) -> str:
     return title[:1].upper() + title[1:] + (match.groupdict().get("state") or "")
 
 
-def _find_location(sentence: str) -> str | None:
+def find_sentence_location(sentence: str) -> str | None:
     matches = [*LOCATION_PATTERN.finditer(sentence), *CHINESE_LOCATION_PATTERN.finditer(sentence)]
-    return next((clean_field(match["name"]) for match in matches if _names_location(match)), None)
+    names = [clean_field(match["name"]) for match in matches if _names_location(match)]
+    # In "on the beach at Coral Bay" the proper name is the more useful.
+    return min(names, key=str.islower, default=None)
 
 
 def _names_location(match: re.Match[str]) -> bool:

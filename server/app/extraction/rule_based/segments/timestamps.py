@@ -10,7 +10,8 @@ TIMESTAMP_PATTERN = compile_pattern(r"""
     | on[ ].{10,120}[ ]wrote:$                           # quoted reply
     | date:.{8,30}\d\d:\d\d:\d\d[ ]?(?:[+-]\d\d:?\d\d|z)$   # front matter
     | [a-z]+[ ][a-z]+[ ]{2}\d\d?:\d[1-46-9][ ][ap]m$         # chat sender
-    | (?:ref|no)\b.{0,40}/.{0,40}\bdated?\b.{0,24}$        # reference line of a letter
+    | (?:posted|published|written)[ ]by[ ].{0,60}$           # byline
+    | [a-z.]{0,6}\b(?:ref|no)\b.{0,40}/.{0,40}\bdated?\b.{0,24}$   # reference line of a letter
     | (?:.{0,80}\s)?page\s+\d+\s+of\s+\d+.{0,80}$         # page header with the print date
 """)
 STATUS_BAR_PATTERN = compile_pattern(r"\d\d?:\d\d(?:\s+[^\s:]{1,4}){0,5}")

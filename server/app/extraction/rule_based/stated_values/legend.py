@@ -20,7 +20,8 @@ LEGEND_TEXT_PATTERN = compile_pattern(rf"""
     {LEGEND_LABEL}?
     (?:
         p?(?P<number>\d\d?)
-        | (?P<code>{SHIFT_NAME}|[a-z]{{1,2}}\d?|[早中晚白夜]班?) (?:[ =:(–-]+{SHIFT_NAME}\)?)?
+        | (?P<code>{SHIFT_NAME}|[a-z]{{1,2}}\d?|[早中晚白夜]班?)
+            (?:[ =:(–-]+(?P<name>{SHIFT_NAME})\)?)?
     )?
 """)
 
@@ -59,7 +60,7 @@ def _read_definitions(segment: Segment) -> list[SlotDefinition]:
         return []
     printed_codes = tuple(filter(None, match.group("number", "code")))
     return [
-        SlotDefinition(code, timing.start_time, timing.end_time)
+        SlotDefinition(code, timing.start_time, timing.end_time, match["name"])
         for timing in segment.timings
         if timing.start_time and timing.end_time
         for code in timing.slot_codes or printed_codes

@@ -1,21 +1,20 @@
-"""The zone, venue and class time that a source states once for all of its events."""
+"""The zone and class time that a source states once for all of its events."""
 
 from dataclasses import replace
-from itertools import takewhile
 
 from app.extraction.raw_schedule import RawEvent
 from app.extraction.rule_based.fields.event_words import is_class_break
-from app.extraction.rule_based.fields.labels import Role, split_at_labels, split_label
 from app.extraction.rule_based.segments.segment import Segment
-from app.extraction.rule_based.stated_values.term import read_term_statement
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
 # Fewer dated rows than this are exams and deadlines rather than a list of the class meetings.
 MIN_CLASS_MEETING_COUNT = 4
+MIN_SERIES_MEETING_COUNT = 2
 
 CLASS_TIME_PATTERN = compile_pattern(
-    r"\b(?:classe?|lecture|seminar|session|meet|meeting|time)s?\b|时间"
+    r"\b(?:classe?|lecture|seminar|session|meet|meeting|talk|rehearsal|time)s?\b|时间"
 )
+SERIES_PATTERN = compile_pattern(r"\b(?:talk|seminar|meeting|rehearsal)s[ ](?:are|will|take)\b")
 ALL_EVENTS_PATTERN = compile_pattern(r"^(?:(?:all|each)[ ]|times?:|(?:上课)?时间[:：])")
 OWN_TIME_PATTERN = compile_pattern(r"\b(?:final[ ]exam|deadline)|^[^,;(]*\bdue$")
 
@@ -27,16 +26,6 @@ def find_time_zone(segments: list[Segment]) -> str | None:
     return zones.pop() if len(zones) == 1 else None
 
 
-def apply_venue(events: list[RawEvent], segments: list[Segment]) -> list[RawEvent]:
-    """Give events without a location the only labelled one, if it is above all listed events."""
-    has_labelled_blocks = sum(segment.role is Role.TITLE for segment in segments) > 1
-    if has_labelled_blocks or sum(map(_has_location_label, segments)) != 1:
-        return events
-    header = takewhile(lambda segment: not _is_listed_event(segment), segments)
-    venue = next((item.description.location for item in header if _has_location_label(item)), None)
-    return [replace(event, location=event.location or venue) for event in events]
-
-
 def apply_class_time(events: list[RawEvent], segments: list[Segment]) -> list[RawEvent]:
     """Give the dated rows of a syllabus its class time, in place of the weekly series."""
     statements = list(filter(_states_class_time, segments))
@@ -44,8 +33,7 @@ def apply_class_time(events: list[RawEvent], segments: list[Segment]) -> list[Ra
     if len(times) != 1:
         return events
     statement = statements[0]
-    min_meeting_count = MIN_CLASS_MEETING_COUNT if statement.timing.weekdays else 1
-    if sum(map(_is_class_meeting, events)) < min_meeting_count:
+    if sum(map(_is_class_meeting, events)) < _get_min_meeting_count(statement):
         return events
     return [
         _add_class_time(event, statement) if _is_class_meeting(event) else event
@@ -54,21 +42,18 @@ def apply_class_time(events: list[RawEvent], segments: list[Segment]) -> list[Ra
     ]
 
 
-def _has_location_label(segment: Segment) -> bool:
-    if segment.timing.has_time and segment.title:
-        return False
-    return any(split_label(part)[0] is Role.LOCATION for part in split_at_labels(segment.remainder))
-
-
-def _is_listed_event(segment: Segment) -> bool:
-    return bool(segment.timing.date) and segment.is_title_line and not read_term_statement(segment)
-
-
 def _states_class_time(segment: Segment) -> bool:
     if segment.timing.start_time is None or segment.timing.date:
         return False
     pattern = CLASS_TIME_PATTERN if segment.timing.weekdays else ALL_EVENTS_PATTERN
     return pattern.search(segment.remainder) is not None
+
+
+def _get_min_meeting_count(statement: Segment) -> int:
+    if not statement.timing.weekdays:
+        return 1
+    is_series = SERIES_PATTERN.search(statement.remainder)
+    return MIN_SERIES_MEETING_COUNT if is_series else MIN_CLASS_MEETING_COUNT
 
 
 def _is_class_meeting(event: RawEvent) -> bool:

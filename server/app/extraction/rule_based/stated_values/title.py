@@ -4,7 +4,11 @@ import math
 
 from app.extraction.rule_based.description import join_wrapped_texts
 from app.extraction.rule_based.fields.cleaning import clean_field
-from app.extraction.rule_based.fields.event_words import is_generic_heading, is_institution
+from app.extraction.rule_based.fields.event_words import (
+    has_event_noun,
+    is_generic_heading,
+    is_institution,
+)
 from app.extraction.rule_based.segments.segment import MIN_HEADING_PROMINENCE, Segment
 from app.extraction.rule_based.segments.wrapping import have_similar_prominence
 from app.extraction.rule_based.tokens.rule import compile_pattern
@@ -14,15 +18,19 @@ MAX_OPENING_LINE_COUNT = 3
 MAX_OPENING_TITLE_LENGTH = 100
 # A logo or an initial is often the largest text, so shorter texts count for less.
 FULL_WEIGHT_SIZE = 12
-# So does the name of a series or an institution, printed above the event's own title.
-SERIES_NAME_WEIGHT = 0.65
+# So do the name of a series or an institution, and a call to book.
+SECONDARY_TEXT_WEIGHT = 0.65
+# Less than the step between two heading levels.
+EVENT_NAME_WEIGHT = 1.1
 MAX_NOISE_LENGTH = 4
 MIN_SHORT_TEXT_CONFIDENCE = 0.95
 
 NOTICE_TITLE_PATTERN = compile_pattern(
     r".*?关于(?:举办|举行|召开|开展|组织)?(?P<title>.{2,}?)的?(?:通知|公告)"
 )
-SERIES_NAME_PATTERN = compile_pattern(r"\bseries\b|系列|讲坛")
+SECONDARY_TEXT_PATTERN = compile_pattern(
+    r"\b(?:series|regist\w+|rsvp|tickets?|sign[ ]up|sponsors)\b|系列|讲坛|报名"
+)
 PRESENTER_PATTERN = compile_pattern(
     r"\b(?:presents?|(?:presented|hosted|sponsored)[ ]by|invites?)\b"
 )
@@ -63,6 +71,8 @@ def _is_display_text(segment: Segment) -> bool:
     is_enlarged = segment.is_heading or segment.line.prominence >= MIN_HEADING_PROMINENCE
     if not is_enlarged or segment.role or timing.date or timing.has_time:
         return False
+    if segment.line.text.endswith(":") and not segment.line.box:
+        return False
     text = clean_field(segment.remainder)
     # A drawing is often recognised as a few characters.
     is_noise = len(text) <= MAX_NOISE_LENGTH and segment.line.confidence < MIN_SHORT_TEXT_CONFIDENCE
@@ -83,10 +93,12 @@ def _continues_block(block: list[Segment], segment: Segment) -> bool:
 
 def _weigh_block(block: list[Segment]) -> float:
     text = _join_block(block)
-    length_weight = math.sqrt(min(len(text.encode(errors="replace")) / FULL_WEIGHT_SIZE, 1))
-    is_series_name = SERIES_NAME_PATTERN.search(text) or is_institution(text)
-    series_weight = SERIES_NAME_WEIGHT if is_series_name else 1
-    return max(segment.line.prominence for segment in block) * length_weight * series_weight
+    weight = max(segment.line.prominence for segment in block)
+    if block[0].line.box:
+        weight *= math.sqrt(min(len(text.encode(errors="replace")) / FULL_WEIGHT_SIZE, 1))
+    if SECONDARY_TEXT_PATTERN.search(text) or is_institution(text):
+        return weight * SECONDARY_TEXT_WEIGHT
+    return weight * EVENT_NAME_WEIGHT if has_event_noun(text) else weight
 
 
 def _join_block(block: list[Segment]) -> str:

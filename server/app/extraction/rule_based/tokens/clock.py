@@ -25,7 +25,8 @@ MERIDIEM = rf"""(?:
 )"""
 # "8.25 hours" is a duration.
 HOUR_UNIT = rf"[ ]?(?:hrs|h|(?<!\.\d\d[ ])hours){WORD_END}"
-MINUTES = r"(?:[ ]?:[ ]?[0-5]\d(?::00)?|[.h][0-5]\d)(?![\d%]|[./]\d)"
+# "14H30" is a time, and "6H34" a room.
+MINUTES = r"(?:[ ]?:[ ]?[0-5]\d(?::00)?|(?-i:[.h])[0-5]\d|h[0-5][05])(?![\d%]|[./]\d)"
 CHINESE_CLOCK = rf"""
     (?<![下第这]) {SMALL_NUMBER} [ ]? (?:[点點](?!要求|建议|意见|说明)钟?|时(?![间期代]))
     (?: 半 | 整 | [一三]刻 | [ ]?{SMALL_NUMBER}[ ]?分 | [0-5]\d(?!\d) | (?=.?十){CHINESE_NUMBER} )?

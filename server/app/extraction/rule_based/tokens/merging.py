@@ -23,7 +23,7 @@ from app.extraction.rule_based.tokens.token_types import (
 )
 
 APPOSITION_GAP_PATTERN = compile_pattern(r"[\s.,(\[/|·-]{0,6}(?:the\s)?")
-RANGE_GAP_PATTERN = compile_pattern(rf"[.)\]]?起?{RANGE_SEPARATOR}")
+RANGE_GAP_PATTERN = compile_pattern(rf"(?:\([^()]{{0,20}})?[.)\]]?起?{RANGE_SEPARATOR}")
 RESCHEDULING_PATTERN = compile_pattern(
     r"""
     \b(?:moved|moving|rescheduled|postponed|changed?|pushed)(?:[ ]back)?[ ](?:from|to|for|until)\b

@@ -37,7 +37,7 @@ SLASHED_PATTERN = compile_pattern(rf"""
     {NUMBER_START} (?!24/7(?!/))
     (?P<first>{DAY_NUMBER}) / (?P<second>{DAY_NUMBER})
     (?: / (?P<year>{YEAR}|\d\d) | - (?P<last_day>{DAY_NUMBER}){NOT_AN_HOUR} )?
-    {NUMBER_END} {WORD_END} (?![ ]{FRACTION_UNIT})
+    {NUMBER_END} {WORD_END} (?![ ]{FRACTION_UNIT}|号线|路)
 """)
 # With dots or hyphens, two numbers alone are a time or a range; "03.04." is a date.
 DOTTED_PATTERN = compile_pattern(rf"""

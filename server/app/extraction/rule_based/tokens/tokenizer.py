@@ -51,7 +51,7 @@ NON_TOKEN_PATTERN = compile_pattern(rf"""
     {NUMBER_LABEL} [ ]? \d++ (?:[./-]\d++){{0,3}}+ (?!:\d|[ ]?[ap]m\b)      # "Room 3.15", "$12.30"
     | {ITEM_LABEL} [ ] (?: [a-h]\b | \d\d?(?=[ ]-[ ]|:[ ]) )              # "Hall F", "Lab 1 - 2pm"
     | {NAMED_WEEKDAY} (?![ ](?:of|in)[ ]) | \bsat[ ](?:prep|test|exam)
-    | (?<=章)第?.节 | 下个?月\d\d?[日号]
+    | (?<=章)第?.节 | 下个?月\d\d?[日号] | \(农历[^()]{{1,20}}\)
 """)
 
 # A month name or a four-digit year outranks a label: "Lab 3 March" holds a date, "Room 3/4" none.

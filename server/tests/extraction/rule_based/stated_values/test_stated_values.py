@@ -55,7 +55,10 @@ def test_shift_legend_gives_times():
         "Key: D = Day 07:00-19:00, N = Night 19:00-07:00", "Jan 11 D", "Jan 12 N"
     )
 
-    assert summarize_events(events) == ["2027-01-11 07:00-19:00 D", "2027-01-12 19:00-07:00 N"]
+    assert summarize_events(events) == [
+        "2027-01-11 07:00-19:00 Day",
+        "2027-01-12 19:00-07:00 Night",
+    ]
 
 
 def test_shift_without_legend_keeps_its_code():

@@ -127,9 +127,15 @@ def _inherit_day(entry: Entry, day_entry: Entry, next_entry: Entry | None) -> No
         return
     is_first = entry.preceding is day_entry.following
     is_last = next_entry is None or next_entry.timing.has_day
-    if is_first and is_last and not entry.preceding and not entry.description.title:
-        # One date line and one time line are a single card, whose title may be above both.
+    if is_first and is_last and _is_one_event(day_entry, entry):
         entry.anchors = day_entry.anchors + entry.anchors
         entry.preceding = day_entry.preceding
     else:
         entry.day_heading = day_entry
+
+
+def _is_one_event(day_entry: Entry, time_entry: Entry) -> bool:
+    """Detect a date line with a time line under it, and a titled heading whose text has a time."""
+    if day_entry.anchors[0].is_heading and day_entry.has_own_title:
+        return time_entry.is_prose or not time_entry.has_own_title
+    return not time_entry.preceding and not time_entry.description.title

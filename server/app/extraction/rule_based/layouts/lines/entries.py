@@ -7,7 +7,7 @@ from app.extraction.rule_based.description import Description, merge_description
 from app.extraction.rule_based.fields.event_words import has_event_noun, is_course_heading
 from app.extraction.rule_based.fields.labels import Role
 from app.extraction.rule_based.segments.segment import Segment
-from app.extraction.rule_based.timing import Timing, have_conflict, merge_timings
+from app.extraction.rule_based.timing import Timing, have_conflict, merge_timings, starts_during
 from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.extraction.rule_based.tokens.tokenizer import FIELD_SEPARATOR
 
@@ -15,9 +15,6 @@ MAX_ANCHOR_COUNT = 8
 
 ARRIVAL_PATTERN = compile_pattern(r"arriv(?:e|al)(?:[ ]time)?|doors(?:[ ]open)?")
 SERIES_START_PATTERN = compile_pattern(r"start|begin|from|[自从]")
-WEEK_HEADING_PATTERN = compile_pattern(
-    r"\b(?:week[ ](?:of|commencing|beginning|starting)|w/[cb])\b"
-)
 
 
 @dataclass
@@ -45,7 +42,7 @@ class Entry:
 
     @property
     def is_week_heading(self) -> bool:
-        return WEEK_HEADING_PATTERN.search(self.anchors[0].remainder) is not None
+        return self.anchors[0].is_week_heading
 
     @property
     def has_own_title(self) -> bool:
@@ -140,8 +137,10 @@ def _is_restatement(entry: Entry, segment: Segment) -> bool:
 
 def _is_remark(entry: Entry, segment: Segment) -> bool:
     """Detect a sentence that adds a time but no event: "We will be there from 7pm"."""
-    if not segment.is_prose or segment.timing.has_day or has_event_noun(segment.title or ""):
+    if not segment.is_prose or segment.timing.has_day:
         return False
+    if has_event_noun(segment.title or ""):
+        return entry.is_prose and starts_during(segment.timing, entry.timing)
     return entry.is_prose or entry.timing.has_time
 
 

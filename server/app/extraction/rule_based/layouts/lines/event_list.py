@@ -2,21 +2,20 @@
 
 from dataclasses import replace
 
-from app.extraction.raw_schedule import RawEvent, RawTime
+from app.extraction.raw_schedule import RawEvent
 from app.extraction.rule_based.description import Description
 from app.extraction.rule_based.fields.event_words import has_event_noun, is_day_off
 from app.extraction.rule_based.fields.labels import Role
 from app.extraction.rule_based.layouts.lines.day_headings import apply_day_headings
 from app.extraction.rule_based.layouts.lines.entries import Entry, collect_entries
 from app.extraction.rule_based.layouts.lines.events import build_events, is_announcement
+from app.extraction.rule_based.layouts.lines.matchups import expand_matchups
 from app.extraction.rule_based.layouts.lines.record_description import describe_record
-from app.extraction.rule_based.layouts.lines.records import (
-    build_records,
-)
+from app.extraction.rule_based.layouts.lines.records import build_records
 from app.extraction.rule_based.layouts.lines.time_order import apply_time_order
 from app.extraction.rule_based.layouts.lines.weekday_scope import apply_weekday_scope
 from app.extraction.rule_based.segments.segment import Segment
-from app.extraction.rule_based.timing import Timing, merge_timings
+from app.extraction.rule_based.timing import merge_timings, starts_during
 
 # Times without any day are a programme only where they make up much of the text.
 MAX_SEGMENT_COUNT_PER_UNDATED_ENTRY = 6
@@ -27,7 +26,7 @@ def parse_event_list(segments: list[Segment], document_title: str | None) -> lis
     is_sparse = len(segments) > len(entries) * MAX_SEGMENT_COUNT_PER_UNDATED_ENTRY
     if is_sparse and not any(map(_has_day, entries)):
         return []
-    return _parse_entries(entries, segments, document_title)
+    return _parse_entries(expand_matchups(entries), segments, document_title)
 
 
 def parse_lines_beside_table(segments: list[Segment]) -> list[RawEvent]:
@@ -69,7 +68,7 @@ def _assign_missing_days(entries: list[Entry]) -> list[Entry]:
     undated_entries = [entry for entry in entries if not _has_day(entry)]
     if len(undated_entries) <= len(dated_entries):
         return [entry for entry in entries if _has_day(entry) or _names_event(entry)]
-    if len(dated_entries) != 1 or dated_entries[0].timing.has_time:
+    if len(dated_entries) != 1:
         return entries
     for entry in undated_entries:
         entry.timings = [merge_timings(timing, dated_entries[0].timing) for timing in entry.timings]
@@ -78,10 +77,7 @@ def _assign_missing_days(entries: list[Entry]) -> list[Entry]:
 
 def _spans_programme(entries: list[Entry]) -> bool:
     """Return whether the first entry gives the hours of the occasion that the others belong to."""
-    match [entry.timing for entry in entries[:2]]:
-        case [Timing(end_time=RawTime() as end_time), Timing(start_time=RawTime() as next_time)]:
-            return next_time.hour < end_time.hour
-    return False
+    return len(entries) > 1 and starts_during(entries[1].timing, entries[0].timing)
 
 
 def _has_day(entry: Entry) -> bool:
@@ -97,10 +93,10 @@ def _is_event(entry: Entry, description: Description, is_mostly_untitled: bool) 
         return is_announcement(entry.timing, entry.description.title)
     if entry.timing.has_time:
         return entry.timing.has_day or description.title is not None
-    if description.title is None or is_day_off(description.title):
+    if not _has_day(entry) or description.title is None or is_day_off(description.title):
         return False
     # Among titled entries, a date that stands alone is a letterhead or a signature.
-    is_labelled = entry.anchors[0].role in (Role.START, Role.END)
+    is_period = entry.timing.end_date or entry.anchors[0].role in (Role.START, Role.END)
     return bool(
-        entry.description.title or (entry.timing.date and (is_mostly_untitled or is_labelled))
+        entry.description.title or (entry.timing.date and (is_mostly_untitled or is_period))
     )

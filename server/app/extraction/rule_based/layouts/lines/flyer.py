@@ -1,14 +1,16 @@
 """Reads a flyer or a message about one event, whose facts may be anywhere in the text."""
 
 from functools import reduce
-from itertools import combinations
+from itertools import combinations, filterfalse
 
 from app.extraction.raw_schedule import RawEvent
 from app.extraction.rule_based.fields.cleaning import has_content
+from app.extraction.rule_based.fields.labels import split_label
 from app.extraction.rule_based.layouts.lines.entries import Entry, collect_entries
 from app.extraction.rule_based.layouts.lines.events import build_events, is_announcement
 from app.extraction.rule_based.layouts.lines.flyer_description import describe_flyer
 from app.extraction.rule_based.segments.segment import Segment
+from app.extraction.rule_based.segments.sentences import names_event
 from app.extraction.rule_based.timing import Timing, have_conflict, merge_timings
 from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.extraction.rule_based.tokens.tokenizer import FIELD_SEPARATOR
@@ -20,13 +22,13 @@ MIN_NOTICE_SENTENCE_LENGTH = 80
 # A date or time beside these words is a detail of the event, not the event's own.
 DETAIL_PATTERN = compile_pattern(r"""
     \b(?: r\.?s\.?v\.?p | doors | gates | refreshments | rain[ ]date )\b
-    | \b(?:by|before)[ ]\t | \t之?前
+    | \b(?:by|before|later[ ]than)[ ]\t | \t之?前
 """)
 # The same holds for these, except in a list, where "Registration opens" is an event.
 BOOKING_PATTERN = compile_pattern(r"""
     \b(?: regist\w+ | sign[ -]?up | deadline | refunds? | early[ -]bird | tickets? | check-?in
         | (?:office|opening|business)[ ]hours )\b
-    | 报名 | 截止 | 签到 | 入场
+    | [报報]名 | 截止 | 签到 | 入场
 """)
 
 
@@ -56,11 +58,20 @@ def _select_main_entries(entries: list[Entry]) -> list[Entry]:
     is_list = _is_list(entries)
     main_entries = [entry for entry in entries if not _is_secondary(entry, is_list)]
     if not any(entry.timing.has_day for entry in main_entries):
+        main_entries += [entry for entry in entries if entry.timing.has_day]
+    if not any(entry.timing.has_time for entry in main_entries):
+        main_entries += [entry for entry in entries if not entry.timing.has_day]
+    return _remove_mentioned_dates(main_entries)
+
+
+def _remove_mentioned_dates(entries: list[Entry]) -> list[Entry]:
+    """After the day and time of an event, a sentence with only a day must name another event."""
+    if not (entries and entries[0].timing.has_day and entries[0].timing.has_time):
         return entries
-    if any(entry.timing.has_time for entry in main_entries):
-        return main_entries
     return [
-        entry for entry in entries if not (entry.timing.has_day and _is_secondary(entry, is_list))
+        entry
+        for entry in entries
+        if entry.timing.has_time or not entry.is_prose or names_event(entry.description.title or "")
     ]
 
 
@@ -78,14 +89,30 @@ def _dates_event(entry: Entry) -> bool:
 
 def _find_headline_entries(entries: list[Entry]) -> list[Entry]:
     """A date and a time without words of their own belong to the title, and outrank the rest."""
-    headline_entries = [entry for entry in entries if not (entry.is_prose or entry.has_own_title)]
-    other_entries = [entry for entry in entries if entry.is_prose or entry.has_own_title]
-    has_other_event = any(entry.timing.date and entry.timing.has_time for entry in other_entries)
-    if has_other_event or sum(not entry.is_prose for entry in other_entries) > MAX_DETAIL_COUNT:
+    headline_entries = list(filter(_is_untitled_line, entries))
+    other_entries = list(filterfalse(_is_untitled_line, entries))
+    if _has_further_events(other_entries):
         return []
+    is_labelled = any(entry.anchors[0].role for entry in headline_entries)
+    if is_labelled and not any(entry.timing.has_day for entry in headline_entries):
+        headline_entries += [entry for entry in other_entries if entry.timing.date]
     has_date = any(entry.timing.date for entry in headline_entries)
     has_time = any(entry.timing.has_time for entry in headline_entries)
     return headline_entries if has_date and has_time else []
+
+
+def _is_untitled_line(entry: Entry) -> bool:
+    return not (entry.is_prose or entry.has_own_title)
+
+
+def _has_further_events(entries: list[Entry]) -> bool:
+    """Return whether the entries beside a headline are events or a programme, and not details."""
+    listed_timings = [entry.timing for entry in entries if not entry.is_prose]
+    return (
+        any(entry.timing.date and entry.timing.has_time for entry in entries)
+        or len(listed_timings) > MAX_DETAIL_COUNT
+        or sum(timing.end_time is not None for timing in listed_timings) > 1
+    )
 
 
 def _is_list(entries: list[Entry]) -> bool:
@@ -115,7 +142,9 @@ def _is_secondary(entry: Entry, is_list: bool) -> bool:
 def _is_bare_date(entry: Entry) -> bool:
     anchor = entry.anchors[0]
     is_only_date = entry.timing == Timing(date=entry.timing.date)
-    return is_only_date and not anchor.is_heading and not has_content(anchor.remainder)
+    return (
+        is_only_date and not anchor.is_heading and not has_content(split_label(anchor.remainder)[1])
+    )
 
 
 def _describe_one_event(entries: list[Entry]) -> bool:

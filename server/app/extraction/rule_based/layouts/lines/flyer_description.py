@@ -4,8 +4,9 @@ from itertools import filterfalse, pairwise
 
 from app.extraction.rule_based.description import Description
 from app.extraction.rule_based.fields.event_words import has_event_noun, is_institution
-from app.extraction.rule_based.fields.labels import Role
+from app.extraction.rule_based.fields.labels import NOTE_ROLES, Role
 from app.extraction.rule_based.segments.segment import Segment
+from app.extraction.rule_based.segments.sentences import find_sentence_location
 from app.extraction.rule_based.stated_values.title import find_display_title, find_opening_title
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
@@ -24,12 +25,18 @@ CALL_TO_ACTION_PATTERN = compile_pattern(
 def describe_flyer(segments: list[Segment], anchors: list[Segment]) -> Description:
     """`anchors` are the segments that state when the event is."""
     title = _find_title(segments, anchors)
-    location = _find_location(segments, title) or _find_name_after_timing(segments, anchors, title)
+    location = (
+        _find_location(segments, anchors, title)
+        or _find_name_after_timing(segments, anchors, title)
+        or find_sentence_location(title or "")
+    )
     return Description(title, location, _collect_notes(segments, anchors))
 
 
 def _find_title(segments: list[Segment], anchors: list[Segment]) -> str | None:
-    own_titles = [anchor.title or "" for anchor in anchors if anchor.has_own_title]
+    own_titles = [
+        item.title or "" for item in segments if item in anchors and _names_occasion(item)
+    ]
     own_titles = list(filterfalse(LEAD_IN_PATTERN.fullmatch, own_titles))
     candidates = [
         *(segment.title for segment in segments if segment.role is Role.TITLE),
@@ -48,14 +55,24 @@ def _find_title(segments: list[Segment], anchors: list[Segment]) -> str | None:
     return titles[0] if titles else next(other_titles, None)
 
 
+def _names_occasion(anchor: Segment) -> bool:
+    """A sentence with only a time is about a part of the event: "The raffle is at 3pm"."""
+    return anchor.has_own_title and (anchor.timing.has_day or not anchor.is_prose)
+
+
 def _is_typed_item(segments: list[Segment], anchors: list[Segment]) -> bool:
-    """A last line such as "Dentist Friday 3pm" keeps its title, whatever heading is above it."""
-    return anchors == segments[-1:] and not (anchors[0].is_prose or anchors[0].line.box)
+    """A first heading or a last line such as "Dentist Friday 3pm" outranks the other headings."""
+    if segments[0].line.box:
+        return False
+    is_opening = segments[0].is_heading and segments[0].has_own_title and segments[0] in anchors
+    return is_opening or (anchors == segments[-1:] and not anchors[0].is_prose)
 
 
-def _find_location(segments: list[Segment], title: str | None) -> str | None:
+def _find_location(
+    segments: list[Segment], anchors: list[Segment], title: str | None
+) -> str | None:
     """Prefer a labelled location, and then the first one from the date onwards."""
-    first_index = next(index for index, segment in enumerate(segments) if segment.timings)
+    first_index = min(map(segments.index, anchors))
     indexes = [
         *(index for index, segment in enumerate(segments) if segment.role is Role.LOCATION),
         *range(first_index, len(segments)),
@@ -98,7 +115,7 @@ def _collect_notes(segments: list[Segment], anchors: list[Segment]) -> str | Non
     anchor_ids = {id(anchor) for anchor in anchors}
     notes = []
     for segment in segments:
-        if id(segment) in anchor_ids or segment.role in (Role.PERSON, Role.NOTE):
+        if id(segment) in anchor_ids or segment.role in NOTE_ROLES:
             notes.append(segment.description.notes)
         elif segment.timings and (segment.title or segment.is_prose):
             notes.append(segment.line.text)

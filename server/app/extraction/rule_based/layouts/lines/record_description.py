@@ -6,9 +6,7 @@ from app.extraction.rule_based.description import Description, merge_description
 from app.extraction.rule_based.fields.cleaning import clean_field
 from app.extraction.rule_based.fields.labels import Role
 from app.extraction.rule_based.layouts.lines.entries import Entry
-from app.extraction.rule_based.layouts.lines.records import (
-    Record,
-)
+from app.extraction.rule_based.layouts.lines.records import Record
 from app.extraction.rule_based.segments.segment import Segment
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
@@ -38,7 +36,8 @@ def describe_record(record: Record, shared_title: str | None) -> Description:
         entry.description,
         *(_describe_detail(segment, title) for segment in detail_segments),
     ]
-    locations = (description.location for description in [*details, context])
+    labelled = [segment.description for segment in detail_segments if segment.role is Role.LOCATION]
+    locations = (description.location for description in [*labelled, *details, context])
     return Description(
         title=_qualify_title(title, entry) if title else None,
         location=next((location for location in locations if location not in (None, title)), None),

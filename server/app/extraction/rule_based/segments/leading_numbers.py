@@ -1,4 +1,4 @@
-"""Decides whether the number that starts a line is a day, which only the other lines can tell."""
+"""Decides whether the number that starts a line is a day or a time, from the other lines."""
 
 from dataclasses import replace
 from itertools import pairwise
@@ -6,6 +6,9 @@ from itertools import pairwise
 from app.extraction.rule_based.document import Line
 from app.extraction.rule_based.tokens.named_dates import DAY, DAY_SEPARATOR, MONTH_NAME, YEAR
 from app.extraction.rule_based.tokens.rule import compile_pattern
+from app.extraction.rule_based.tokens.times import MILITARY_CLOCK
+
+MIN_COMPACT_TIME_COUNT = 3
 
 MONTH_HEADING_PATTERN = compile_pattern(rf"(?P<month>{MONTH_NAME})[.,]?(?:[ ]{YEAR})?:?")
 DAY_ITEM_PATTERN = compile_pattern(
@@ -14,6 +17,7 @@ DAY_ITEM_PATTERN = compile_pattern(
 NUMBERED_ROW_PATTERN = compile_pattern(
     rf"(?P<row>\d\d?)[\s|]++(?={MONTH_NAME}\.?[ ](?P<day>{DAY}))"
 )
+COMPACT_TIME_PATTERN = compile_pattern(rf"{MILITARY_CLOCK}(?=[\s|:–—-]++[a-z])")
 
 
 def prefix_month_names(lines: list[Line]) -> list[Line]:
@@ -39,4 +43,17 @@ def remove_row_numbers(lines: list[Line]) -> list[Line]:
     return [
         replace(line, text=line.text[match.end() :]) if match else line
         for line, match in zip(lines, matches, strict=True)
+    ]
+
+
+def punctuate_compact_times(lines: list[Line]) -> list[Line]:
+    """Turn "1030 Posters" into "10:30 Posters" where "0930 Welcome" shows it to be no year."""
+    times = [line.text for line in lines if COMPACT_TIME_PATTERN.match(line.text)]
+    if len(times) < MIN_COMPACT_TIME_COUNT or not any(time.startswith("0") for time in times):
+        return lines
+    return [
+        replace(line, text=f"{line.text[:2]}:{line.text[2:]}")
+        if COMPACT_TIME_PATTERN.match(line.text)
+        else line
+        for line in lines
     ]
