@@ -37,6 +37,25 @@ test('picker with a duplicate, then saved @main', async ({ app, page }) => {
   await app.saveScreenshots('calendar-already-added');
 });
 
+test('picker with several duplicates @main', async ({ app }) => {
+  await app.openReview();
+  await openPicker(app, 11);
+  await app.pressButton(app.t('calendar.picker.confirm.add', { count: 11 }));
+  await app.pressButton(app.t('common.back'));
+  await app.extractText('Spring timetable');
+  await openPicker(app, 11);
+  await app.saveScreenshots('calendar-duplicates');
+  await app.pressButton(app.t('calendar.conflicts.duplicate.showAll', { total: 11 }));
+  await app.saveScreenshots('calendar-duplicates-all');
+});
+
+test('export menu of a short screen', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openReview();
+  await app.pressButton('Export');
+  await app.saveScreenshots('export-menu');
+});
+
 test('removal', async ({ app }) => {
   await app.openReview();
   await openPicker(app, 11);
@@ -87,8 +106,16 @@ test('blocker', async ({ app }) => {
   await app.saveScreenshots('calendar-blocker');
 });
 
-test('Google Calendar steps @main', async ({ app }) => {
+test('Google Calendar steps @main', async ({ app, page }) => {
   await app.openReview();
+  await page.getByRole('checkbox').first().waitFor();
+  const exportMenuButton = page.getByRole('button', {
+    name: app.t('calendar.actions.export'),
+    exact: true,
+  });
+  if (await exportMenuButton.isVisible()) {
+    await exportMenuButton.click();
+  }
   await app.pressButton(app.t('calendar.actions.google'));
   await app.pressButton(app.t('calendar.google.skip'));
   await app.saveScreenshots('google-steps');

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ErrorState } from '../components/ui/ErrorState';
+import { ScreenContent } from '../components/ui/ScreenContent';
 import { useTheme } from '../context/ThemeContext';
 
 /** Replaces the navigator after a render error. Resetting mounts a new one, which opens Home. */
@@ -10,12 +12,14 @@ export function CrashScreen({ error, resetErrorBoundary }) {
   const { colors } = useTheme();
 
   return (
-    <View style={[{ backgroundColor: colors.background }, styles.screen]}>
-      <ErrorState
-        error={error}
-        action={{ label: t('common.backToHome'), onPress: resetErrorBoundary }}
-      />
-    </View>
+    <SafeAreaView style={[{ backgroundColor: colors.background }, styles.screen]}>
+      <ScreenContent>
+        <ErrorState
+          error={error}
+          action={{ label: t('common.backToHome'), onPress: resetErrorBoundary }}
+        />
+      </ScreenContent>
+    </SafeAreaView>
   );
 }
 

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildEvent, buildUntimedEvent } from '../testing/domainFixtures';
-import { isSwitchOn, pickDate, pickTime, queryButton, setSwitch } from '../testing/formControls';
+import {
+  isSwitchOn,
+  pickDate,
+  pickTime,
+  queryButton,
+  renderEditEvent,
+  setSwitch,
+} from '../testing/formControls';
 import {
   enterText,
   pressButton,
@@ -9,24 +16,25 @@ import {
   renderReview,
   restartApp,
 } from '../testing/renderApp';
-import { saveSelection } from '../testing/savingActions';
-
-async function renderEditEvent(event = buildEvent()) {
-  const services = await renderReview({ events: [event] });
-  await pressButton(/^Maths/);
-  return services;
-}
 
 describe('Edit event', () => {
-  it('shows an error and saves nothing when the end is before the start', async () => {
-    const services = await renderEditEvent();
-
+  it('shows an error when the end is before the start', async () => {
+    await renderEditEvent();
     await pickTime('End time', '08:00');
+
     await pressButton('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent('End must be after start');
+  });
+
+  it('saves nothing when the end is before the start', async () => {
+    const services = await renderEditEvent();
+    await pickTime('End time', '08:00');
+    await pressButton('Save');
     await restartApp(services);
+
     await pressButton(/^Spring timetable/);
+
     expect(queryButton('Maths, Mon 11 Jan, 09:00–10:00')).toBeOnTheScreen();
   });
 
@@ -111,13 +119,22 @@ describe('Edit event', () => {
     expect(queryButton(/^Maths/)).toBeOnTheScreen();
   });
 
-  it('reports a failed save, and saves the same values on the next try', async () => {
+  it('reports a failed save', async () => {
     const services = await renderEditEvent();
     await enterText('Title', 'Art');
     services.storage.failNthWrite(1);
 
     await pressButton('Save');
+
     expect(screen.getByRole('alert')).toHaveTextContent(/out of space/);
+  });
+
+  it('saves the same values on the attempt after a failed save', async () => {
+    const services = await renderEditEvent();
+    await enterText('Title', 'Art');
+    services.storage.failNthWrite(1);
+    await pressButton('Save');
+
     await pressButton('Save');
 
     expect(queryButton(/^Art/)).toBeOnTheScreen();
@@ -127,9 +144,14 @@ describe('Edit event', () => {
 describe('Warnings in Edit event', () => {
   const ambiguousEvent = buildEvent({ warnings: ['ambiguous_time'] });
 
+  it('shows a warning in words', async () => {
+    await renderEditEvent(ambiguousEvent);
+
+    expect(screen.getByText(/^Check the time/)).toBeOnTheScreen();
+  });
+
   it('hides a warning once its field is edited', async () => {
     await renderEditEvent(ambiguousEvent);
-    expect(screen.getByText(/^Check the time/)).toBeOnTheScreen();
 
     await pickTime('Start time', '21:00');
 
@@ -196,59 +218,5 @@ describe('A manual event', () => {
     await pressButton('Back');
 
     expect(screen.getByText('No events found')).toBeOnTheScreen();
-  });
-});
-
-describe('Deleting an event', () => {
-  async function renderSavedEvent() {
-    const services = await renderReview({ events: [buildEvent()] });
-    await saveSelection();
-    await pressButton(/^Maths/);
-    return services;
-  }
-
-  it('removes the draft without asking about unsaved edits', async () => {
-    await renderEditEvent();
-    await enterText('Title', 'Art');
-
-    await pressButton('Delete event');
-    await pressButton('Delete');
-
-    expect(screen.getByText('No events found')).toBeOnTheScreen();
-  });
-
-  it('keeps the draft on Cancel', async () => {
-    await renderEditEvent();
-
-    await pressButton('Delete event');
-    await pressButton('Cancel');
-    await pressButton('Back');
-
-    expect(queryButton(/^Maths/)).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['Delete and remove from calendar', 0],
-    ['Delete, but keep in calendar', 1],
-  ])('after "%s", leaves %i calendar events', async (label, expected) => {
-    const services = await renderSavedEvent();
-
-    await pressButton('Delete event');
-    await pressButton(label);
-
-    expect(screen.getByText('No events found')).toBeOnTheScreen();
-    expect(services.calendar.getEvents()).toHaveLength(expected);
-  });
-
-  it('keeps the draft when its calendar event cannot be removed', async () => {
-    const services = await renderSavedEvent();
-    services.calendar.failNthWrite(1);
-
-    await pressButton('Delete event');
-    await pressButton('Delete and remove from calendar');
-    await pressButton('Back');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be removed/);
-    expect(queryButton(/^Maths/)).toBeOnTheScreen();
   });
 });

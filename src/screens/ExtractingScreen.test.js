@@ -84,11 +84,19 @@ describe('Extracting', () => {
     expect(queryHeading('Review')).toBeOnTheScreen();
   });
 
-  it('opens Review only after the user leaves an Inbox that a share opened', async () => {
+  it('stays on an Inbox that a share opened when the extraction finishes', async () => {
+    const services = await startDelayedExtraction();
+    await shareItems(services, [{ kind: 'text', text: 'Choir' }]);
+
+    await finishDelayedExtraction(services);
+
+    expect(queryHeading('Inbox')).toBeOnTheScreen();
+  });
+
+  it('opens Review after the user leaves an Inbox that a share opened', async () => {
     const services = await startDelayedExtraction();
     await shareItems(services, [{ kind: 'text', text: 'Choir' }]);
     await finishDelayedExtraction(services);
-    expect(queryHeading('Inbox')).toBeOnTheScreen();
 
     await pressButton('Back');
 

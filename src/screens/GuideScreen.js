@@ -12,7 +12,7 @@ import { Screen } from '../components/ui/Screen';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { useGuideLanguage } from '../hooks/useGuideLanguage';
 import { createI18n, LANGUAGES } from '../locales/i18n';
-import { spacing } from '../theme/metrics';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../theme/metrics';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map(({ code, shortName }) => ({
   value: code,
@@ -36,6 +36,7 @@ function GuideContent({ language, onLanguageChange }) {
       label={t('settings.guideLanguage')}
       options={LANGUAGE_OPTIONS}
       value={language}
+      maxFontScale={COMPACT_MAX_FONT_SCALE}
       style={styles.languageSwitch}
       onChange={onLanguageChange}
     />

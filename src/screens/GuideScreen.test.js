@@ -27,7 +27,7 @@ describe('Guide', () => {
     await renderGuide();
 
     expect(await readStepTitles('Next')).toEqual([
-      'Share the picture',
+      'Share the image',
       'Choose Dateglean',
       'Import from the Inbox',
       'Check and save',

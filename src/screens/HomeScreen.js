@@ -13,8 +13,8 @@ import { SourceButtons } from '../components/home/SourceButtons';
 import { CaptureIllustration } from '../components/illustrations/CaptureIllustration';
 import { GuideLink } from '../components/sources/GuideLink';
 import { OfflineBanner } from '../components/sources/OfflineBanner';
-import { SourceList } from '../components/sources/SourceList';
 import { Banner } from '../components/ui/Banner';
+import { CardList } from '../components/ui/CardList';
 import { EmptyState } from '../components/ui/EmptyState';
 import { IconButton } from '../components/ui/IconButton';
 import { QueryFallback } from '../components/ui/QueryFallback';
@@ -43,12 +43,12 @@ export function HomeScreen() {
     <>
       <IconButton
         icon={Settings}
-        label={t('home.settings')}
+        label={t('settings.title')}
         onPress={() => navigation.navigate('Settings')}
       />
       <IconButton
         icon={CircleQuestionMark}
-        label={t('home.guide')}
+        label={t('guide.title')}
         onPress={() => navigation.navigate('Guide')}
       />
     </>
@@ -74,14 +74,14 @@ export function HomeScreen() {
       title={t('home.empty.title')}
       message={t('home.empty.message')}
     >
-      <GuideLink label={t('home.empty.guideLink')} />
+      <GuideLink />
     </EmptyState>
   );
 
   return (
     <Screen title={t('common.appName')} headerLeft={headerButtons} headerRight={<InboxButton />}>
-      <SourceList
-        records={summaries}
+      <CardList
+        items={summaries}
         renderRow={(summary) => <CaptureRow summary={summary} />}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={query.isSuccess ? emptyState : <QueryFallback query={query} />}

@@ -31,6 +31,17 @@ describe('Inbox', () => {
     expect(queryButton(`Flyer.png, Image, ${expectedAge}`)).toBeOnTheScreen();
   });
 
+  it('reports an unreadable item beside the others', async () => {
+    const services = await renderInbox([TEXT]);
+    await services.storage.setItem('sharedItem/2027-01-08T10:00:00.000Z/damaged', '{');
+    await restartApp(services);
+
+    await pressButton(/^Inbox/);
+
+    expect(screen.getByText(/^1 shared item is damaged/)).toBeOnTheScreen();
+    expect(queryButton(/^Dentist/)).toBeOnTheScreen();
+  });
+
   it('deletes an item from its details', async () => {
     await renderInbox([TEXT]);
 
@@ -51,9 +62,14 @@ describe('Inbox', () => {
 });
 
 describe('importing an item', () => {
-  it('lists a shared PDF as pending, and leads from Import to Review', async () => {
+  it('lists a shared PDF with its page count', async () => {
     await renderInbox([{ kind: 'pdf', name: 'Exams.pdf', base64: await drawTextPdf(['a', 'b']) }]);
+
     expect(queryButton('Exams.pdf, 2 pages, Just now')).toBeOnTheScreen();
+  });
+
+  it('leads from Import to Review', async () => {
+    await renderInbox([{ kind: 'pdf', name: 'Exams.pdf', base64: await drawTextPdf(['a', 'b']) }]);
 
     await pressButton('Import Exams.pdf');
 
@@ -110,11 +126,19 @@ describe('importing an item', () => {
     expect(services.extractor.requests).toEqual([]);
   });
 
+  it('reports that storage is full', async () => {
+    const services = await renderInbox([IMAGE]);
+    services.storage.failNthWrite(1);
+
+    await pressButton('Import Flyer.png');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/out of space/);
+  });
+
   it('can be repeated after storage was full', async () => {
     const services = await renderInbox([IMAGE]);
     services.storage.failNthWrite(1);
     await pressButton('Import Flyer.png');
-    expect(screen.getByRole('alert')).toHaveTextContent(/out of space/);
 
     await pressButton('Import Flyer.png');
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createStore } from '../store/store';
-import { buildCapture, buildEvent, buildUntimedEvent } from '../testing/domainFixtures';
+import { buildCapture, buildDraft, buildEvent, buildUntimedEvent } from '../testing/domainFixtures';
 import { parseIcsEvents } from '../testing/icsReader';
 import { pressButton, pressControl, renderApp } from '../testing/renderApp';
 import {
@@ -181,16 +181,36 @@ describe('Changes', () => {
     expect(screen.getByRole('button', { name: 'Apply 3 changes' })).toBeEnabled();
   });
 
+  it('reports a failed write', async () => {
+    const services = await renderSavedVersion();
+    await openChanges(services);
+    services.calendar.failNthWrite(2);
+
+    await pressButton('Apply 3 changes');
+
+    expect(getToast()).toHaveTextContent(/1 event still needs saving/);
+  });
+
   it('leaves a failed write for the next save, which doubles nothing', async () => {
     const services = await renderSavedVersion();
     await openChanges(services);
     services.calendar.failNthWrite(2);
     await pressButton('Apply 3 changes');
-    expect(getToast()).toHaveTextContent(/1 event still needs saving/);
 
     await saveSelection();
 
     expect(listDeviceValues(services)).toEqual(['Maths', 'Drama', 'Art']);
+  });
+
+  it('leaves an added event that the calendar already holds, and says so', async () => {
+    const services = await renderSavedVersion();
+    services.calendar.addEvent('university', buildDraft({ title: 'DRAMA', date: '2027-01-14' }));
+    await openChanges(services);
+
+    await pressButton('Apply 3 changes');
+
+    expect(getToast()).toHaveTextContent(/1 new event wasn’t added/);
+    expect(listDeviceValues(services)).toEqual(['Maths', 'DRAMA', 'Art']);
   });
 
   it('reports an added shift that has no times yet', async () => {

@@ -1,17 +1,15 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { CaptureRow } from '../components/home/CaptureRow';
 import { StatusIllustration } from '../components/illustrations/StatusIllustration';
-import { SourceList } from '../components/sources/SourceList';
+import { CardList } from '../components/ui/CardList';
 import { EmptyState } from '../components/ui/EmptyState';
 import { QueryFallback } from '../components/ui/QueryFallback';
 import { Screen } from '../components/ui/Screen';
 import { SearchField } from '../components/ui/SearchField';
 import { useCaptureSearch } from '../hooks/useCaptureSummaries';
-import { SCREEN_GUTTER, spacing } from '../theme/metrics';
 
 export function SearchScreen() {
   const { t } = useTranslation();
@@ -32,18 +30,14 @@ export function SearchScreen() {
         autoFocus
         label={t('home.search.label')}
         value={searchText}
-        style={styles.field}
+        isAboveList
         onChange={setSearchText}
       />
-      <SourceList
-        records={summaries}
+      <CardList
+        items={summaries}
         renderRow={(summary) => <CaptureRow summary={summary} />}
         ListEmptyComponent={isComplete ? emptyState : <QueryFallback query={query} />}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { marginHorizontal: SCREEN_GUTTER, marginTop: spacing.xs, marginBottom: spacing.sm },
-});

@@ -3,7 +3,7 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Languages from 'lucide-react-native/icons/languages';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Timer from 'lucide-react-native/icons/timer';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
 import { DefaultCalendarRow } from '../components/saving/DefaultCalendarRow';
@@ -93,7 +93,7 @@ export function SettingsScreen() {
             onChange={(analyticsOn) => updateSettings({ analyticsOn })}
           />
           <ListRow
-            icon={Trash}
+            icon={Trash2}
             title={t('settings.deleteAll.label')}
             titleColor="error"
             onPress={deleteAllData}

@@ -68,13 +68,22 @@ describe('Slot times of a capture', () => {
     expect(queryButton('Maths, Mon 11 Jan, 08:00–09:40')).toBeOnTheScreen();
   });
 
-  it('are prefilled for the next capture, which still confirms them', async () => {
+  it('are marked as prefilled in the next capture', async () => {
     await renderConfirmedRoster();
     await pressButton('Back');
     await extractText('February roster');
 
     await pressButton('Set shift times');
+
     expect(screen.getByText(/^Filled in from last time/)).toBeOnTheScreen();
+  });
+
+  it('apply to the next capture once it confirms them', async () => {
+    await renderConfirmedRoster();
+    await pressButton('Back');
+    await extractText('February roster');
+    await pressButton('Set shift times');
+
     await pressButton('Confirm times');
 
     expect(queryButton('Night, Mon 11 Jan, 19:00–07:00 next day')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import History from 'lucide-react-native/icons/history';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
 import { CaptureLoader } from '../components/captures/CaptureLoader';
@@ -43,7 +43,7 @@ function TermForm({ capture }) {
       {capture.term !== null && (
         <Card>
           <ListRow
-            icon={Trash}
+            icon={Trash2}
             title={t('captureOptions.term.remove.label')}
             titleColor="error"
             onPress={form.removeTerm}

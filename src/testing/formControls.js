@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PICKER_LABEL_BY_MODE } from '../../dev/fakes/FakeDateTimePicker';
-import { enterText, flushUpdates, pressButton } from './renderApp';
+import { buildEvent } from './domainFixtures';
+import { enterText, flushUpdates, pressButton, renderReview } from './renderApp';
 
 async function pickValue(fieldLabel, mode, value) {
   await pressButton(new RegExp(`^${fieldLabel},`));
@@ -31,4 +32,11 @@ export async function setSwitch(label, isOn) {
 
 export function queryButton(name) {
   return screen.queryByRole('button', { name });
+}
+
+/** Opens Edit event on `event`, whose title starts with Maths. Returns the `services`. */
+export async function renderEditEvent(event = buildEvent()) {
+  const services = await renderReview({ events: [event] });
+  await pressButton(/^Maths/);
+  return services;
 }

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Globe from 'lucide-react-native/icons/globe';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { hasTermDrafts } from '../../domain/schedule/term';
 import { useFormatTimeZone } from '../../hooks/useFormatTimeZone';
-import { spacing } from '../../theme/metrics';
-import { ParticipantChip } from '../review/ParticipantChip';
+import { SCREEN_GUTTER } from '../../theme/metrics';
+import { ChipRow } from '../ui/ChipRow';
 import { OptionChip } from './OptionChip';
+import { ParticipantChip } from './ParticipantChip';
 import { ReminderChip } from './ReminderChip';
 import { SlotTimesChip } from './SlotTimesChip';
 import { TermChip } from './TermChip';
@@ -18,7 +19,7 @@ export function CaptureOptionChips({ capture }) {
   const formatTimeZone = useFormatTimeZone();
 
   return (
-    <View style={styles.chips}>
+    <ChipRow style={styles.chips}>
       <ParticipantChip capture={capture} />
       {hasTermDrafts(capture) && <TermChip capture={capture} />}
       <SlotTimesChip capture={capture} />
@@ -29,10 +30,10 @@ export function CaptureOptionChips({ capture }) {
         onPress={() => navigation.navigate('CaptureTimeZone', { captureId: capture.id })}
       />
       <ReminderChip capture={capture} />
-    </View>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  chips: { marginHorizontal: -SCREEN_GUTTER },
 });

@@ -31,7 +31,7 @@ describe('Capture option chips', () => {
   it('write the chosen reminder to the .ics file', async () => {
     const services = await renderReview({ events: [buildEvent()] });
 
-    await pressButton('Reminder, None');
+    await pressButton('Reminder, No reminder');
     await pressControl('radio', '10 min before');
     await pressButton('Export .ics');
 

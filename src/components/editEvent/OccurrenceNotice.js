@@ -21,7 +21,7 @@ export function OccurrenceNotice({ form, date }) {
     showToast({
       message: t('editEvent.occurrence.skipped', { date: formatWeekdayDate(date) }),
       action: {
-        label: t('editEvent.occurrence.undo'),
+        label: t('common.undo'),
         onPress: () => updateCapture((capture) => restoreSkippedDate(capture, draftId, date)),
       },
     });

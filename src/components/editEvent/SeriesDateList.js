@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../context/LocaleContext';
 import { useServices } from '../../context/ServicesContext';
 import { listSeriesDates } from '../../domain/drafts/editing';
 import { setFormDateSkipped } from '../../domain/drafts/form';
 import { spacing } from '../../theme/metrics';
-import { CardItem } from '../ui/CardItem';
+import { CardList } from '../ui/CardList';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -59,18 +59,15 @@ export function SeriesDateList({ capture, form }) {
   }
 
   return (
-    <FlatList
+    <CardList
       nestedScrollEnabled
-      data={seriesDates}
+      items={seriesDates}
       keyExtractor={({ date }) => date}
       initialNumToRender={INITIAL_ROW_COUNT}
       alwaysBounceVertical={false}
       style={styles.list}
-      renderItem={({ item, index }) => (
-        <CardItem isFirst={index === 0} isLast={index === seriesDates.length - 1}>
-          <SeriesDateRow {...item} onToggle={() => toggleDate(item)} />
-        </CardItem>
-      )}
+      contentContainerStyle={null}
+      renderRow={(item) => <SeriesDateRow {...item} onToggle={() => toggleDate(item)} />}
     />
   );
 }

@@ -1,22 +1,17 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import { useTranslation } from 'react-i18next';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useFormatError } from '../../hooks/useErrorReporting';
 import { StatusIllustration } from '../illustrations/StatusIllustration';
-import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
 
 export function ExtractionFailure({ error }) {
   const { t } = useTranslation();
-  const formatError = useFormatError();
-  const message = formatError(error);
-  useAnnouncement(message);
 
   return (
-    <EmptyState
+    <ErrorState
       illustration={<StatusIllustration icon={FileX} tone="error" />}
       title={t('extracting.failedTitle')}
-      message={message}
+      error={error}
     />
   );
 }

@@ -16,6 +16,7 @@ import { Text } from '../ui/Text';
 
 const MAX_PREVIEW_SIZE = 270;
 const WINDOW_HEIGHT_FRACTION = 0.32;
+const MAX_TEXT_LINE_COUNT = 12;
 const SCAN_LINE_HEIGHT = 3;
 const GRADIENT_HEIGHT = 80;
 const SCAN_DURATION_MS = 2_000;
@@ -61,7 +62,13 @@ function SourceContent({ capture, size }) {
   }
   if (capture.sourceText) {
     return (
-      <Text variant="secondary" color="secondaryText" numberOfLines={12} style={styles.text}>
+      <Text
+        variant="secondary"
+        color="secondaryText"
+        numberOfLines={MAX_TEXT_LINE_COUNT}
+        allowFontScaling={false}
+        style={styles.text}
+      >
         {capture.sourceText}
       </Text>
     );
@@ -72,8 +79,8 @@ function SourceContent({ capture, size }) {
 /** The capture's source under a moving scan line. */
 export function ScanAnimation({ capture }) {
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
-  const size = Math.min(MAX_PREVIEW_SIZE, height * WINDOW_HEIGHT_FRACTION);
+  const { height, fontScale } = useWindowDimensions();
+  const size = Math.min(MAX_PREVIEW_SIZE, (height / fontScale) * WINDOW_HEIGHT_FRACTION);
 
   return (
     <View aria-hidden style={[{ backgroundColor: colors.card }, styles.frame]}>

@@ -25,7 +25,7 @@ function DrawnScreen({ title, children }) {
   );
 }
 
-export function InboxIllustration({ sourceApp }) {
+export function InboxScreenIllustration({ sourceApp }) {
   const { t } = useTranslation();
 
   return (
@@ -42,7 +42,7 @@ export function InboxIllustration({ sourceApp }) {
   );
 }
 
-export function ReviewIllustration() {
+export function ReviewScreenIllustration() {
   const { t } = useTranslation();
 
   return (
@@ -52,7 +52,7 @@ export function ReviewIllustration() {
           <IllustrationRow key={tone} leading={<IconTile icon={Check} tone={tone} />} />
         ))}
       </Card>
-      <TapHighlight icon={CalendarPlus} label={t('guide.addToCalendar')} />
+      <TapHighlight icon={CalendarPlus} label={t('calendar.actions.none')} />
     </DrawnScreen>
   );
 }

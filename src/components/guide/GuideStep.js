@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import { ScreenContent } from '../ui/ScreenContent';
 import { Text } from '../ui/Text';
-import { InboxIllustration, ReviewIllustration } from './AppScreenIllustrations';
+import { InboxScreenIllustration, ReviewScreenIllustration } from './AppScreenIllustrations';
 import { PhoneFrame } from './PhoneFrame';
 import { ShareSheetIllustration } from './ShareSheetIllustration';
 import { SourceAppIllustration } from './SourceAppIllustration';
@@ -12,8 +12,8 @@ import { SourceAppIllustration } from './SourceAppIllustration';
 const ILLUSTRATION_BY_STEP = {
   share: SourceAppIllustration,
   choose: ShareSheetIllustration,
-  import: InboxIllustration,
-  save: ReviewIllustration,
+  import: InboxScreenIllustration,
+  save: ReviewScreenIllustration,
 };
 
 export const GUIDE_STEPS = Object.keys(ILLUSTRATION_BY_STEP);

@@ -15,8 +15,8 @@ const RESERVED_HEIGHT = 460;
 /** The top of a phone on a tinted panel, with `children` as its screen. */
 export function PhoneFrame({ children }) {
   const { colors, tones } = useTheme();
-  const { height } = useWindowDimensions();
-  const fittingScale = (height - RESERVED_HEIGHT) / PANEL_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const fittingScale = (height - RESERVED_HEIGHT * fontScale) / PANEL_HEIGHT;
   const scale = Math.min(Math.max(fittingScale, MIN_SCALE), MAX_SCALE);
   const panelStyle = { height: PANEL_HEIGHT * scale, backgroundColor: tones.accent.background };
   const phoneStyle = {

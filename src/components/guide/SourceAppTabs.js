@@ -3,10 +3,10 @@ import Globe from 'lucide-react-native/icons/globe';
 import Image from 'lucide-react-native/icons/image';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { SCREEN_GUTTER } from '../../theme/metrics';
 import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
 
 const ICON_BY_SOURCE_APP = { photos: Image, files: Folder, mail: Mail, browser: Globe };
 
@@ -14,13 +14,7 @@ export function SourceAppTabs({ value, onChange }) {
   const { t } = useTranslation();
 
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.tabs}
-    >
+    <ChipRow role="tablist">
       {Object.entries(ICON_BY_SOURCE_APP).map(([sourceApp, icon]) => (
         <Chip
           key={sourceApp}
@@ -33,12 +27,10 @@ export function SourceAppTabs({ value, onChange }) {
           onPress={() => onChange(sourceApp)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 0 },
-  tabs: { flexGrow: 1, gap: 6, paddingHorizontal: SCREEN_GUTTER },
   tab: { flexGrow: 1 },
 });

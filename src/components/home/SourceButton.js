@@ -41,11 +41,15 @@ export function SourceButton({
       <Touchable
         label={`${title}, ${subtitle}`}
         aria-busy={isBusy}
-        style={[{ backgroundColor: isPrimary ? colors.accent : colors.card }, styles.button]}
+        style={[
+          { backgroundColor: isPrimary ? colors.accent : colors.card },
+          styles.button,
+          isLargeText && styles.row,
+        ]}
         onPress={onPress}
       >
         <SourceIcon icon={icon} tone={tone} isPrimary={isPrimary} isBusy={isBusy} />
-        <View>
+        <View style={styles.labels}>
           <Text weight="semibold" color={isPrimary ? 'onAccent' : 'text'}>
             {title}
           </Text>
@@ -63,6 +67,8 @@ const styles = StyleSheet.create({
   halfWidth: { flexGrow: 1, flexBasis: '40%' },
   fullWidth: { width: '100%' },
   button: { flexGrow: 1, gap: spacing.md, padding: 14, borderRadius: radii.card },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  labels: { flexShrink: 1 },
   icon: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center' },
   primaryIcon: { borderRadius: radii.tile, backgroundColor: 'rgba(255, 255, 255, 0.2)' },
   corner: { position: 'absolute', top: 10, right: spacing.xs },

@@ -10,8 +10,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, spacing } from '../../theme/metrics';
 import { textStyles } from '../../theme/typography';
 import { Icon } from '../ui/Icon';
+import { IconText } from '../ui/IconText';
 import { Text } from '../ui/Text';
-import { DraftDetail } from './DraftDetail';
 
 const DOT_SIZE = 8;
 const DELIVERY_STYLES = {
@@ -35,7 +35,7 @@ export function DraftSummary({ description, dotColor }) {
           {title}
         </Text>
         {description.hasOnlyCaptureWarning && (
-          <Icon icon={TriangleAlert} size="xs" color="warning" />
+          <Icon isInline icon={TriangleAlert} size="xs" color="warning" />
         )}
       </View>
       <View style={styles.timeAndLocation}>
@@ -43,7 +43,7 @@ export function DraftSummary({ description, dotColor }) {
           <Text variant="secondary" color="secondaryText" style={styles.shrinking}>
             {time}
           </Text>
-          {repeat && <Icon icon={Repeat} size="xs" color="secondaryText" />}
+          {repeat && <Icon isInline icon={Repeat} size="xs" color="secondaryText" />}
         </View>
         {description.hasWeekNumbers && (
           <Text variant="secondary" color="secondaryText">
@@ -51,21 +51,21 @@ export function DraftSummary({ description, dotColor }) {
           </Text>
         )}
         {Boolean(location) && (
-          <DraftDetail icon={MapPin} numberOfLines={1}>
+          <IconText icon={MapPin} numberOfLines={1}>
             {location}
-          </DraftDetail>
+          </IconText>
         )}
       </View>
-      {deviceTime && <DraftDetail icon={Smartphone}>{deviceTime}</DraftDetail>}
+      {deviceTime && <IconText icon={Smartphone}>{deviceTime}</IconText>}
       {warnings.map((warning) => (
-        <DraftDetail key={warning} icon={TriangleAlert} color="warning" weight="medium">
+        <IconText key={warning} icon={TriangleAlert} color="warning" weight="medium">
           {warning}
-        </DraftDetail>
+        </IconText>
       ))}
       {delivery && (
-        <DraftDetail weight="medium" {...DELIVERY_STYLES[delivery.status]}>
+        <IconText weight="medium" {...DELIVERY_STYLES[delivery.status]}>
           {delivery.label}
-        </DraftDetail>
+        </IconText>
       )}
     </View>
   );

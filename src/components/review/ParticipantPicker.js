@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useSettings } from '../../context/SettingsContext';
 import { isInDeviceCalendar } from '../../domain/drafts/updates';
@@ -8,10 +8,9 @@ import { findParticipantName, searchParticipantNames } from '../../domain/partic
 import { useExtractAgain } from '../../hooks/useExtractAgain';
 import { spacing } from '../../theme/metrics';
 import { Button } from '../ui/Button';
-import { CardItem } from '../ui/CardItem';
+import { CardList } from '../ui/CardList';
 import { OptionRow } from '../ui/OptionRow';
 import { Screen } from '../ui/Screen';
-import { screenListProps } from '../ui/ScreenContent';
 import { SearchField } from '../ui/SearchField';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
@@ -66,24 +65,20 @@ export function ParticipantPicker({ capture, title, listHeader, listFooter }) {
 
   return (
     <Screen title={title} footer={confirmButton} hasFooterDivider>
-      <FlatList
-        {...screenListProps}
-        data={names}
-        extraData={selectedName}
+      <CardList
+        items={names}
         keyExtractor={(name) => name}
         ListHeaderComponent={header}
         ListEmptyComponent={noMatchesMessage}
         ListFooterComponent={listFooter}
         ListFooterComponentStyle={styles.footer}
-        renderItem={({ item: name, index }) => (
-          <CardItem isFirst={index === 0} isLast={index === names.length - 1}>
-            <OptionRow
-              label={name}
-              description={name === initialName ? initialNameDescription : null}
-              isSelected={name === selectedName}
-              onSelect={() => setSelectedName(name)}
-            />
-          </CardItem>
+        renderRow={(name) => (
+          <OptionRow
+            label={name}
+            description={name === initialName ? initialNameDescription : null}
+            isSelected={name === selectedName}
+            onSelect={() => setSelectedName(name)}
+          />
         )}
       />
     </Screen>

@@ -18,6 +18,7 @@ export function SelectAllButton({ capture }) {
 
   return (
     <TextButton
+      isInHeader
       label={areAllSelected ? t('review.selectNone') : t('review.selectAll')}
       onPress={toggleSelection}
     />

@@ -21,17 +21,8 @@ export function SourceActions({ capture }) {
 
   return (
     <View style={styles.actions}>
-      <TextButton
-        variant="secondary"
-        label={t('review.source.extractAgain')}
-        onPress={() => extractAgain()}
-      />
-      <TextButton
-        variant="secondary"
-        color="error"
-        label={t('review.source.delete')}
-        onPress={deleteAndGoBack}
-      />
+      <TextButton label={t('review.source.extractAgain')} onPress={() => extractAgain()} />
+      <TextButton color="error" label={t('review.source.delete')} onPress={deleteAndGoBack} />
     </View>
   );
 }

@@ -2,16 +2,13 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { isParticipantRequired } from '../../domain/blockers';
 import { countDraftsToCheck } from '../../domain/drafts/warnings';
 import { useCaptureTitle } from '../../hooks/useCaptureTitle';
-import { spacing } from '../../theme/metrics';
-import { SourceThumbnail } from '../sources/SourceThumbnail';
+import { CaptureSummary } from '../captures/CaptureSummary';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { SourceActions } from './SourceActions';
 import { SourceImagePreview } from './SourceImagePreview';
@@ -47,19 +44,15 @@ export function SourceCard({ capture }) {
       <Touchable
         label={t('review.source.label', { title, totals })}
         aria-expanded={isExpanded}
-        style={styles.summary}
         onPress={() => setIsExpanded(!isExpanded)}
       >
-        <SourceThumbnail kind={sourceKind} fileName={sourceUri} />
-        <View style={styles.labels}>
-          <Text weight="semibold" numberOfLines={isExpanded ? EXPANDED_TITLE_LINE_COUNT : 1}>
-            {title}
-          </Text>
-          <Text variant="secondary" color="secondaryText">
-            {totals}
-          </Text>
-        </View>
-        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="secondaryText" />
+        <CaptureSummary
+          capture={capture}
+          subtitle={totals}
+          titleLineCount={isExpanded ? EXPANDED_TITLE_LINE_COUNT : 1}
+        >
+          <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="secondaryText" />
+        </CaptureSummary>
       </Touchable>
       {isExpanded && sourceKind === 'image' && <SourceImagePreview fileName={sourceUri} />}
       {isExpanded && sourceKind === 'pdf' && <SourcePdfRow capture={capture} />}
@@ -69,8 +62,3 @@ export function SourceCard({ capture }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  labels: { flex: 1 },
-});

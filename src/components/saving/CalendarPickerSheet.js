@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCalendarSave } from '../../hooks/useCalendarSave';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { usePresentedSheet } from '../../hooks/usePresentedSheet';
 import { Sheet } from '../ui/Sheet';
 import { SheetContent } from '../ui/SheetContent';
@@ -23,6 +24,7 @@ export function CalendarPickerSheet({ capture, onClose }) {
   const { accessQuery, calendar, result } = save;
   const error = result.error ?? save.conflictsQuery.error;
   const isListLong = accessQuery.data?.calendars.length > MAX_CALENDAR_COUNT_ABOVE_NOTICES;
+  const areNoticesFirst = useIsCompactHeight() || isListLong;
 
   const notices = calendar && (
     <>
@@ -54,13 +56,13 @@ export function CalendarPickerSheet({ capture, onClose }) {
             savedCount={result.completedDraftIds.length}
           />
         )}
-        {isListLong && notices}
+        {areNoticesFirst && notices}
         <CalendarList
           accessQuery={accessQuery}
           selectedId={calendar?.id}
           onSelect={save.selectCalendar}
         />
-        {!isListLong && notices}
+        {!areNoticesFirst && notices}
       </SheetContent>
     </Sheet>
   );

@@ -7,6 +7,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { getTimePart } from '../../domain/dates';
 import { NoticeCard } from '../ui/NoticeCard';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { DuplicateList } from './DuplicateList';
 
 const NOTICE_STYLES = {
   duplicate: { icon: Copy, tone: 'warning' },
@@ -18,20 +19,21 @@ export function ConflictNotice({ kind, conflicts, calendarTitle, isAccepted, onC
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatTime, formatWeekdayDate } = useLocale();
-  const [{ draft, dates }] = conflicts;
+  const isDuplicate = kind === 'duplicate';
 
-  function formatDuplicateStart() {
+  function describeDuplicate({ draft, dates }) {
     const date = formatWeekdayDate(dates[0]);
-    return draft.allDay
+    const startLabel = draft.allDay
       ? date
       : t('calendar.conflicts.dateAndTime', { date, time: formatTime(getTimePart(draft.start)) });
+    return { id: draft.id, title: draft.title, startLabel };
   }
 
   function formatMessage() {
     const otherCount = conflicts.length - 1;
     const message = t(`calendar.conflicts.${kind}.${otherCount === 0 ? 'single' : 'several'}`, {
-      title: draft.title,
-      start: kind === 'duplicate' ? formatDuplicateStart() : null,
+      title: conflicts[0].draft.title,
+      start: isDuplicate ? describeDuplicate(conflicts[0]).startLabel : null,
       calendar: calendarTitle,
       count: otherCount,
     });
@@ -42,6 +44,9 @@ export function ConflictNotice({ kind, conflicts, calendarTitle, isAccepted, onC
   const title = t(`calendar.conflicts.${kind}.title`, { count: conflicts.length });
   return (
     <NoticeCard {...NOTICE_STYLES[kind]} title={title} message={formatMessage()}>
+      {isDuplicate && conflicts.length > 1 && (
+        <DuplicateList duplicates={conflicts.map(describeDuplicate)} />
+      )}
       <SegmentedControl
         label={title}
         options={[

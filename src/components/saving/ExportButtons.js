@@ -1,40 +1,20 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import Share from 'lucide-react-native/icons/share';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-import { spacing } from '../../theme/metrics';
-import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { useExportOptions } from './useExportOptions';
 
 // On a narrower screen, or with larger text, the labels need the whole width of their buttons.
 const MIN_WIDTH_WITH_ICONS = 360;
 
 /** Calls `onSelect` with the destination `ics` or `google`. */
 export function ExportButtons({ disabled, onSelect }) {
-  const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const hasIcons = width / fontScale >= MIN_WIDTH_WITH_ICONS;
-  const sharedProps = { variant: 'secondary', size: 'medium', disabled, style: styles.button };
+  const actions = useExportOptions().map(({ value, icon, label }) => ({
+    label,
+    icon: hasIcons && icon,
+    onPress: () => onSelect(value),
+  }));
 
-  return (
-    <View style={styles.row}>
-      <Button
-        {...sharedProps}
-        icon={hasIcons && Share}
-        label={t('calendar.actions.exportIcs')}
-        onPress={() => onSelect('ics')}
-      />
-      <Button
-        {...sharedProps}
-        icon={hasIcons && ExternalLink}
-        label={t('calendar.actions.google')}
-        onPress={() => onSelect('google')}
-      />
-    </View>
-  );
+  return <ButtonRow actions={actions} size="medium" disabled={disabled} />;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1, paddingHorizontal: spacing.xs },
-});

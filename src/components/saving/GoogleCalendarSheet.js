@@ -1,7 +1,6 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { compareByStart } from '../../domain/dates';
 import { listSelectedDrafts } from '../../domain/drafts/selection';
@@ -9,8 +8,8 @@ import { useFormatError } from '../../hooks/useErrorReporting';
 import { useEventExport } from '../../hooks/useEventExport';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
 import { usePresentedSheet } from '../../hooks/usePresentedSheet';
-import { spacing } from '../../theme/metrics';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { FieldError } from '../ui/FieldError';
 import { Sheet } from '../ui/Sheet';
 import { SheetContent } from '../ui/SheetContent';
@@ -42,6 +41,11 @@ export function GoogleCalendarSheet({ capture, onClose }) {
     openInGoogleCalendar(drafts[index]).then(advanceStep, setError),
   );
 
+  const closeAction = {
+    label: t(index === 0 ? 'common.cancel' : 'calendar.google.stop'),
+    onPress: () => closeSheet(),
+  };
+  const skipAction = { label: t('calendar.google.skip'), onPress: advanceStep };
   const footer = (
     <>
       <Button
@@ -49,22 +53,7 @@ export function GoogleCalendarSheet({ capture, onClose }) {
         label={t(index === 0 ? 'calendar.google.open' : 'calendar.google.next')}
         onPress={openCurrentEvent}
       />
-      <View style={styles.row}>
-        <Button
-          variant="secondary"
-          label={t(index === 0 ? 'common.cancel' : 'calendar.google.stop')}
-          style={styles.button}
-          onPress={() => closeSheet()}
-        />
-        {hasSteps && (
-          <Button
-            variant="secondary"
-            label={t('calendar.google.skip')}
-            style={styles.button}
-            onPress={advanceStep}
-          />
-        )}
-      </View>
+      <ButtonRow actions={hasSteps ? [closeAction, skipAction] : [closeAction]} />
     </>
   );
   const positionValues = { position: index + 1, total: drafts.length };
@@ -86,8 +75,3 @@ export function GoogleCalendarSheet({ capture, onClose }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});

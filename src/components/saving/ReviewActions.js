@@ -12,8 +12,10 @@ import { useBlockerDialog } from '../../hooks/useBlockerDialog';
 import { useRequestCalendarAccess } from '../../hooks/useCalendarAccess';
 import { useEventExport } from '../../hooks/useEventExport';
 import { useExclusiveAction } from '../../hooks/useExclusiveAction';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { Button } from '../ui/Button';
 import { CalendarPickerSheet } from './CalendarPickerSheet';
+import { CompactActionRow } from './CompactActionRow';
 import { ExportButtons } from './ExportButtons';
 import { GoogleCalendarSheet } from './GoogleCalendarSheet';
 
@@ -28,6 +30,7 @@ export function ReviewActions({ capture }) {
   const { shareIcsFile, openInGoogleCalendar } = useEventExport(capture);
   const explainBlocker = useBlockerDialog(capture.id);
   const requestCalendarAccess = useRequestCalendarAccess();
+  const isCompactHeight = useIsCompactHeight();
   const [openSheetName, setOpenSheetName] = useState(null);
 
   const drafts = listSelectedDrafts(capture);
@@ -60,16 +63,24 @@ export function ReviewActions({ capture }) {
     }
   }
 
+  const saveAction = {
+    icon: CalendarPlus,
+    variant: isSelectionSaved ? 'tinted' : 'primary',
+    label: t(`calendar.actions.${isSelectionSaved ? 'again' : summary.kind}`, summary),
+    disabled: drafts.length === 0,
+    onPress: () => sendSelection('calendar'),
+  };
+
   return (
     <>
-      <Button
-        icon={CalendarPlus}
-        variant={isSelectionSaved ? 'tinted' : 'primary'}
-        label={t(`calendar.actions.${isSelectionSaved ? 'again' : summary.kind}`, summary)}
-        disabled={drafts.length === 0}
-        onPress={() => sendSelection('calendar')}
-      />
-      <ExportButtons disabled={drafts.length === 0} onSelect={sendSelection} />
+      {isCompactHeight ? (
+        <CompactActionRow saveAction={saveAction} onExport={sendSelection} />
+      ) : (
+        <>
+          <Button {...saveAction} />
+          <ExportButtons disabled={saveAction.disabled} onSelect={sendSelection} />
+        </>
+      )}
       {openSheetName === 'calendar' && (
         <CalendarPickerSheet capture={capture} onClose={handleSheetClose} />
       )}

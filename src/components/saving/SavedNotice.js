@@ -1,6 +1,6 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useShowDialog } from '../../context/DialogContext';
 import { useShowToast } from '../../context/ToastContext';
@@ -31,7 +31,7 @@ export function SavedNotice({ capture }) {
     const isConfirmed = await showDialog({
       title: t('calendar.saved.confirmTitle', { count }),
       message: t('calendar.saved.confirmMessage'),
-      actions: [{ value: true, label: t('calendar.saved.confirm'), variant: 'destructive' }],
+      actions: [{ value: true, label: t('common.remove'), variant: 'destructive' }],
     });
     if (isConfirmed) {
       removal.mutate(count);
@@ -48,19 +48,17 @@ export function SavedNotice({ capture }) {
       title={t('calendar.saved.title', { count })}
       message={outdatedCount > 0 && t('calendar.saved.outdated', { count: outdatedCount })}
     >
-      <View style={styles.action}>
-        <TextButton
-          variant="secondary"
-          label={t(removal.isPending ? 'calendar.saved.removing' : 'calendar.saved.remove')}
-          disabled={removal.isPending}
-          onPress={confirmRemoval}
-        />
-      </View>
+      <TextButton
+        style={styles.action}
+        label={t(removal.isPending ? 'calendar.saved.removing' : 'calendar.saved.remove')}
+        disabled={removal.isPending}
+        onPress={confirmRemoval}
+      />
     </NoticeCard>
   );
 }
 
 const styles = StyleSheet.create({
   // The button's touch target overlaps the card's padding.
-  action: { alignItems: 'flex-start', margin: -spacing.md },
+  action: { alignSelf: 'flex-start', margin: -spacing.md },
 });

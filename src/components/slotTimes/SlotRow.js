@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useShowDialog } from '../../context/DialogContext';
 import { getSlotKind } from '../../domain/schedule/slots';
@@ -68,14 +68,12 @@ export function SlotRow({ slot, errorCode, clearAction, onStartChange, onChange,
         />
       )}
       {status === 'unknown' ? (
-        <View style={styles.notWorkingButton}>
-          <TextButton
-            variant="secondary"
-            label={notWorkingLabel}
-            aria-label={t('common.labelledValue', { label: name, value: notWorkingLabel })}
-            onPress={() => onChange(null)}
-          />
-        </View>
+        <TextButton
+          style={styles.notWorkingButton}
+          label={notWorkingLabel}
+          aria-label={t('common.labelledValue', { label: name, value: notWorkingLabel })}
+          onPress={() => onChange(null)}
+        />
       ) : (
         <RowButton
           icon={Ellipsis}

@@ -1,18 +1,17 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useLocale } from '../../context/LocaleContext';
 import { listTimeZoneOptions, searchTimeZoneOptions } from '../../domain/timeZoneOptions';
 import { NAMES_BY_TIME_ZONE, SUGGESTED_ZONES_BY_LANGUAGE } from '../../locales/timeZoneNames';
-import { SCREEN_GUTTER, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { FormHint } from '../form/FormHint';
 import { StatusIllustration } from '../illustrations/StatusIllustration';
-import { CardItem } from '../ui/CardItem';
+import { CardList } from '../ui/CardList';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
-import { screenListProps } from '../ui/ScreenContent';
 import { SearchField } from '../ui/SearchField';
 import { TimeZoneRow } from './TimeZoneRow';
 
@@ -44,27 +43,24 @@ export function TimeZonePicker({ selectedZone, hint, onSelect }) {
       <SearchField
         label={t('editEvent.timeZone.search')}
         value={query}
-        style={styles.search}
+        isAboveList
         onChange={setQuery}
       />
-      <FlatList
-        {...screenListProps}
+      <CardList
         role="radiogroup"
-        data={options}
+        items={options}
         keyExtractor={({ timeZone }) => timeZone}
         ListHeaderComponent={hint && query === '' ? <FormHint>{hint}</FormHint> : null}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={emptyState}
-        renderItem={({ item, index }) => (
-          <CardItem isFirst={index === 0} isLast={index === options.length - 1}>
-            <TimeZoneRow
-              option={item}
-              query={query}
-              epochMs={epochMs}
-              isSelected={item.timeZone === selectedZone}
-              onSelect={() => onSelect(item.timeZone)}
-            />
-          </CardItem>
+        renderRow={(option) => (
+          <TimeZoneRow
+            option={option}
+            query={query}
+            epochMs={epochMs}
+            isSelected={option.timeZone === selectedZone}
+            onSelect={() => onSelect(option.timeZone)}
+          />
         )}
       />
     </Screen>
@@ -72,6 +68,5 @@ export function TimeZonePicker({ selectedZone, hint, onSelect }) {
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: SCREEN_GUTTER, marginTop: spacing.xs, marginBottom: spacing.sm },
   header: { paddingBottom: spacing.md },
 });

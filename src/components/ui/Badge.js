@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
-import { COMPACT_MAX_FONT_SCALE, radii, spacing } from '../../theme/metrics';
+import { radii, spacing } from '../../theme/metrics';
 import { Text } from './Text';
 
 export function Badge({ label, tone }) {
@@ -9,11 +9,7 @@ export function Badge({ label, tone }) {
 
   return (
     <View style={[{ backgroundColor: background }, styles.badge]}>
-      <Text
-        variant="badge"
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        style={{ color: foreground }}
-      >
+      <Text variant="badge" style={{ color: foreground }}>
         {label}
       </Text>
     </View>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, spacing } from '../../theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -9,24 +10,27 @@ import { TextButton } from './TextButton';
 /** `tone` is accent, warning, success or error. `action` is an optional `{ label, onPress }`. */
 export function Banner({ icon, message, tone = 'warning', action, style }) {
   const { tones } = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
     <View style={[{ backgroundColor: tones[tone].background }, styles.banner, style]}>
-      <Icon icon={icon} color={tone} />
-      <Text variant="secondary" weight="medium" color={tone} style={styles.message}>
-        {message}
-      </Text>
-      {action && <TextButton variant="secondary" color={tone} {...action} />}
+      <View style={styles.row}>
+        <Icon icon={icon} color={tone} />
+        <Text variant="secondary" weight="medium" color={tone} style={styles.message}>
+          {message}
+        </Text>
+        {action && !isLargeText && <TextButton color={tone} {...action} />}
+      </View>
+      {action && isLargeText && (
+        <TextButton color={tone} style={styles.stackedAction} {...action} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.md,
-    borderRadius: radii.card,
-  },
+  banner: { borderRadius: radii.card },
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.md },
   message: { flex: 1, padding: spacing.md },
+  stackedAction: { alignSelf: 'flex-end', marginTop: -spacing.md, marginBottom: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { radii, spacing } from '../../theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -30,6 +31,7 @@ export function Button({
   onPress,
 }) {
   const theme = useTheme();
+  const isLargeText = useIsLargeText();
   const { backgroundColor, color } = getVariantColors(theme, variant);
 
   return (
@@ -41,7 +43,7 @@ export function Button({
       onPress={onPress}
     >
       {isLoading && <ActivityIndicator color={theme.colors[color]} />}
-      {icon && !isLoading && <Icon icon={icon} color={color} />}
+      {icon && !isLoading && !isLargeText && <Icon icon={icon} color={color} />}
       <Text
         variant={size === 'large' ? 'body' : 'secondary'}
         weight="semibold"

@@ -14,14 +14,8 @@ export function Chip({ icon, label, accessibilityLabel = label, tone, style, ...
   return (
     <Touchable label={accessibilityLabel} style={[styles.target, style]} {...props}>
       <View style={[{ backgroundColor }, styles.chip]}>
-        {icon && <Icon icon={icon} size="sm" color={tone ?? 'accent'} />}
-        <Text
-          variant="secondary"
-          weight="medium"
-          color={tone}
-          numberOfLines={1}
-          style={styles.label}
-        >
+        <Icon isInline icon={icon} size="sm" color={tone ?? 'accent'} />
+        <Text variant="secondary" weight="medium" color={tone}>
           {label}
         </Text>
       </View>
@@ -30,7 +24,7 @@ export function Chip({ icon, label, accessibilityLabel = label, tone, style, ...
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', paddingVertical: spacing.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -40,5 +34,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
   },
-  label: { flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../context/LocaleContext';
 import { useTheme } from '../../context/ThemeContext';
-import { radii } from '../../theme/metrics';
+import { radii, spacing } from '../../theme/metrics';
 import { Text } from './Text';
 import { ThemedDateTimePicker } from './ThemedDateTimePicker';
 import { Touchable } from './Touchable';
@@ -66,7 +66,7 @@ export function DateTimeField({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', paddingVertical: spacing.xs },
   pill: { paddingHorizontal: 10, paddingVertical: 5, borderRadius: radii.tile },
   value: { fontSize: 15 },
   time: { fontVariant: ['tabular-nums'] },

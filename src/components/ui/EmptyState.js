@@ -1,19 +1,33 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme/metrics';
 import { Text } from './Text';
 
+const MAX_MESSAGE_WIDTH = 290;
+
 /** An illustration, a title and a message, centred in the free space. `children` are actions. */
 export function EmptyState({ illustration, title, message, children }) {
+  const { fontScale } = useWindowDimensions();
+  // With large text, the illustration would push the actions out of view.
+  const hasIllustration = !useIsLargeText();
+
   return (
     <View style={styles.container}>
-      <View aria-hidden style={styles.illustration}>
-        {illustration}
-      </View>
+      {hasIllustration && (
+        <View aria-hidden style={styles.illustration}>
+          {illustration}
+        </View>
+      )}
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
-      <Text variant="secondary" color="secondaryText" align="center" style={styles.message}>
+      <Text
+        variant="secondary"
+        color="secondaryText"
+        align="center"
+        style={{ maxWidth: MAX_MESSAGE_WIDTH * fontScale }}
+      >
         {message}
       </Text>
       {children}
@@ -31,5 +45,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   illustration: { marginBottom: spacing.md },
-  message: { maxWidth: 290 },
 });

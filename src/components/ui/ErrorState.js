@@ -7,8 +7,10 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { IconTile } from './IconTile';
 
+const DEFAULT_ILLUSTRATION = <IconTile icon={TriangleAlert} tone="error" size="large" />;
+
 /** `action` is an optional `{ label, onPress }`. */
-export function ErrorState({ error, action }) {
+export function ErrorState({ error, illustration = DEFAULT_ILLUSTRATION, title, action }) {
   const { t } = useTranslation();
   const formatError = useFormatError();
   const message = formatError(error);
@@ -16,8 +18,8 @@ export function ErrorState({ error, action }) {
 
   return (
     <EmptyState
-      illustration={<IconTile icon={TriangleAlert} tone="error" size="large" />}
-      title={t('common.errorTitle')}
+      illustration={illustration}
+      title={title ?? t('common.errorTitle')}
       message={message}
     >
       {action && <Button variant="plain" {...action} />}

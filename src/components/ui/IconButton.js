@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export function IconButton({ icon, color, size = 'lg', children, ...props }) {
+export function IconButton({ icon, color, size = 'lg', style, children, ...props }) {
   return (
-    <Touchable style={styles.button} {...props}>
+    <Touchable style={[styles.button, style]} {...props}>
       <Icon icon={icon} size={size} color={color} />
       {children}
     </Touchable>

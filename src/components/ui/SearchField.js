@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
-import { radii, spacing } from '../../theme/metrics';
+import { radii, SCREEN_GUTTER, spacing } from '../../theme/metrics';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextInput } from './TextInput';
 
-export function SearchField({ label, value, onChange, autoFocus = false, style }) {
+export function SearchField({ label, value, onChange, autoFocus = false, isAboveList = false }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
   return (
-    <View style={[{ backgroundColor: colors.card }, styles.field, style]}>
+    <View style={[{ backgroundColor: colors.card }, styles.field, isAboveList && styles.aboveList]}>
       <Icon icon={Search} color="secondaryText" />
       <TextInput
         label={label}
@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     borderRadius: radii.card,
   },
+  aboveList: { marginHorizontal: SCREEN_GUTTER, marginTop: spacing.xs, marginBottom: spacing.sm },
   input: { flex: 1 },
 });

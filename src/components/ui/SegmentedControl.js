@@ -2,14 +2,23 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
-import { COMPACT_MAX_FONT_SCALE, radii, spacing } from '../../theme/metrics';
+import { radii, spacing } from '../../theme/metrics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const SEGMENT_INSET = 3;
+// Three one-word segments fit a 320-point screen up to this scale.
+const MAX_FONT_SCALE = 1.6;
 
 /** `options` is a list of `{ value, label }`. */
-export function SegmentedControl({ label, options, value, onChange, style }) {
+export function SegmentedControl({
+  label,
+  options,
+  value,
+  onChange,
+  maxFontScale = MAX_FONT_SCALE,
+  style,
+}) {
   const { haptics } = useServices();
   const { colors } = useTheme();
 
@@ -41,7 +50,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
                 weight="semibold"
                 color={isSelected ? 'text' : 'secondaryText'}
                 align="center"
-                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                maxFontSizeMultiplier={maxFontScale}
               >
                 {option.label}
               </Text>
@@ -55,9 +64,9 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.card },
-  target: { flex: 1, padding: SEGMENT_INSET },
+  target: { flex: 1, flexDirection: 'row', padding: SEGMENT_INSET },
   segment: {
-    flexGrow: 1,
+    flex: 1,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.card - SEGMENT_INSET,

@@ -3,12 +3,16 @@ import { Text as NativeText } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { fontFamilies, textStyles } from '../../theme/typography';
 
+// Display text is large already, and a higher scale would break its words across lines.
+const MAX_DISPLAY_FONT_SCALE = 1.5;
+
 /** `variant` is a key of `textStyles`, `weight` of `fontFamilies`, and `color` of theme colours. */
 export function Text({ variant = 'body', weight, color = 'text', align, style, ...props }) {
   const { colors } = useTheme();
 
   return (
     <NativeText
+      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : undefined}
       style={[
         { color: colors[color], textAlign: align },
         textStyles[variant],

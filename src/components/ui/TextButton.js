@@ -4,16 +4,17 @@ import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme/metrics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A compact action beside other content: in a header, a banner or a toast. */
-export function TextButton({ label, variant = 'body', color = 'accent', ...props }) {
+const HEADER_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE };
+
+/** A compact action beside other content: in a banner, a card, a toast or the header. */
+export function TextButton({ label, color = 'accent', isInHeader = false, style, ...props }) {
   return (
-    <Touchable label={label} style={styles.button} {...props}>
+    <Touchable label={label} style={[styles.button, style]} {...props}>
       <Text
-        variant={variant}
-        weight={variant === 'body' ? 'semibold' : 'bold'}
+        variant={isInHeader ? 'body' : 'secondary'}
+        weight={isInHeader ? 'semibold' : 'bold'}
         color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        {...(isInHeader && HEADER_TEXT_PROPS)}
       >
         {label}
       </Text>

@@ -44,12 +44,7 @@ export function Toast({ message, isError = false, action, bottomOffset, onDismis
             {message}
           </Text>
           {action && (
-            <TextButton
-              label={action.label}
-              variant="secondary"
-              color="toastAction"
-              onPress={handleActionPress}
-            />
+            <TextButton label={action.label} color="toastAction" onPress={handleActionPress} />
           )}
         </Animated.View>
       </KeyboardStickyView>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
-import { OptionChip } from '../captureOptions/OptionChip';
+import { OptionChip } from './OptionChip';
 
 /** Shows whose row of a roster was read, and changes it. Renders nothing for other captures. */
 export function ParticipantChip({ capture }) {
