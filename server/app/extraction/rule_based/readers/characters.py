@@ -47,13 +47,15 @@ _TRANSLATION_TABLE: dict[int, str | int | None] = {
     },
 }
 
+# Recognition reads the single stroke of 一 as a dash.
+_MISREAD_MONDAY = "星期—"
 _FULL_WIDTH_NUMBER_SEPARATOR = re.compile(r"(?<=\d)[：．／－](?=\d)")
 
 
 def normalize_characters(text: str) -> str:
     """Unify line endings, spaces and character variants. Punctuation in titles is preserved."""
     translated_text = text.replace("\r\n", "\n").translate(_TRANSLATION_TABLE)
-    composed_text = unicodedata.normalize("NFC", translated_text)
+    composed_text = unicodedata.normalize("NFC", translated_text).replace(_MISREAD_MONDAY, "星期一")
     return _FULL_WIDTH_NUMBER_SEPARATOR.sub(
         lambda match: unicodedata.normalize("NFKC", match[0]), composed_text
     )

@@ -22,3 +22,7 @@ def test_character_variants_are_unified(text, expected_text):
 @pytest.mark.parametrize("text", ["体育（篮球）：决赛，加油！", "x² ½ Ⅳ – “quoted”", "a\tb"])
 def test_characters_of_titles_are_preserved(text):
     assert normalize_characters(text) == text
+
+
+def test_dash_after_the_chinese_word_for_week_is_monday():
+    assert normalize_characters("星期—[1-2节]") == "星期一[1-2节]"

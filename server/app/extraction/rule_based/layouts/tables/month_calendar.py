@@ -5,6 +5,7 @@ from itertools import groupby, pairwise
 
 from app.extraction.raw_schedule import CalendarDate, RawSchedule
 from app.extraction.rule_based.layouts.table_context import TableContext
+from app.extraction.rule_based.layouts.tables.shared.cell_groups import group_event_cells
 from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.shared.day_labels import (
     apply_caption,
@@ -36,7 +37,7 @@ from app.extraction.rule_based.tokens.rule import compile_pattern
 _MIN_DAY_COUNT = 10
 _LEADING_DAY_PATTERN = compile_pattern(rf"""
     (?:{MONTH_NAME}\.?[ ])? (?=(?P<number>\d\d?)){DAY}
-    (?:[日号]|[ ]{MONTH_NAME}(?=\n|$))? (?![-/]\d)
+    (?:[日号]|[ -]{MONTH_NAME}(?=\n|$))? (?![-/]\d)
 """)
 
 
@@ -45,6 +46,7 @@ class _CalendarDay:
     number: int
     weekday: int
     cells: list[MatrixCell]
+    label_cell: MatrixCell
 
 
 def parse_month_calendar(matrix: Matrix, context: TableContext) -> RawSchedule | None:
@@ -102,7 +104,7 @@ def _read_day(cell: MatrixCell, weekday: int) -> _CalendarDay | None:
     if match is None:
         return None
     content_cell = replace(cell, text=cell.text[match.end() :].strip())
-    return _CalendarDay(int(match["number"]), weekday, [content_cell])
+    return _CalendarDay(int(match["number"]), weekday, [content_cell], replace(cell, text=match[0]))
 
 
 def _is_calendar(days: list[_CalendarDay]) -> bool:
@@ -111,15 +113,22 @@ def _is_calendar(days: list[_CalendarDay]) -> bool:
 
 
 def _build_schedule(days: list[_CalendarDay], context: TableContext) -> RawSchedule:
+    if dated_cell := next((day.label_cell for day in days if day.label_cell.timing.date), None):
+        context = replace(context, day_timing=dated_cell.timing)
     dates = assign_months([day.number for day in days], context)
     cells = [join_cells(day.cells) for day in days]
     has_shifts = has_majority(list_filled_cells(cells), is_shift_code)
     events = []
     for day, date, cell in zip(days, dates, cells, strict=True):
-        entries = read_shift_entries(cell) if has_shifts else read_entries(cell, TIME_TOKEN_TYPES)
+        entries = read_shift_entries(cell) if has_shifts else _read_day_entries(day)
         dated_entries = (_set_date(entry, replace(date, weekday=day.weekday)) for entry in entries)
         events += [entry.to_event() for entry in dated_entries]
     return RawSchedule(events=tuple(events), covered_dates=(dates[0], dates[-1]))
+
+
+def _read_day_entries(day: _CalendarDay) -> list[Entry]:
+    cells = map(join_cells, group_event_cells(list_filled_cells(day.cells)))
+    return [entry for cell in cells for entry in read_entries(cell, TIME_TOKEN_TYPES)]
 
 
 def _set_date(entry: Entry, date: CalendarDate) -> Entry:

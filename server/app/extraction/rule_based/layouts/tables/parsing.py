@@ -33,6 +33,7 @@ _MAX_AXIS_LENGTH = 400
 # A table with such a title is the programme of one occasion, although it names only weekdays.
 _ONE_OFF_TITLE_PATTERN = compile_pattern(r"""
     \b(?:keynote|banquet|(?:opening|closing)[ ](?:ceremon\w+|remarks|session))\b | [开闭]幕
+    | \b(?:check[ -]?in|registration|hacking)[ ](?:opens|begins|starts)\b
 """)
 
 

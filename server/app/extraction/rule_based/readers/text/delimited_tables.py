@@ -5,15 +5,21 @@ import re
 from dataclasses import dataclass
 from itertools import groupby, zip_longest
 
+from app.extraction.rule_based.layouts.tables.shared.fields import Field, classify_header
+from app.extraction.rule_based.layouts.tables.shared.matrix import has_majority
 from app.extraction.rule_based.readers.text.markup import is_rule
 from app.extraction.rule_based.readers.text.table_format import Rows
+from app.extraction.rule_based.tokens.rule import compile_pattern
+from app.extraction.rule_based.tokens.weekdays import WEEKDAY
 
 _PIPE = re.compile(r"(?<!\\)[|｜│┃║]")
+_PADDED_PIPE = re.compile(r"\t *\||\| *\t|^\|")
+_WEEKDAY = compile_pattern(WEEKDAY)
 _NUMBER = re.compile(r"\d+")
 _HEADER_AND_BODY_SECTION_COUNT = 2
 _MAX_QUOTED_ROW_LINE_COUNT = 40
-_MAX_HEADER_WORD_COUNT = 4
-_MAX_HEADER_BYTE_COUNT = 24
+_MAX_HEADER_WORD_COUNT = 2
+_MAX_HEADER_BYTE_COUNT = 18
 _MIN_HEADERLESS_COLUMN_COUNT = 3
 
 
@@ -25,14 +31,16 @@ class PipeFormat:
 
     def split_rows(self, lines: list[str]) -> Rows:
         content_lines = [line.strip() for line in lines if _PIPE.sub("", line).strip()]
-        has_left_border = all(_PIPE.match(line) or is_rule(line) for line in content_lines)
-        first_cell_index = 1 if has_left_border else 0
+        has_markdown_rule = any(line[0] == "|" and is_rule(line) for line in content_lines)
+        has_left_border = has_markdown_rule or all(
+            _PIPE.match(line) or is_rule(line) for line in content_lines
+        )
         sections = [
-            [_strip_cells(_PIPE.split(line)[first_cell_index:]) for line in section_lines]
+            [_split_at_pipes(line, has_left_border=has_left_border) for line in section_lines]
             for is_separator, section_lines in groupby(content_lines, key=is_rule)
             if not is_separator
         ]
-        if len(sections) > _HEADER_AND_BODY_SECTION_COUNT:
+        if len(sections) > _HEADER_AND_BODY_SECTION_COUNT and not has_markdown_rule:
             return [_join_wrapped_row(section) for section in sections]
         return [row for section in sections for row in section]
 
@@ -41,7 +49,7 @@ class TabFormat:
     """Cells copied from a spreadsheet or a web page."""
 
     def count_row_lines(self, lines: list[str], index: int) -> int:
-        return _count_record_lines(lines, index, "\t")
+        return 0 if _PADDED_PIPE.search(lines[index]) else _count_record_lines(lines, index, "\t")
 
     def split_rows(self, lines: list[str]) -> Rows:
         rows = _split_records(lines, "\t")
@@ -66,14 +74,24 @@ class PunctuationFormat:
         overflowing_row_count = sum(any(row[len(first_row) :]) for row in rows)
         if overflowing_row_count * 2 >= len(rows):
             return []
-        return rows if _is_header(first_row) or self._is_machine_written(lines, rows) else []
+        if _is_header(first_row):
+            return rows
+        has_columns = len(first_row) >= _MIN_HEADERLESS_COLUMN_COUNT or _is_column_name(
+            first_row[0]
+        )
+        return rows if has_columns and self._is_machine_written(lines) else []
 
-    def _is_machine_written(self, lines: list[str], rows: Rows) -> bool:
-        column_count = len(rows[0])
-        if not self.delimiter.isascii() or column_count < _MIN_HEADERLESS_COLUMN_COUNT:
-            return False
-        unspaced_count = lines[0].count(self.delimiter) - lines[0].count(f"{self.delimiter} ")
-        return unspaced_count >= column_count - 1
+    def _is_machine_written(self, lines: list[str]) -> bool:
+        """In prose a space follows the delimiter, except within a number such as "1,000"."""
+        unspaced_pattern = re.compile(rf"{self.delimiter}(?!\s|$|\d{{3}}\b)")
+        content_lines = [line for line in lines if line.strip(f" {self.delimiter}")]
+        return self.delimiter.isascii() and has_majority(content_lines, unspaced_pattern.search)
+
+
+def _split_at_pipes(line: str, *, has_left_border: bool) -> list[str]:
+    """Markdown lets any row omit the border."""
+    cells = _strip_cells(_PIPE.split(line))
+    return cells[1:] if has_left_border and not cells[0] else cells
 
 
 def _strip_cells(cells: list[str]) -> list[str]:
@@ -91,18 +109,20 @@ def _join_wrapped_row(line_rows: Rows) -> list[str]:
 
 
 def _is_header(row: list[str]) -> bool:
-    """Accept short words, or a name followed by dates of one form."""
+    """Accept the names of fields or weekdays, or a name followed by dates of one form."""
     later_cell_forms = {_NUMBER.sub("0", cell) for cell in row[1:]}
     if len(row) >= _MIN_HEADERLESS_COLUMN_COUNT and len(later_cell_forms) == 1:
         return True
+    return has_majority([cell for cell in row if cell], _is_column_name)
+
+
+def _is_column_name(text: str) -> bool:
     # The byte count admits fewer Chinese characters than Latin letters.
-    return all(
-        len(cell.encode(errors="replace")) <= _MAX_HEADER_BYTE_COUNT
-        and len(cell.split()) <= _MAX_HEADER_WORD_COUNT
-        and not any(character.isdigit() for character in cell)
-        and not cell.endswith(("!", "?", ":", "。", "！", "？", "："))
-        for cell in row
-    )
+    byte_count = len(text.encode(errors="replace"))
+    if byte_count > _MAX_HEADER_BYTE_COUNT or len(text.split()) > _MAX_HEADER_WORD_COUNT:
+        return False
+    is_field_name = classify_header(text) is not Field.UNKNOWN and not _NUMBER.search(text)
+    return is_field_name or _WEEKDAY.fullmatch(text) is not None
 
 
 def _has_quoted_cell(line: str, delimiter: str) -> bool:

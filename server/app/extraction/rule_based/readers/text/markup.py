@@ -26,22 +26,34 @@ _LINE_PREFIX = re.compile(
     """,
     re.VERBOSE,
 )
-_MARKUP_CHARACTER = re.compile(r"[\[`<*_~&\\]")
+_MARKUP_CHARACTER = re.compile(r"[\[`<*_~&\\{]|:[a-z]")
+_FORMATTING_TAG = "[abiup]|em|strong|span|font|small|su[pb]|div|[uo]l|h[1-6]|center|code|img|mark"
 _LINE_BREAK_TAG = re.compile(r"</?(?:br|li)\s?/?>", re.IGNORECASE)
 _COMMENT = re.compile(r"\Asep=.\n|<!--(?:(?!<!--).)*?-->", re.DOTALL)
 _HTML_ENTITY = re.compile(r"&#?\w{2,8};")
+
+_LINK_TARGET = r"\((?:[^()]|\([^()]{0,100}\)){0,500}\)"
+# Without its target, the text of such a link says nothing about the event.
+_RESOURCE_NAME = (
+    r"(?i:slides?|video|recording|notes|pdf|pptx?|code|link|map|课件|讲义|视频|回放|链接)"
+)
+_RESOURCE_LINK = rf"\[(?:{_RESOURCE_NAME}|\[{_RESOURCE_NAME}\])\]{_LINK_TARGET}"
+_RESOURCE_LINKS = rf"{_RESOURCE_LINK}(?:[ ,/|\\]{{1,4}}{_RESOURCE_LINK}){{0,9}}"
 
 # Each match is replaced by its `text` group. Bounded repetition keeps the cost linear.
 _INLINE_MARKUP_PATTERNS = tuple(
     re.compile(pattern)
     for pattern in (
         r"!\[[^\[\]]{0,300}\]\([^()]{0,500}\)(?P<text>)",
-        r"\[(?P<text>[^\[\]]{0,300})\]\((?:[^()]|\([^()]{0,100}\)){0,500}\)",
+        rf" ?(?:\({_RESOURCE_LINKS}\)|\[{_RESOURCE_LINKS}\]|{_RESOURCE_LINKS})(?P<text>)",
+        rf"\[(?P<text>[^\[\]]{{0,300}})\]{_LINK_TARGET}",
         r"\[(?P<text>[^\[\]]{1,300})\]\[[a-z][a-z0-9_-]{0,50}\]",
         r"(?<!\S)~~[^\s~][^~]{0,300}~~(?P<text>)",
         r"`(?P<text>[^`<]{1,300}) <[^`>]{1,500}>`__?",
         r"<(?P<text>https?://[^\s<>]{1,500})>",
-        r"(?i)</?(?:a|b|i|u|p|em|strong|span|font|small|sup|sub|div|[uo]l)\b[^<>]{0,300}>(?P<text>)",
+        rf"(?i)</?(?:{_FORMATTING_TAG})\b[^<>]{{0,300}}>(?P<text>)",
+        r"(?:\{[:#.][^{}]{1,200}\}|\[\^\w{1,20}\])(?P<text>)",  # attribute list, footnote mark
+        r"(?<![^\s*]):[a-z][a-z0-9_+-]{1,40}:(?![a-z0-9`])(?P<text>)",  # emoji shortcode
         r"(\*\*|__|``)(?P<text>[^\s*_].{0,300}?)\1",
         r"(?<![A-Za-z0-9*_\\])([*_`])(?P<text>[^\s*_`][^*_`]{0,300})(?<!\s)\1(?![A-Za-z0-9])",
         r"\\(?P<text>[*_`#|\[\]().+~-])",
@@ -50,9 +62,10 @@ _INLINE_MARKUP_PATTERNS = tuple(
 
 
 def is_rule(text: str) -> bool:
-    """Return whether `text` is only a horizontal rule, an underline or a code fence."""
+    """Return whether `text` is only a rule, an underline, an empty row or a code fence."""
     stripped_text = text.strip()
-    return len(stripped_text) >= _MIN_RULE_LENGTH and _RULE.fullmatch(stripped_text) is not None
+    is_long_enough = len(stripped_text) >= _MIN_RULE_LENGTH or "|" in stripped_text
+    return is_long_enough and _RULE.fullmatch(stripped_text) is not None
 
 
 def remove_comments(text: str) -> str:

@@ -19,9 +19,11 @@ from app.extraction.rule_based.readers.text.markup import (
 )
 from app.extraction.rule_based.readers.text.table_format import Rows, TableFormat, find_row_ranges
 from app.extraction.rule_based.readers.text.word_tables import WordFormat
+from app.extraction.rule_based.readers.text.wrapped_tables import WrappedTabFormat
 
 # In order of precedence: each format sees only the lines that the earlier ones did not take.
 _TABLE_FORMATS: tuple[TableFormat, ...] = (
+    WrappedTabFormat(),
     TabFormat(),
     PipeFormat(),
     PunctuationFormat(";"),

@@ -23,10 +23,11 @@ class TableFormat(Protocol):
 
 def find_row_ranges(lines: list[str], table_format: TableFormat) -> Iterator[tuple[int, int]]:
     """Yield the start and exclusive end index of each run of rows, blank lines and rules."""
+    separator_lines = {line for line in set(lines) if not line.strip() or is_rule(line)}
     start_index = None
     end_index = index = 0
     while index < len(lines):
-        if not lines[index].strip() or is_rule(lines[index]):
+        if lines[index] in separator_lines:
             index += 1
             continue
         line_count = table_format.count_row_lines(lines, index)

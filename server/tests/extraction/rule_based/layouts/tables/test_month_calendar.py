@@ -2,7 +2,7 @@ import pytest
 
 from app.extraction.rule_based.tokens.token_types import MonthToken
 from tests.support.normalization import select_fields
-from tests.support.tables import extract_table_events
+from tests.support.tables import extract_table, extract_table_events
 
 APRIL = MonthToken(0, 0, month=4, year=2027)
 NUMBERS_IN_CELLS = """
@@ -63,3 +63,22 @@ def test_year_planner_gives_only_its_dated_remarks():
         ("开学", "2027-03-01"),
         ("运动会", "2027-03-26"),
     ]
+
+
+TWO_MONTHS = """
+    Mon   | Tue     | Wed | Thu | Fri
+    22    | 23      | 24  | 25  | 26
+          | Sowing  |     |     |
+          | Weeding |     |     |
+    1-Mar | 2       | 3   | 4   | 5
+"""
+
+
+def test_each_row_below_a_day_number_is_an_event():
+    assert select_fields(extract_table_events(TWO_MONTHS), "title") == ["Sowing", "Weeding"]
+
+
+def test_month_beside_a_day_number_dates_the_calendar():
+    response = extract_table(TWO_MONTHS)
+
+    assert response["covered_date_range"] == {"start_date": "2027-02-22", "end_date": "2027-03-05"}

@@ -151,3 +151,22 @@ def test_only_person_on_a_later_page_is_not_the_user():
     )
 
     assert (response["participant_names"], response["events"]) == (["Zoe Adams"], [])
+
+
+@pytest.mark.parametrize(
+    "corner", ["Staff//Name", "Date//Name", "姓名//日期", "姓//名", "Employee//(role)"]
+)
+def test_name_header_may_have_a_line_break(corner):
+    response = extract_table(f"""
+        {corner} | Mon   | Tue
+        Tom      | Tills | Bakery
+        Priya    | Stock | Tills
+    """)
+
+    assert response["participant_names"] == ["Tom", "Priya"]
+
+
+def test_participant_may_be_named_surname_first():
+    events = extract_table_events(PEOPLE_AS_ROWS, participant_name="Nair, Priya")
+
+    assert select_fields(events, "title") == ["N", "OFF", "D"]

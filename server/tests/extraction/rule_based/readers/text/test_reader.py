@@ -50,3 +50,18 @@ def test_any_text_gives_blocks_with_content(text):
     blocks = read_text(text).blocks
 
     assert all(block.text if isinstance(block, Line) else block.cells for block in blocks)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        ":seedling: Soil basics",
+        "## Soil basics {#soil}",
+        "Soil basics[^1]",
+        "Soil basics ([slides](a.pdf), [notes](b.pdf))",
+        "Soil basics [[slides](a.pdf)] [[video]](b.mp4)",
+        '<img src="leaf.png"> Soil basics',
+    ],
+)
+def test_markup_without_readable_text_is_removed(text):
+    assert [line.text for line in read_text(text).blocks] == ["Soil basics"]

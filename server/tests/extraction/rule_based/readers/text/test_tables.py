@@ -23,6 +23,8 @@ def read_blocks(text):
         "| Day | Time | Class |\n|:-|--|-:|\n| Mon | | **Art club** |",
         "Day | Time | Class\n--- | --- | ---\nMon | | Art club",
         "│ Day │ Time │ Class │\n├──┼──┼──┤\n│ Mon │ │ Art club │",
+        "| Day | Time | Class |\n|--|--|--|\nMon | | Art club |",
+        "Day\t|\tTime\t|\tClass\nMon\t|\t|\tArt club",
         "Day\tTime\tClass\n\nMon\t\tArt club",
         'Day,Time,Class\r\nMon,,"Art club"',
         "sep=,\nDay,Time,Class\nMon,,Art club",
@@ -115,3 +117,36 @@ def test_prose_with_separators_stays_lines(lines):
 
 def test_indentation_with_tabs_is_no_table():
     assert read_blocks("\t9:00 Art\n\t10:00 Gym") == ["9:00 Art", "10:00 Gym"]
+
+
+@pytest.mark.parametrize(
+    "lines",
+    [
+        ["The fair opens on Friday, March", "19, at the village green."],
+        ["Save the date, March", "19, for our fair."],
+        ["As ever, on Friday, March", "19, from noon, we hold a fair."],
+        ["We sold 1,200 of 2,000 tickets", "for 3,500 of 4,000 seats"],
+    ],
+)
+def test_wrapped_prose_with_commas_stays_lines(lines):
+    assert read_blocks("\n".join(lines)) == lines
+
+
+def test_rule_between_markdown_rows_does_not_join_them():
+    text = "| Day | Class |\n|--|--|\n| Mon | Art |\n| Tue | Gym |\n| - | - |\n| Wed | Music |"
+
+    assert read_blocks(text) == [
+        [["Day", "Class"], ["Mon", "Art"], ["Tue", "Gym"], ["Wed", "Music"]]
+    ]
+
+
+def test_timetable_cells_may_have_unquoted_line_breaks():
+    text = "Time\tMon\tTue\n9:00\tArt\nRoom 2\tGym\nHall\n10:00\t\tMusic"
+
+    assert read_blocks(text) == [
+        [["Time", "Mon", "Tue"], ["9:00", "Art\nRoom 2", "Gym\nHall"], ["10:00", "", "Music"]]
+    ]
+
+
+def test_empty_rows_give_no_lines():
+    assert read_blocks("|\n|\n| |") == []

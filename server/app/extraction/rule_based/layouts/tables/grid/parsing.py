@@ -8,12 +8,14 @@ from app.extraction.rule_based.description import Description
 from app.extraction.rule_based.fields.locations import is_location
 from app.extraction.rule_based.layouts.table_context import TableContext
 from app.extraction.rule_based.layouts.tables.grid.blocks import Block, collect_blocks
-from app.extraction.rule_based.layouts.tables.grid.time_axis import Slot, is_day_part, read_slots
+from app.extraction.rule_based.layouts.tables.grid.breaks import is_break
+from app.extraction.rule_based.layouts.tables.grid.time_axis import Slot, read_slots
 from app.extraction.rule_based.layouts.tables.shared.day_labels import (
     attach_weekday,
     resolve_in_week,
     resolve_weekdays,
 )
+from app.extraction.rule_based.layouts.tables.shared.day_parts import is_day_part
 from app.extraction.rule_based.layouts.tables.shared.day_sections import (
     Day,
     DaySection,
@@ -39,11 +41,6 @@ from app.extraction.rule_based.tokens.rule import compile_pattern
 
 _ALL_DAY_PATTERN = compile_pattern(r"(?:all[ -]day|全天)?")
 _MAX_AXIS_DEVIATION_MINUTES = 60
-# Matched without spaces, since a break is often lettered across the days: L, U, N, C, H.
-_BREAK_PATTERN = compile_pattern(r"""
-    (?: (?:short|long|tea|coffee|morning|afternoon|lunch)?break | lunch(?:time)? | recess | interval
-        | 午休 | [午晚][饭餐] | 大?课间操?(?:休息)? | 休息 )+
-""")
 
 
 def parse_grid(sections: list[DaySection], context: TableContext) -> RawSchedule | None:
@@ -63,17 +60,11 @@ def parse_grid(sections: list[DaySection], context: TableContext) -> RawSchedule
     )
 
 
-def _is_break(text: str) -> bool:
-    """Also match backwards, which is how a word rotated to run upwards is read."""
-    letters = "".join(filter(str.isalnum, text))
-    return bool(_BREAK_PATTERN.fullmatch(letters) or _BREAK_PATTERN.fullmatch(letters[::-1]))
-
-
 def _remove_break(slot: Slot, days: list[Day]) -> Slot:
     cells = list_filled_cells(
         cell for row in slot.rows for day in days for cell in day.select_cells(row)
     )
-    return replace(slot, rows=[]) if _is_break("".join(cell.remainder for cell in cells)) else slot
+    return replace(slot, rows=[]) if is_break("".join(cell.remainder for cell in cells)) else slot
 
 
 def _list_slot_definitions(slots: list[Slot]) -> Iterator[SlotDefinition]:
@@ -162,7 +153,7 @@ def _apply_slot_name(description: Description, slot: Slot, context: TableContext
 def _is_event(entry: Entry, slot: Slot, *, is_timed: bool) -> bool:
     """Reject breaks, and the remarks in rows that lie outside the time axis."""
     if entry.timing.has_time:
-        return not _is_break(entry.description.title or "")
+        return not is_break(entry.description.title or "")
     is_all_day_row = is_day_part(slot.name) or _ALL_DAY_PATTERN.fullmatch(slot.name) is not None
     return not is_timed or (is_all_day_row and not entry.timing.is_recurring)
 

@@ -5,18 +5,21 @@ from dataclasses import dataclass, replace
 from itertools import pairwise
 from statistics import median_low
 
+from app.extraction.rule_based.layouts.tables.grid.breaks import is_break
 from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell
+from app.extraction.rule_based.layouts.tables.shared.day_parts import is_day_part
 from app.extraction.rule_based.layouts.tables.shared.day_sections import DaySection
 from app.extraction.rule_based.layouts.tables.shared.entries import is_vacant
 from app.extraction.rule_based.layouts.tables.shared.field_values import (
     format_duration,
     read_field_timing,
 )
-from app.extraction.rule_based.layouts.tables.shared.fields import Field, classify_header
+from app.extraction.rule_based.layouts.tables.shared.fields import Field
 from app.extraction.rule_based.layouts.tables.shared.matrix import (
     EMPTY_CELL,
     Row,
     has_majority,
+    join_cells,
     list_filled_cells,
 )
 from app.extraction.rule_based.layouts.tables.shared.time_arithmetic import (
@@ -38,7 +41,6 @@ _PERIOD_LABEL_PATTERN = compile_pattern(rf"""
     (?:(?:p|pd|per|lesson|block|hour|slot)\.?[ ]?)?
     (?P<numbers>{SMALL_NUMBER}(?:[ ]?[-–~,、][ ]?{SMALL_NUMBER}){{0,3}}) (?:st|nd|rd|th)?
 """)
-_DAY_PART_PATTERN = compile_pattern(r"morning|(?:fore|after)noon|evening|[ap]\.?m\.?|[上下]午|晚上")
 
 
 @dataclass(frozen=True)
@@ -51,14 +53,15 @@ class Slot:
 
 
 def read_slots(section: DaySection) -> list[Slot]:
-    label_rows = [section.select_labels(row) for row in section.rows]
+    rows = [row for row in section.rows if not is_break(join_cells(row).text)]
+    label_rows = [section.select_labels(row) for row in rows]
     fields = [
         _choose_label_field(header, [labels[index] for labels in label_rows])
         for index, header in enumerate(section.label_headers)
     ]
     slots: list[Slot] = []
     previous_labels: Row = ()
-    for row, labels in zip(section.rows, label_rows, strict=True):
+    for row, labels in zip(rows, label_rows, strict=True):
         new_labels = [cell for cell in list_filled_cells(labels) if cell not in previous_labels]
         if slots and labels and all(map(_is_attribute_label, new_labels)):
             slots[-1].rows.append(_label_cells(row, new_labels[-1]) if new_labels else row)
@@ -73,12 +76,12 @@ def read_slots(section: DaySection) -> list[Slot]:
 
 def _is_attribute_label(cell: MatrixCell) -> bool:
     """Detect the label of a row that holds the rooms, teachers or lengths of the row above."""
-    return classify_header(cell.label) in (Field.LOCATION, Field.PERSON, Field.DURATION)
+    return cell.header_field in (Field.LOCATION, Field.PERSON, Field.DURATION)
 
 
 def _label_cells(row: Row, label_cell: MatrixCell) -> Row:
     """Put the row's label before each value, so that "12" is read as "Room: 12"."""
-    is_duration = classify_header(label_cell.label) is Field.DURATION
+    is_duration = label_cell.header_field is Field.DURATION
     labelled_cells = {}
     for cell in list_filled_cells(row):
         text = format_duration(cell) if is_duration else f"{label_cell.label}: {cell.label}"
@@ -88,7 +91,7 @@ def _label_cells(row: Row, label_cell: MatrixCell) -> Row:
 
 def _choose_label_field(header: MatrixCell, labels: Row) -> Field:
     """Decide what bare numbers in a label column count: weeks, hours or class periods."""
-    field = classify_header(header.label)
+    field = header.header_field
     if field is Field.WEEKS:
         return field
     first_number = next(filter(None, (_FIRST_NUMBER_PATTERN.match(c.text) for c in labels)), None)
@@ -103,7 +106,9 @@ def _read_slot(row: Row, labels: Row, fields: list[Field]) -> Slot:
         if timing.start_time and cell_timing.start_time and not timing.end_time:
             timing = replace(timing, end_time=cell_timing.start_time)
         timing = merge_timings(timing, cell_timing)
-        if cell_timing != Timing() and not cell.tokens:
+        if (field is Field.WEEKS and cell.label.isdecimal()) or (
+            cell_timing != Timing() and not cell.tokens
+        ):
             continue
         name = cell.remainder.strip("()（）:：-–\t ")
         if period_codes := _read_period_codes(name):
@@ -123,10 +128,6 @@ def _read_period_codes(label: str) -> tuple[str, ...]:
         return (str(_ROMAN_NUMERALS.index(label) + 1),)
     match = _PERIOD_LABEL_PATTERN.fullmatch(label)
     return tuple(map(str, parse_number_list(match["numbers"]))) if match else ()
-
-
-def is_day_part(name: str) -> bool:
-    return _DAY_PART_PATTERN.fullmatch(name) is not None
 
 
 def _read_day_part(slot: Slot) -> Slot:

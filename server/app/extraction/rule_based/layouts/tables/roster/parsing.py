@@ -10,8 +10,8 @@ from app.extraction.rule_based.document import Line
 from app.extraction.rule_based.fields.cleaning import has_content
 from app.extraction.rule_based.layouts.table_context import TableContext
 from app.extraction.rule_based.layouts.tables.roster.people import (
-    NAME_HEADER_PATTERN,
     Person,
+    is_name_header,
     list_people,
 )
 from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell
@@ -25,7 +25,6 @@ from app.extraction.rule_based.layouts.tables.shared.day_sections import (
 from app.extraction.rule_based.layouts.tables.shared.fields import (
     TIMING_FIELDS,
     Field,
-    classify_header,
 )
 from app.extraction.rule_based.layouts.tables.shared.matrix import (
     build_matrix,
@@ -86,10 +85,10 @@ def _is_roster(section: DaySection, people: list[Person], context: TableContext)
     label_cells = [join_cells(section.select_labels(row)) for row in section.rows]
     if has_majority(label_cells, lambda cell: cell.timing.has_time):
         return False
-    headers = [header.label for header in section.label_headers]
-    if any(map(NAME_HEADER_PATTERN.search, headers)):
+    if any(map(is_name_header, section.label_headers)):
         return True
-    if set(map(classify_header, headers)) - TIMING_FIELDS - {Field.UNKNOWN, Field.INDEX}:
+    header_fields = {header.header_field for header in section.label_headers}
+    if header_fields - TIMING_FIELDS - {Field.UNKNOWN, Field.INDEX}:
         return False
     if _ROSTER_HEADING_PATTERN.search(context.heading or ""):
         return has_majority(cells, lambda cell: is_shift_code(cell) or read_working_hours(cell))

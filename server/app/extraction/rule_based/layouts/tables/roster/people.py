@@ -3,12 +3,12 @@
 from collections import Counter
 from dataclasses import dataclass
 
-from app.extraction.rule_based.layouts.tables.grid.time_axis import is_day_part
 from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell
+from app.extraction.rule_based.layouts.tables.shared.day_parts import is_day_part
 from app.extraction.rule_based.layouts.tables.shared.day_sections import Day, DaySection
 from app.extraction.rule_based.layouts.tables.shared.entries import has_letters
 from app.extraction.rule_based.layouts.tables.shared.field_values import read_day_number
-from app.extraction.rule_based.layouts.tables.shared.fields import Field, classify_header
+from app.extraction.rule_based.layouts.tables.shared.fields import Field
 from app.extraction.rule_based.layouts.tables.shared.matrix import (
     Row,
     join_cells,
@@ -17,12 +17,12 @@ from app.extraction.rule_based.layouts.tables.shared.matrix import (
 from app.extraction.rule_based.layouts.tables.shared.shifts import is_shift_code
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
-NAME_HEADER_PATTERN = compile_pattern(r"""
-    (?:^|[/\\][ ]?)
+_NAME_HEADER_PATTERN = compile_pattern(r"""
+    (?:^|[/\\][ ]?|\n)
     (?: (?:(?:full|first|last|sur|staff|employee)[ ]?)?name | (?:(?:team|staff)[ ])?member
         | staff | employee | nurse | doctor | resident | person | worker | colleague | volunteer
         | crew | (?:员工)?姓名 | 员工 | 人员 | 护士 | 医生 )
-    s? (?::?$|[ ]?[/\\(])
+    s? (?::?$|[ ]?[/\\(]|\n)
 """)
 _SUMMARY_LABEL_PATTERN = compile_pattern(
     r"\b(?:totals?|count|hours|hrs|key|legend)\b|合计|总计|人数"
@@ -43,13 +43,18 @@ class Person:
         return join_cells(cell for row in self.rows for cell in day.select_cells(row))
 
 
+def is_name_header(cell: MatrixCell) -> bool:
+    """The name may be letter-spaced, or one line of a corner that also labels the days."""
+    return any(map(_NAME_HEADER_PATTERN.search, (cell.label, cell.text)))
+
+
 def list_people(section: DaySection) -> list[Person]:
     if not section.label_headers:
         is_own_row = len(section.rows) == 1 and section.days[0].timing.date is not None
         return [Person("", section.days, section.rows)] if is_own_row else []
 
     headers = enumerate(section.label_headers)
-    name_indexes = [index for index, header in headers if NAME_HEADER_PATTERN.search(header.label)]
+    name_indexes = [index for index, header in headers if is_name_header(header)]
     is_name = _may_be_name if name_indexes else _resembles_name
     people = []
     name_counts: Counter[str] = Counter()
@@ -98,4 +103,4 @@ def _resembles_name(cell: MatrixCell) -> bool:
         return False
     if is_shift_code(cell) and not _INITIALS_PATTERN.fullmatch(cell.label):
         return False
-    return classify_header(cell.label) in (Field.UNKNOWN, Field.PERSON, Field.WEEKDAY)
+    return cell.header_field in (Field.UNKNOWN, Field.PERSON, Field.WEEKDAY)

@@ -22,19 +22,23 @@ _CATEGORY_PATTERN = compile_pattern(r"""
 """)
 _MONTH_AND_DAY_PATTERN = compile_pattern(rf"{MONTH_NUMBER}\.{DAY_NUMBER}")
 _ROUND_MINUTES_PATTERN = re.compile(r"\d+\.\d[05]")
+_DURATION_PATTERN = compile_pattern(r"[\d.]+[ ]?(?:min(?:ute)?s?|h(?:ou)?rs?|分钟|小时)")
 _NUMBER_PATTERN = re.compile(r"\d+")
 
 
-def classify_column(header: MatrixCell, header_field: Field, cells: Row) -> Field:
+def classify_column(header: MatrixCell, cells: Row) -> Field:
+    header_field = header.header_field
     if header_field in _HEADER_ONLY_FIELDS:
         return header_field
     if header_field in TIMING_FIELDS:
         return _verify_timing_field(header, header_field, cells)
-    if header_field in (Field.TITLE, Field.SUBJECT):
+    if header_field in (Field.TITLE, Field.SUBJECT, Field.NAME):
         if _is_mostly(_IDENTIFIER_PATTERN, cells):
             return Field.CODE
         if _is_mostly(_CATEGORY_PATTERN, cells):
             return Field.CATEGORY
+    if _is_mostly(_DURATION_PATTERN, cells):
+        return Field.DURATION
     is_quantity = bool(header.text) and _is_mostly(_QUANTITY_PATTERN, cells)
     if not is_quantity and has_majority(cells, _is_timing_value):
         return classify_timing_cells(cells) or header_field

@@ -11,7 +11,6 @@ from app.extraction.rule_based.layouts.tables.shared.cells import (
 from app.extraction.rule_based.layouts.tables.shared.fields import (
     TIMING_FIELDS,
     Field,
-    classify_header,
 )
 from app.extraction.rule_based.layouts.tables.shared.matrix import (
     EMPTY_CELL,
@@ -82,4 +81,4 @@ def _split_row_lines(row: Row) -> Matrix:
 def _classify_label(cell: MatrixCell) -> Field:
     """Accept "Day" and "Start time", but not the titles "Labor Day" and "Classes begin"."""
     is_field_name = _FIELD_NAME_PATTERN.fullmatch(cell.label) and not has_timing(cell)
-    return classify_header(cell.label) if is_field_name else Field.UNKNOWN
+    return cell.header_field if is_field_name else Field.UNKNOWN

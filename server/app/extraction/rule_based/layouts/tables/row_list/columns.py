@@ -19,7 +19,6 @@ from app.extraction.rule_based.layouts.tables.shared.fields import (
     TIMING_FIELDS,
     TITLE_FIELDS,
     Field,
-    classify_header,
 )
 from app.extraction.rule_based.layouts.tables.shared.matrix import (
     Matrix,
@@ -29,6 +28,9 @@ from app.extraction.rule_based.layouts.tables.shared.matrix import (
 )
 
 _SAMPLE_ROW_COUNT = 40
+_MIN_TITLE_COUNT = 4
+_ACRONYM_PATTERN = re.compile(r"[A-Z]{2,4}")
+_DEADLINE_PATTERN = re.compile(r"\b(?:due|deadline|ddl)\b|截止", re.IGNORECASE)
 _VERSUS_PATTERN = re.compile(r"vs?\.?|[-–]", re.IGNORECASE)
 
 
@@ -49,12 +51,12 @@ def identify_columns(header: Row, rows: Matrix) -> list[Column]:
     for index, header_cell in enumerate(header):
         cells = list_filled_cells(row[index] for row in sample_rows)
         sample_cells = [cell for cell in cells if not is_vacant(cell.label)]
-        header_field = classify_header(header_cell.label)
-        field = classify_column(header_cell, header_field, sample_cells)
-        columns.append(Column(index, header_cell, field, field is header_field, sample_cells))
+        field = classify_column(header_cell, sample_cells)
+        is_named = field is header_cell.header_field
+        columns.append(Column(index, header_cell, field, is_named, sample_cells))
     columns = _demote_secondary_timings(_mark_range_ends(columns))
     columns = _mark_tracks(_mark_teams(columns, sample_rows), sample_rows)
-    return _mark_unlabelled_location(columns)
+    return _demote_constant_columns(_mark_unlabelled_location(columns))
 
 
 def select_columns(columns: list[Column], *fields: Field) -> list[Column]:
@@ -100,19 +102,35 @@ def _is_range_end(previous_column: Column, column: Column, *, has_titles: bool) 
 
 
 def _demote_secondary_timings(columns: list[Column]) -> list[Column]:
-    """Make notes of a second column of one field, such as "Due" beside "Date"."""
+    """Make notes of a second column of one field, such as "Due" beside "Date".
+
+    Rows that each have a deadline and no topic are assignments, which are dated by the deadline.
+    """
     occasion_columns = list_occasion_columns(columns)
     timing_columns = select_columns(columns, *TIMING_FIELDS)
     has_start_column = bool(select_columns(columns, Field.START))
+    has_topics = bool(select_columns(columns, Field.TITLE))
+    max_cell_count = max((len(column.sample_cells) for column in timing_columns), default=0)
+
+    def rank_column(column: Column) -> tuple[bool, bool]:
+        is_full = len(column.sample_cells) == max_cell_count
+        is_deadline = is_full and not has_topics and _has_deadlines(column)
+        return not is_deadline, not column.is_named
+
     primary_columns: dict[tuple[Field, Field], Column] = {}
     marked_columns = list(columns)
-    for column in sorted(timing_columns, key=lambda column: not column.is_named):
+    for column in sorted(timing_columns, key=rank_column):
         role = Field.END if column.field is Field.END else Field.START
         is_primary = primary_columns.setdefault((role, _classify_values(column)), column) is column
         has_no_start = role is Field.END and column is timing_columns[0] and not has_start_column
         if has_no_start or not (is_primary or column in occasion_columns):
             marked_columns[column.index] = replace(column, field=Field.NOTES)
     return marked_columns
+
+
+def _has_deadlines(column: Column) -> bool:
+    has_dates = has_majority(column.sample_cells, lambda cell: cell.has_only_tokens)
+    return has_dates and _DEADLINE_PATTERN.search(column.header.label) is not None
 
 
 def _classify_values(column: Column) -> Field:
@@ -156,6 +174,20 @@ def _mark_unlabelled_location(columns: list[Column]) -> list[Column]:
     return marked_columns
 
 
+def _demote_constant_columns(columns: list[Column]) -> list[Column]:
+    """Make notes of a first column that repeats one value, if the next could hold the titles."""
+    match [column for column in select_columns(columns, Field.UNKNOWN) if column.sample_cells]:
+        case [column, next_column, *_] if (
+            _count_values(column) == 1 and _count_values(next_column) >= _MIN_TITLE_COUNT
+        ):
+            return [replace(c, field=Field.NOTES) if c is column else c for c in columns]
+    return columns
+
+
+def _count_values(column: Column) -> int:
+    return len({cell.text for cell in column.sample_cells})
+
+
 def _mark_tracks(columns: list[Column], sample_rows: Matrix) -> list[Column]:
     """Mark the columns of parallel sessions, each of which holds events of its own."""
     candidates = select_columns(columns, Field.TRACK, Field.UNKNOWN, Field.SUBJECT)
@@ -183,7 +215,8 @@ def _has_track_evidence(columns: list[Column], candidates: list[Column], rows: M
         and not is_vacant(row[first_index].label)
         for row in rows
     )
-    return track_count > 0 or has_plenary_row
+    has_department_headers = all(_ACRONYM_PATTERN.fullmatch(c.header.text) for c in candidates)
+    return track_count > 0 or has_plenary_row or has_department_headers
 
 
 def _is_track_like(column: Column) -> bool:

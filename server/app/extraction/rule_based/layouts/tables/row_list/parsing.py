@@ -42,6 +42,11 @@ from app.extraction.rule_based.layouts.tables.shared.matrix import (
 )
 from app.extraction.rule_based.timing import Timing, merge_timings
 from app.extraction.rule_based.tokens.named_dates import YEAR
+from app.extraction.rule_based.tokens.rule import compile_pattern
+
+_SCHEDULE_SUFFIX_PATTERN = compile_pattern(
+    r"[ ]?(?:\b(?:schedule|timetable|calendar|dates|rota|roster|rotation)|安排表?|[时日][间程]表)$"
+)
 
 
 def parse_row_list(groups: list[RowGroup], context: TableContext) -> RawSchedule | None:
@@ -65,7 +70,8 @@ def _read_group(group: RowGroup, cursor: TimingCursor) -> Iterator[Entry]:
         cursor.start_day(group.continued_day_cell.timing)
     occasion_columns = list_occasion_columns(columns)
     if select_columns(columns, *TIMING_FIELDS) and not occasion_columns:
-        yield from _RowReader(columns, cursor, cursor.context.heading).read_rows(group.rows)
+        series_title = _read_series_title(cursor.context.heading)
+        yield from _RowReader(columns, cursor, series_title).read_rows(group.rows)
 
     shared_columns = [column for column in columns if column not in occasion_columns]
     for occasion_column in occasion_columns:
@@ -75,6 +81,11 @@ def _read_group(group: RowGroup, cursor: TimingCursor) -> Iterator[Entry]:
         for entry in reader.read_rows(rows):
             note = None if entry.description.title == occasion else occasion
             yield replace(entry, description=append_notes(entry.description, note))
+
+
+def _read_series_title(heading: str | None) -> str | None:
+    """Name one event of the table: "Rehearsal" for "Rehearsal schedule"."""
+    return _SCHEDULE_SUFFIX_PATTERN.sub("", heading or "") or None
 
 
 @dataclass
@@ -135,13 +146,15 @@ class _RowReader:
     def _add_entries(self, row: Row, row_timing: Timing) -> None:
         timing = self.cursor.complete_timing(row_timing)
         has_tracks = bool(select_columns(self.columns, Field.TRACK))
-        token_types = TIME_TOKEN_TYPES if has_tracks or not timing.has_time else ()
-        is_doubtful = has_illegible_timing(row, self.columns, row_timing)
+        has_time_in_title = has_tracks or not timing.has_time or len(list_filled_cells(row)) == 1
+        token_types = TIME_TOKEN_TYPES if has_time_in_title else ()
+        is_illegible = has_illegible_timing(row, self.columns, row_timing)
         defaults = Description(self.default_title, self.cursor.venue)
-        entries = read_row_entries(row, self.columns, token_types)
+        entries = read_row_entries(row, self.columns, token_types, self.default_title)
         for entry in entries or self._read_untitled_row(row, timing):
             description = merge_descriptions([entry.description, defaults])
             entry_timing = merge_timings(entry.timing, timing)
+            is_doubtful = is_illegible or entry.is_doubtful or not entries
             self._append_entry(Entry(entry_timing, description, entry.cell, is_doubtful))
 
     def _append_entry(self, entry: Entry) -> None:
@@ -170,7 +183,10 @@ class _RowReader:
         is_grouped_by_title = title_columns[0].index < timing_columns[0].index
         if is_grouped_by_title and self.entries and not row[title_columns[0].index].text:
             return [Entry(Timing(), replace(details, title=self.entries[-1].description.title))]
-        return []
+        is_blank = not any(row[column.index].text for column in title_columns)
+        return (
+            [Entry(Timing(), details)] if is_blank and timing.has_time and details.location else []
+        )
 
     def _continue_previous_entry(self, row: Row) -> None:
         if not self.entries or self._has_timing_text(row):

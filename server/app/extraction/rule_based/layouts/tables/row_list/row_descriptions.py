@@ -4,17 +4,19 @@ from dataclasses import replace
 
 from app.extraction.rule_based.description import Description
 from app.extraction.rule_based.fields.cleaning import clean_field
-from app.extraction.rule_based.fields.event_words import COURSE_CODE
-from app.extraction.rule_based.fields.locations import is_location, is_placeholder
+from app.extraction.rule_based.fields.locations import is_location
 from app.extraction.rule_based.layouts.tables.row_list.columns import Column, select_columns
+from app.extraction.rule_based.layouts.tables.row_list.title_columns import (
+    choose_title_columns,
+    is_guessed_title,
+    list_text_columns,
+)
 from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.shared.entries import (
     Entry,
     TokenTypes,
     append_notes,
     apply_label,
-    has_letters,
-    is_vacant,
     read_entries,
 )
 from app.extraction.rule_based.layouts.tables.shared.fields import (
@@ -32,95 +34,56 @@ from app.extraction.rule_based.timing import Timing
 from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.extraction.rule_based.tokens.tokenizer import FIELD_SEPARATOR
 
-_NON_TEXT_FIELDS = TIMING_FIELDS | {Field.DURATION, Field.INDEX}
-_COURSE_CODE_PATTERN = compile_pattern(COURSE_CODE)
 _VERSUS_PREFIX_PATTERN = compile_pattern(r"(?:vs?\.?|at)[ ]|@")
 
 
-def read_row_entries(row: Row, columns: list[Column], token_types: TokenTypes) -> list[Entry]:
-    """Return the titled events of `row`, with the timing of `token_types` that titles contain."""
+def read_row_entries(
+    row: Row, columns: list[Column], token_types: TokenTypes, series_title: str | None
+) -> list[Entry]:
+    """Return the titled events of `row`, with the timing of `token_types` that titles contain.
+
+    `series_title` precedes the name in a table that says only whose turn it is.
+    """
     if track_columns := select_columns(columns, Field.TRACK):
         return _read_track_entries(row, track_columns, token_types)
-    title_columns = _choose_title_columns(row, columns)
+    title_columns = choose_title_columns(row, columns)
     title_cells = {row[column.index] for column in title_columns}
     detail_columns = [column for column in columns if row[column.index] not in title_cells]
     details = read_details(row, detail_columns)
+    is_doubtful = is_guessed_title(title_columns, columns)
+    if is_doubtful and _is_rotation(columns):
+        details = replace(details, title=series_title)
     return [
-        Entry(entry.timing, _add_details(entry.description, details), entry.cell)
+        Entry(entry.timing, _add_details(entry.description, details), entry.cell, is_doubtful)
         for entry in _read_title_entries(row, title_columns, token_types)
     ]
+
+
+def _is_rotation(columns: list[Column]) -> bool:
+    has_titles = bool(select_columns(columns, *TITLE_FIELDS))
+    return not has_titles and bool(select_columns(columns, Field.PERSON))
 
 
 def read_details(row: Row, columns: list[Column]) -> Description:
     """Return the location, and every other text as a note that is labelled with its header."""
     locations, notes = [], []
-    for column in _list_text_columns(row, columns):
+    for column in list_text_columns(row, columns):
         text = row[column.index].label
         if column.field is Field.LOCATION:
             locations.append(text.removeprefix("@").lstrip())
         else:
             notes.append(f"{column.header.label}: {text}" if column.header.text else text)
-    location = " ".join(locations) or _find_location_beside_time(row, columns)
-    return Description(None, location, "\n".join(notes) or None)
+    if room := _find_location_beside_time(row, columns):
+        locations.append(room)
+    return Description(None, " ".join(locations) or None, "\n".join(notes) or None)
 
 
 def _find_location_beside_time(row: Row, columns: list[Column]) -> str | None:
     """Read the room of a cell such as "Mon Wed 9:30-10:45, Olin 155"."""
     timing_columns = select_columns(columns, *TIMING_FIELDS)
-    remainders = (clean_field(row[column.index].remainder) for column in timing_columns)
+    cells = (row[column.index] for column in timing_columns)
+    remainders = (clean_field(cell.remainder) for cell in cells if cell.tokens and cell.remainder)
     return next(filter(is_location, remainders), None)
-
-
-def _list_text_columns(row: Row, columns: list[Column]) -> list[Column]:
-    """Return the columns with content in `row`. A merged cell belongs to its first column."""
-    first_columns: dict[MatrixCell, Column] = {}
-    for column in columns:
-        cell = row[column.index]
-        if column.field not in _NON_TEXT_FIELDS or cell.has_only_tokens:
-            first_columns.setdefault(cell, column)
-    return [
-        column
-        for cell, column in first_columns.items()
-        if column.field not in _NON_TEXT_FIELDS and not is_vacant(cell.label)
-    ]
-
-
-def _choose_title_columns(row: Row, columns: list[Column]) -> list[Column]:
-    text_columns = _list_text_columns(row, columns)
-    if team_columns := select_columns(text_columns, Field.HOME_TEAM, Field.AWAY_TEAM):
-        return team_columns
-    worded_columns = [column for column in text_columns if _is_wording(row[column.index])]
-    for field in TITLE_FIELDS:
-        if title_columns := select_columns(worded_columns, field):
-            return _prepend_course_code(row, worded_columns, title_columns[0])
-    if title_columns := select_columns(columns, *TITLE_FIELDS):
-        is_programme = select_columns(columns, *TIMING_FIELDS)[0].index < title_columns[0].index
-        return _select_speaker_columns(row, worded_columns)[:1] if is_programme else []
-    unknown_columns = select_columns(worded_columns, Field.UNKNOWN)
-    if unknown_columns and not unknown_columns[0].header.text:
-        return select_columns(columns[unknown_columns[0].index :], Field.UNKNOWN)
-    return (unknown_columns or select_columns(worded_columns, Field.PERSON, Field.NOTES))[:1]
-
-
-def _select_speaker_columns(row: Row, columns: list[Column]) -> list[Column]:
-    """A talk without a title is known by its speaker, but not by an audience that rows share."""
-    return [
-        column
-        for column in select_columns(columns, Field.PERSON)
-        if sum(cell.text == row[column.index].text for cell in column.sample_cells) <= 1
-    ]
-
-
-def _is_wording(cell: MatrixCell) -> bool:
-    return has_letters(cell.label) and not is_placeholder(cell.label)
-
-
-def _prepend_course_code(row: Row, columns: list[Column], title_column: Column) -> list[Column]:
-    for column in select_columns(columns, Field.CODE, Field.SUBJECT):
-        is_course_code = _COURSE_CODE_PATTERN.fullmatch(row[column.index].label)
-        if is_course_code and column.index < title_column.index:
-            return [column, title_column]
-    return [title_column]
 
 
 def _read_title_entries(row: Row, columns: list[Column], token_types: TokenTypes) -> list[Entry]:
@@ -150,6 +113,8 @@ def _join_teams(row: Row, team_columns: list[Column]) -> str:
 
 
 def _add_details(description: Description, details: Description) -> Description:
+    if details.title and description.title:
+        description = replace(description, title=f"{details.title}: {description.title}")
     if details.location is None:
         return append_notes(description, details.notes)
     located_description = replace(description, location=details.location)

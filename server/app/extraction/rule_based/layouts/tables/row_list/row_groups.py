@@ -3,6 +3,10 @@
 from dataclasses import dataclass, replace
 from itertools import pairwise
 
+from app.extraction.rule_based.layouts.tables.row_list.row_alignment import (
+    align_rows,
+    join_split_columns,
+)
 from app.extraction.rule_based.layouts.tables.row_list.row_shapes import normalize_rows
 from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell, has_timing
 from app.extraction.rule_based.layouts.tables.shared.day_rows import is_date_label
@@ -10,7 +14,6 @@ from app.extraction.rule_based.layouts.tables.shared.fields import (
     TIMING_FIELDS,
     TITLE_FIELDS,
     Field,
-    classify_header,
 )
 from app.extraction.rule_based.layouts.tables.shared.matrix import (
     EMPTY_CELL,
@@ -39,6 +42,8 @@ def find_row_groups(matrix: Matrix, previous_matrix: Matrix) -> list[RowGroup]:
     header_index = _find_first_header(matrix)
     if header_index is None:
         matrix, header_index = [_find_continued_header(matrix, previous_matrix), *matrix], 0
+    matrix = join_split_columns(matrix, header_index)
+    matrix = [*matrix[: header_index + 1], *align_rows(matrix[header_index + 1 :])]
     parts = _split_side_by_side(matrix, matrix[header_index])
     groups = [group for part in parts for group in _split_at_headers(part, header_index)]
     previous_cells = (cell for row in reversed(previous_matrix) for cell in row)
@@ -50,19 +55,24 @@ def find_row_groups(matrix: Matrix, previous_matrix: Matrix) -> list[RowGroup]:
 
 def is_list_header(row: Row) -> bool:
     """Return whether `row` names a title field as well as a timing field."""
-    return _is_named_header(row) and any(
-        classify_header(cell.label) in TITLE_FIELDS for cell in row
-    )
+    return _is_named_header(row) and any(cell.header_field in TITLE_FIELDS for cell in row)
 
 
 def _is_named_header(row: Row) -> bool:
     """Require the names of a timing field and of another field, and no value."""
     cells = list_filled_cells(row)
-    if len(cells) <= 1 or any(cell.label.isdecimal() or has_timing(cell) for cell in cells):
+    if len(cells) <= 1 or any(map(_is_value, cells)):
         return False
-    fields = [classify_header(cell.label) for cell in cells]
+    fields = [cell.header_field for cell in cells]
     is_labelled = sum(field is not Field.UNKNOWN for field in fields) > 1
     return is_labelled and not TIMING_FIELDS.isdisjoint(fields)
+
+
+def _is_value(cell: MatrixCell) -> bool:
+    """The time in "Date (Tuesdays, 4-5pm)" annotates a header."""
+    if cell.label.isdecimal() or cell.timing.date:
+        return True
+    return has_timing(cell) and cell.header_field is not Field.DATE
 
 
 def _find_first_header(matrix: Matrix) -> int | None:

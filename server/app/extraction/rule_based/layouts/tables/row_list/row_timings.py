@@ -5,19 +5,19 @@ from dataclasses import dataclass, field, replace
 from functools import reduce
 from itertools import islice, product
 
-from app.extraction.raw_schedule import CalendarDate, RawDate
+from app.extraction.raw_schedule import CalendarDate, NumericDate, RawDate
 from app.extraction.rule_based.description import split_description
 from app.extraction.rule_based.layouts.lines.events import MIN_CONFIDENCE
 from app.extraction.rule_based.layouts.table_context import TableContext
 from app.extraction.rule_based.layouts.tables.row_list.columns import Column, select_columns
 from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.shared.day_labels import (
-    apply_caption,
     attach_weekday,
     read_day_counter,
     resolve_in_week,
     resolve_weekdays,
 )
+from app.extraction.rule_based.layouts.tables.shared.day_parts import is_day_part
 from app.extraction.rule_based.layouts.tables.shared.entries import is_vacant
 from app.extraction.rule_based.layouts.tables.shared.field_values import (
     read_field_timing,
@@ -29,9 +29,14 @@ from app.extraction.rule_based.layouts.tables.shared.matrix import Row, list_fil
 from app.extraction.rule_based.layouts.tables.shared.time_arithmetic import (
     resolve_half_day,
 )
+from app.extraction.rule_based.segments.half_days import apply_half_day_words
 from app.extraction.rule_based.timing import Timing, merge_timings
+from app.extraction.rule_based.tokens.named_dates import YEAR
+from app.extraction.rule_based.tokens.rule import compile_pattern
+from app.extraction.rule_based.tokens.weekdays import DAYS_PER_WEEK
 
 _MAX_TIMINGS_PER_ROW = 20
+_HEADER_YEAR_PATTERN = compile_pattern(rf"(?:(?:spring|summer|fall|autumn)[ ])?({YEAR})")
 _CLOCK_DIGITS_PATTERN = re.compile(r"^\W*\d+[:.]\d")
 
 
@@ -46,7 +51,8 @@ def read_row_timings(row: Row, columns: list[Column]) -> list[Timing]:
     timings = [reduce(merge_timings, parts) if parts else Timing() for parts in combinations]
     for column in columns:
         timings = [_apply_column(timing, column, row[column.index]) for timing in timings]
-    return timings
+    day_part = next((cell.label for cell in row if is_day_part(cell.label)), None)
+    return apply_half_day_words(timings, day_part) if day_part else timings
 
 
 def has_illegible_timing(row: Row, columns: list[Column], timing: Timing) -> bool:
@@ -66,16 +72,29 @@ def has_illegible_timing(row: Row, columns: list[Column], timing: Timing) -> boo
 
 
 def _apply_column(timing: Timing, column: Column, cell: MatrixCell) -> Timing:
-    """Apply an end, a duration, or the zone in a header such as "Time (ET)"."""
+    """Apply an end, a duration, or what the header states, such as the zone of "Time (ET)"."""
     if column.field is Field.END:
         end = read_field_timing(cell, column.field)
         end_time = timing.end_time or (end.start_time if timing.start_time else None)
         return replace(timing, end_time=end_time, end_date=timing.end_date or end.date)
+    if column.field is Field.DATE:
+        return _apply_date_header(timing, column.header)
     if column.field is Field.DURATION:
         return merge_timings(timing, read_field_timing(cell, column.field))
     if column.field in (Field.TIME, Field.START) and timing.time_zone is None:
         time_zone = read_header_time_zone(column.header)
         return replace(timing, time_zone=time_zone) if time_zone else timing
+    return timing
+
+
+def _apply_date_header(timing: Timing, header: MatrixCell) -> Timing:
+    """Apply the year of "Fall 2027", or the time of "Date (Tuesdays, 4-5pm)"."""
+    if not isinstance(timing.date, CalendarDate | NumericDate):
+        return timing
+    if timing.date.year is None and (year := _HEADER_YEAR_PATTERN.fullmatch(header.label)):
+        return replace(timing, date=replace(timing.date, year=int(year[1])))
+    if header.timing.start_time:
+        return merge_timings(timing, replace(header.timing, weekdays=(), is_recurring=False))
     return timing
 
 
@@ -91,6 +110,7 @@ class TimingCursor:
     day: Timing | None = None
     time: Timing = field(default_factory=Timing)
     venue: str | None = None
+    day_number: int = 0
 
     def read_day_heading(self, cell: MatrixCell) -> None:
         self.start_day(cell.timing)
@@ -98,7 +118,8 @@ class TimingCursor:
 
     def read_captions(self, row: Row) -> None:
         """Apply a month, or a day counter such as "Day 2", at the start of `row`."""
-        self.context = apply_caption(self.context, list_filled_cells(row)[:1])
+        if month := list_filled_cells(row)[0].month:
+            self.context, self.day_number = replace(self.context, month=month), 0
         if date := read_day_counter(row[0], self.context):
             self.start_day(Timing(date=date))
 
@@ -126,7 +147,8 @@ class TimingCursor:
         if timing.date is None:
             return resolve_weekdays(timing, self.context)
         timing = replace(timing, date=self._fill_month(timing.date))
-        is_series = timing.has_time and (timing.end_date or len(timing.weekdays) > 1)
+        has_several_days = max(len(timing.weekdays), len(timing.week_numbers)) > 1
+        is_series = timing.has_time and (timing.end_date or has_several_days)
         if timing.weekdays and (is_series or timing.is_recurring):
             return replace(timing, is_recurring=True)
         return attach_weekday(replace(timing, week_numbers=(), week_parity=None))
@@ -135,4 +157,8 @@ class TimingCursor:
         month = self.context.month
         if month is None or not isinstance(date, CalendarDate) or date.month is not None:
             return date
+        if date.day < self.day_number - DAYS_PER_WEEK:
+            # The next month has begun above its label, which is centered beside its rows.
+            return date
+        self.day_number = date.day
         return replace(date, month=month.month, year=month.year)

@@ -1,15 +1,18 @@
 """A table cell, with what the token grammar finds in its text."""
 
+import re
 from dataclasses import dataclass, field, replace
 from functools import cache
 
 from app.extraction.rule_based.layouts.tables.shared.cell_descriptions import split_cell_description
+from app.extraction.rule_based.layouts.tables.shared.fields import Field, classify_header
 from app.extraction.rule_based.timing import Timing, collect_timing
 from app.extraction.rule_based.tokens.token_types import MonthToken, Token
 from app.extraction.rule_based.tokens.tokenizer import remove_tokens, tokenize
 
 # Allows for a footnote mark or a recognition error beside a date or a time.
 _MAX_STRAY_BYTE_COUNT = 6
+_SPACED_COLON_PATTERN = re.compile(r"(?<=\d) : (?=\d\d)")
 
 
 @dataclass(frozen=True)
@@ -28,6 +31,7 @@ class TextAnalyzer:
         self.tokenize = cache(tokenize)
         self.split_description = cache(split_cell_description)
         self.format_label = cache(_format_label)
+        self.classify_header = cache(classify_header)
         self._analyses: dict[str, _Analysis] = {}
 
     def analyze_text(self, text: str) -> _Analysis:
@@ -55,6 +59,11 @@ class MatrixCell:
     @property
     def label(self) -> str:
         return self.analyzer.format_label(self.text)
+
+    @property
+    def header_field(self) -> Field:
+        """The field that `label` would name in a header."""
+        return self.analyzer.classify_header(self.label)
 
     @property
     def tokens(self) -> list[Token]:
@@ -88,7 +97,7 @@ def split_cell_lines(cell: MatrixCell) -> list[MatrixCell]:
 
 
 def _format_label(text: str) -> str:
-    """Put `text` on one line, and close up a letter-spaced or vertical word: "星 期 一"."""
+    """Put `text` on one line, and close up a letter-spaced word or time: "星 期 一", "9 : 30"."""
     words = text.split()
     is_letter_spaced = all(len(word) == 1 and word.isalpha() for word in words)
-    return "".join(words) if is_letter_spaced else " ".join(words)
+    return "".join(words) if is_letter_spaced else _SPACED_COLON_PATTERN.sub(":", " ".join(words))

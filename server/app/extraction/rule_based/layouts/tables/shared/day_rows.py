@@ -13,7 +13,7 @@ from app.extraction.rule_based.layouts.tables.shared.day_labels import (
     read_day_counter,
 )
 from app.extraction.rule_based.layouts.tables.shared.field_values import read_day_number
-from app.extraction.rule_based.layouts.tables.shared.fields import TIMING_FIELDS, classify_header
+from app.extraction.rule_based.layouts.tables.shared.fields import TIMING_FIELDS
 from app.extraction.rule_based.layouts.tables.shared.matrix import Row, list_filled_cells
 from app.extraction.rule_based.timing import Timing
 from app.extraction.rule_based.tokens.rule import compile_pattern
@@ -129,7 +129,7 @@ def _read_day_codes(row: Row) -> dict[MatrixCell, Timing]:
     """Read a header whose cells after the corner are all day codes, in order: "M", "W", "F"."""
     cells = list_filled_cells(row[1:])
     codes = list(takewhile(bool, (parse_day_code(cell.label) for cell in cells)))
-    has_time_corner = not row[0].text or classify_header(row[0].label) in TIMING_FIELDS
+    has_time_corner = not row[0].text or row[0].header_field in TIMING_FIELDS
     if not has_time_corner or len(codes) < len(cells) or codes != sorted(set(codes)):
         return {}
     return {cell: Timing(weekdays=weekdays) for cell, weekdays in zip(cells, codes, strict=True)}

@@ -19,7 +19,7 @@ from app.extraction.rule_based.layouts.tables.shared.day_rows import (
     read_day_number_row,
     read_weekday_row,
 )
-from app.extraction.rule_based.layouts.tables.shared.fields import Field, classify_header
+from app.extraction.rule_based.layouts.tables.shared.fields import Field
 from app.extraction.rule_based.layouts.tables.shared.matrix import (
     EMPTY_CELL,
     Matrix,
@@ -99,7 +99,7 @@ def _move_time_column_first(matrix: Matrix) -> Matrix:
     if not header[0].timing.has_day:
         return matrix
     for index, cell in enumerate(header):
-        if not cell.tokens and classify_header(cell.label) in (Field.TIME, Field.PERIOD):
+        if not cell.tokens and cell.header_field in (Field.TIME, Field.PERIOD):
             return [[row[index], *row[:index], *row[index + 1 :]] for row in matrix]
     return matrix
 

@@ -17,7 +17,11 @@ from app.extraction.rule_based.fields.cleaning import has_content
 from app.extraction.rule_based.fields.event_words import is_day_off
 from app.extraction.rule_based.fields.locations import is_location
 from app.extraction.rule_based.layouts.lines.events import MIN_CONFIDENCE
+from app.extraction.rule_based.layouts.tables.shared.cell_descriptions import (
+    MAX_PLAUSIBLE_TITLE_LENGTH,
+)
 from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell
+from app.extraction.rule_based.layouts.tables.shared.course_records import read_course_records
 from app.extraction.rule_based.layouts.tables.shared.matrix import EMPTY_CELL
 from app.extraction.rule_based.layouts.tables.shared.time_arithmetic import subtract_times
 from app.extraction.rule_based.timing import Timing, build_event, collect_timing
@@ -42,10 +46,13 @@ DATED_TOKEN_TYPES: TokenTypes = (*TIME_TOKEN_TYPES, DateToken)
 TERM_TOKEN_TYPES: TokenTypes = (*TIME_TOKEN_TYPES, WeekNumbersToken, WeekParityToken, PeriodToken)
 
 _MAX_BREAK_MINUTES = 30
-_VACANCY_PATTERN = compile_pattern(r"free(?:[ ]period)? | n/?a | nil | none | empty | x+ | 空")
+_VACANCY_PATTERN = compile_pattern(
+    r"free(?:[ ]period)? | n/?a | nil | none | empty | x+ | 空[白堂]?"
+)
 _ENTRY_SEPARATOR_PATTERN = re.compile(r"\n\s*\n|[-_=]{4,}")
 # A letter, or a number too long to be a day or a count, such as the film "1917".
 _TITLE_PATTERN = re.compile(r"[^\W\d_]|^\d{4,}$")
+_CLOCK_TIME_PATTERN = re.compile(r"\d:\d\d")
 _BRACKETED_PATTERN = re.compile(r"[(（][^()（）]{1,80}[)）]")
 _CLAUSE_SEPARATOR_PATTERN = re.compile(r"[;；,，]| [/&+] ")
 
@@ -75,9 +82,17 @@ class Entry:
 
     def to_event(self) -> RawEvent:
         event = build_event(self.timing, self.description)
-        if self.cell.confidence >= MIN_CONFIDENCE and not self.is_doubtful:
-            return event
-        return replace(event, warnings=(*event.warnings, WarningCode.LOW_CONFIDENCE))
+        if self.is_doubtful or self.cell.confidence < MIN_CONFIDENCE or _is_implausible(event):
+            return replace(event, warnings=(*event.warnings, WarningCode.LOW_CONFIDENCE))
+        return event
+
+
+def _is_implausible(event: RawEvent) -> bool:
+    """Detect a title that still holds other fields, and a weekly event that lost its time."""
+    title = event.title or ""
+    if len(title) > MAX_PLAUSIBLE_TITLE_LENGTH or _CLOCK_TIME_PATTERN.search(title):
+        return True
+    return event.recurrence is not None and not (event.start_time or event.slot_codes)
 
 
 def is_vacant(text: str) -> bool:
@@ -93,6 +108,8 @@ def read_entries(cell: MatrixCell, token_types: TokenTypes) -> list[Entry]:
     """Read the tokens of `token_types` as timing. Others stay in the title: "Black Friday"."""
     if is_vacant(cell.label):
         return []
+    if records := read_course_records(cell.text):
+        return [Entry(timing, description, cell) for timing, description in records]
     entries = []
     for paragraph in _ENTRY_SEPARATOR_PATTERN.split(_join_wrapped_words(cell)):
         for text in _split_paragraph(cell, paragraph.strip(), token_types):

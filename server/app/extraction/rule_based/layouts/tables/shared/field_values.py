@@ -19,6 +19,9 @@ _DAY_NUMBERS_PATTERN = compile_pattern(
     rf"({DAY_NUMBER}){_DAY_SUFFIX}(?:{RANGE_SEPARATOR}({DAY_NUMBER}){_DAY_SUFFIX})?"
 )
 _DATE_SEPARATOR_PATTERN = re.compile(r"(?<=\d)\.(?=\d)|(?<=^\d\d)-(?=\d\d$)")
+# A line break, with or without a dash that is rotated like the range.
+_VERTICAL_RANGE_PATTERN = re.compile(r" (?:[|｜│︱丨] )?")
+_UNPADDED_TIME_PATTERN = re.compile(r"^(?=[6-9][0-5][05]\b)")
 _BARE_MINUTES_PATTERN = re.compile(r"(?<=\d\d) ?m?$")
 
 
@@ -71,7 +74,7 @@ def _read_bare_value(cell: MatrixCell, field: Field) -> Timing:
     """Give the grammar the cue word that the header stands for."""
     match field:
         case Field.TIME | Field.START | Field.END:
-            return _read_as(cell, f"at {cell.label}")
+            return _read_as(cell, f"at {_UNPADDED_TIME_PATTERN.sub('0', cell.label)}")
         case Field.PERIOD:
             return _read_as(cell, f"第{cell.label}节")
         case Field.WEEKDAY | Field.DATE if weekdays := parse_day_code(cell.label):
@@ -89,7 +92,7 @@ def _split_timings(cell: MatrixCell) -> list[Timing]:
     """Two times on consecutive lines are a range, and "9am ET / 6am PT" is one time."""
     match [token for token in cell.tokens if isinstance(token, TimeToken)]:
         case [TimeToken(end_time=None) as start, TimeToken(end_time=None) as end]:
-            if cell.label[start.end : end.start].isspace():
+            if _VERTICAL_RANGE_PATTERN.fullmatch(cell.label, start.end, end.start):
                 return [replace(cell.timing, end_time=end.start_time)]
     if len(cell.tokens) == 1 or cell.timing.time_zone:
         return [cell.timing]

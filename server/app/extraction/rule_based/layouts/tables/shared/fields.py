@@ -18,6 +18,7 @@ class Field(IntEnum):
     DURATION = auto()
     TITLE = auto()
     SUBJECT = auto()
+    NAME = auto()
     DESCRIPTION = auto()
     CATEGORY = auto()
     SHIFT = auto()
@@ -48,6 +49,7 @@ TIMING_FIELDS = frozenset(
 TITLE_FIELDS = (
     Field.TITLE,
     Field.SUBJECT,
+    Field.NAME,
     Field.DESCRIPTION,
     Field.CODE,
     Field.CATEGORY,
@@ -56,6 +58,8 @@ TITLE_FIELDS = (
 
 _MAX_HEADER_LENGTH = 40
 _ANNOTATION_PATTERN = re.compile(r"[(（\[].*|[:：.*]+$|^#+ ")
+# Exported files name their columns "start_time" or "StartTime".
+_IDENTIFIER_BOUNDARY_PATTERN = re.compile(r"_|(?<=[a-z])(?=[A-Z])")
 
 # The first pattern that occurs in a header decides, so "Start Time" is START and not TIME.
 _PATTERN_SOURCES = {
@@ -84,7 +88,7 @@ _PATTERN_SOURCES = {
     """,
     Field.WEEKDAY: r"\b(?:week)?days?\b | 星期|周几",
     Field.MONTH: r"^month$ | ^月份?$",
-    Field.PERIOD: r"^periods?$ | 节次|节数|课节|^节$",
+    Field.PERIOD: r"^periods?$ | [节節]次|节数|课节|^节$",
     Field.HOME_TEAM: r"^(?:home(?:[ ]team)?|team[ ]?[1a])$ | 主队",
     Field.AWAY_TEAM: r"""
         ^(?:(?:away|visiting)(?:[ ]team)?|visitors?|team[ ]?[2b]|opponents?|opposition)$ | 客队|对手
@@ -93,14 +97,17 @@ _PATTERN_SOURCES = {
         \b(?:locations?|venues?|where|place|address|site|facility)\b
         | ^(?:(?:exam|class|meeting|lecture)[ ]?)?
           (?: rooms?|rm|hall|building|bldg|campus|studio
-              |field|court|pitch|ground|stadium|arena|rink )
+              |field|court|pitch|ground|stadium|arena|rink
+              |branch|cent(?:er|re)|theat(?:er|re)|city )
           (?:[ ](?:no|number|name|\#)|[ ]?[/&].*)?$
-        | 地点|地點|教室|场地|场馆|考场|地址|校区|教学楼|球场|^会场$|^会议室$
+        | 地点|地點|教室|场地|场馆|考场|地址|校区|教学楼|球场|位置|場地|^(?:会场|會場|会议室)$
     """,
     Field.PERSON: r"""
         \b(?:teacher|instructor|lecturer|professor|tutor|speaker|presenter|facilitator|trainer|coach
-            |faculty|staff|chair|host|leader|lead|who|author|employee)s?\b
-        | 教师|老师|讲师|教练|嘉宾|讲者|人员|(?:讲|报告|负责|主持|分享)人
+            |faculty|staff|chair|host|leader|lead|who|author|employee
+            |people|person|organi[sz]er|moderator|ta)s?\b
+        | 教师|老师|讲师|教练|嘉宾|讲者|人员|[教老講]師|講者
+        | (?:[讲講]|[报報]告|汇报|负责|主持|分享)人
     """,
     Field.CODE: r"\b(?:code|abbreviation)\b | ^course[ ](?:no|number|id|\#)$ | 代码|课程编?号",
     Field.CATEGORY: r"""
@@ -110,7 +117,7 @@ _PATTERN_SOURCES = {
     Field.SHIFT: r"\b(?:shift|duty)\b | 班次",
     Field.TITLE: r"""
         \b(?:title|topics?|events?|theme)\b | (?:course|subject|module|class|exam|unit|paper)[ ]name
-        | 名称|课程名|主题|题目|议题
+        | 名[称稱]|课程名|[主议議讲講][题題]|[题題]目
     """,
     Field.NOTES: r"""
         \b(?:notes?|remarks?|comments?|readings?|homework|slides|materials?|links?|due|out)\b
@@ -118,10 +125,12 @@ _PATTERN_SOURCES = {
     """,
     Field.SUBJECT: r"""
         \b(?:subjects?|courses?|class(?:es)?|modules?|activit(?:y|ies)|sessions?|lectures?|lessons?
-            |exam(?:ination)?s?|papers?|talks?|workshop|agenda|program(?:me)?|item|what|name|tasks?
-            |assignments?|assessment|milestone|holidays?|match|fixture|game|meeting|schedule)\b
-        | 课程$|科目|活动|日程|议程|事项|项目|环节|安排|对阵|节日
+            |exam(?:ination)?s?|papers?|talks?|workshop|agenda|program(?:me)?|item|what|tasks?
+            |assignments?|assessment|milestone|holidays?|match|fixture|game|meeting|schedule
+            |occasion|festival|particulars)\b
+        | [课課]程$|科目|活[动動]|[日议議流行]程|事[项項]|[项項]目|环节|安排|对阵|节日|任务
     """,
+    Field.NAME: r"\bname\b",
     Field.DESCRIPTION: r"\b(?:description|contents?|details?|summary)\b | 内容|內容",
 }
 _PATTERNS = {field: compile_pattern(source) for field, source in _PATTERN_SOURCES.items()}
@@ -129,7 +138,8 @@ _PATTERNS = {field: compile_pattern(source) for field, source in _PATTERN_SOURCE
 
 def classify_header(header: str) -> Field:
     """Return the field that `header` names, ignoring an annotation as in "Time (ET)"."""
-    name = _ANNOTATION_PATTERN.sub("", header[: 2 * _MAX_HEADER_LENGTH]).strip()
+    name = _ANNOTATION_PATTERN.sub("", header[: 2 * _MAX_HEADER_LENGTH])
+    name = _IDENTIFIER_BOUNDARY_PATTERN.sub(" ", name).strip()
     if not name or len(name) > _MAX_HEADER_LENGTH:
         return Field.UNKNOWN
     matching_fields = (field for field, pattern in _PATTERNS.items() if pattern.search(name))
