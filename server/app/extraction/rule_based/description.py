@@ -4,7 +4,11 @@ import re
 from collections.abc import Iterable
 from dataclasses import dataclass, field
 
-from app.extraction.rule_based.fields.cleaning import clean_field, remove_trailing_connector
+from app.extraction.rule_based.fields.cleaning import (
+    clean_field,
+    has_content,
+    remove_trailing_connector,
+)
 from app.extraction.rule_based.fields.event_words import has_event_noun
 from app.extraction.rule_based.fields.labels import NOTE_ROLES, Role, split_at_labels, split_label
 from app.extraction.rule_based.fields.locations import (
@@ -14,7 +18,7 @@ from app.extraction.rule_based.fields.locations import (
 )
 from app.extraction.rule_based.fields.people import is_person, resembles_names
 from app.extraction.rule_based.tokens.rule import HAN, compile_pattern
-from app.extraction.rule_based.tokens.tokenizer import ADDRESS_PATTERN, FIELD_SEPARATOR
+from app.extraction.rule_based.tokens.tokenizer import ADDRESS_PATTERN, FIELD_SEPARATOR, has_address
 
 MIN_WORD_COUNT_BEFORE_SPEAKER = 3
 # Text beyond this length goes to the notes unread, which bounds the cost of one description.
@@ -68,7 +72,10 @@ def split_description(text: str) -> Description:
     """
     text, overflow = text[:MAX_SPLIT_LENGTH], text[MAX_SPLIT_LENGTH:].strip()
     parts = _Parts()
-    lines = [_read_fields(line, parts) for line in ADDRESS_PATTERN.sub("", text).split("\n")]
+    addresses = ADDRESS_PATTERN.findall(text) if has_address(text) else []
+    if addresses:
+        text = ADDRESS_PATTERN.sub("", text)
+    lines = [_read_fields(line, parts) for line in text.split("\n")]
     fields = [(value, index == 0) for line in lines for index, value in enumerate(line)]
     title_index = _find_title_index([value for value, _ in fields])
     for index, (value, starts_line) in enumerate(fields):
@@ -79,7 +86,7 @@ def split_description(text: str) -> Description:
             _add_detail(value, parts)
 
     title_parts = _split_title(join_wrapped_texts(parts.titles))
-    notes = [*title_parts.notes, *parts.notes, *ADDRESS_PATTERN.findall(text), overflow]
+    notes = [*title_parts.notes, *parts.notes, *addresses, overflow]
     return Description(
         title=clean_field("".join(title_parts.titles)) or None,
         location=", ".join(title_parts.locations + parts.locations) or None,
@@ -117,7 +124,7 @@ def _read_fields(line: str, parts: _Parts) -> list[str]:
     *before_tokens, last_text = line.split(FIELD_SEPARATOR)
     columns = "|".join([*map(remove_trailing_connector, before_tokens), last_text])
     fields = []
-    for column in COLUMN_BOUNDARY_PATTERN.split(columns):
+    for column in filter(has_content, COLUMN_BOUNDARY_PATTERN.split(columns)):
         for labelled_text in split_at_labels(column.strip()):
             role, value = split_label(labelled_text)
             if role is Role.LOCATION and clean_field(value):

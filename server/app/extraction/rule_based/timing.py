@@ -1,7 +1,7 @@
 """When an event happens, collected from tokens, and the RawEvent that follows from it."""
 
 from collections.abc import Iterable
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from typing import Any, Literal
 
 from app.extraction.raw_schedule import (
@@ -110,23 +110,33 @@ def starts_during(timing: Timing, other: Timing) -> bool:
 
 def build_event(timing: Timing, description: Description) -> RawEvent:
     """Build the event. One weekday without a date repeats only if `timing.is_recurring`."""
-    event = RawEvent(
+    recurrence = _build_recurrence(timing) if _is_series(timing) else None
+    date, end_date = (timing.date, None) if recurrence else _find_date_span(timing)
+    is_range_assumed = bool(recurrence and timing.week_parity) and not timing.week_numbers
+    week_numbers = ASSUMED_TERM_WEEKS if is_range_assumed else timing.week_numbers
+    return RawEvent(
         title=description.title,
-        location=description.location,
-        notes=description.notes,
+        date=date,
+        end_date=end_date,
         start_time=timing.start_time,
         end_time=_find_end_time(timing),
         time_zone=timing.time_zone,
-        slot_codes=() if timing.start_time else timing.slot_codes,
+        location=description.location,
+        notes=description.notes,
+        recurrence=recurrence,
         unsupported_recurrence_text=timing.unsupported_recurrence_text,
+        week_numbers=select_weeks(week_numbers, timing.week_parity) if recurrence else (),
+        slot_codes=() if timing.start_time else timing.slot_codes,
+        warnings=(WarningCode.LOW_CONFIDENCE,) if is_range_assumed else (),
     )
-    if _is_series(timing):
-        return _add_series(event, timing)
-    if timing.date is None and timing.weekdays:
-        return replace(event, date=WeekdayDate(timing.weekdays[0]))
+
+
+def _find_date_span(timing: Timing) -> tuple[RawDate | None, RawDate | None]:
+    if timing.has_bare_weekdays:
+        return WeekdayDate(timing.weekdays[0]), None
     date = timing.date or timing.next_occurrence or timing.until_date
     end_date = None if timing.next_occurrence else timing.end_date or timing.until_date
-    return replace(event, date=date, end_date=None if end_date == date else end_date)
+    return date, None if end_date == date else end_date
 
 
 def _get_date_numbers(date: RawDate) -> set[int]:
@@ -163,19 +173,10 @@ def _are_weekdays_of_range(timing: Timing) -> bool:
     return False
 
 
-def _add_series(event: RawEvent, timing: Timing) -> RawEvent:
-    recurrence = RawRecurrence(
+def _build_recurrence(timing: Timing) -> RawRecurrence:
+    return RawRecurrence(
         frequency="WEEKLY" if timing.weekdays else timing.frequency or "WEEKLY",
         interval=timing.interval or 1,
         weekdays=timing.weekdays,
         until_date=timing.until_date or timing.end_date,
-    )
-    is_range_assumed = timing.week_parity is not None and not timing.week_numbers
-    week_numbers = ASSUMED_TERM_WEEKS if is_range_assumed else timing.week_numbers
-    return replace(
-        event,
-        date=timing.date,
-        recurrence=recurrence,
-        week_numbers=select_weeks(week_numbers, timing.week_parity),
-        warnings=(WarningCode.LOW_CONFIDENCE,) if is_range_assumed else (),
     )

@@ -6,6 +6,7 @@ from app.extraction.rule_based.tokens.rule import compile_pattern
 
 EDGE_CHARACTERS = " \t,;:.-–—―~|｜/\\·•*+=_>…，；：。、"
 BRACKET_PAIRS = (("(", ")"), ("[", "]"), ("（", "）"), ("【", "】"))
+ENCLOSING_CHARACTERS = frozenset('"“').union(*BRACKET_PAIRS)
 MAX_CONNECTOR_LENGTH = 30
 
 EMOJI_PATTERN = re.compile(
@@ -32,6 +33,8 @@ def clean_field(text: str) -> str:
     if not has_content(text):
         return ""
     text = " ".join(EMOJI_PATTERN.sub(" ", text).split()).strip(EDGE_CHARACTERS)
+    if ENCLOSING_CHARACTERS.isdisjoint(text):
+        return text
     if quotation := QUOTATION_PATTERN.fullmatch(text):
         text = quotation[1]
     for opening, closing in BRACKET_PAIRS:

@@ -1,5 +1,6 @@
 """Labels that name the role of the text after them: "Where:", 时间：, "Speaker:"."""
 
+import re
 from enum import StrEnum, auto
 
 from app.extraction.rule_based.tokens.rule import HAN, compile_pattern
@@ -75,7 +76,8 @@ LABEL_END = r"""(?:
 LEADING_LABEL_PATTERN = compile_pattern(
     rf"(?:[一二三四五六七八九]、|[^\w一-鿿]{{0,4}})(?:{LABEL})[ ]*{LABEL_END}[:：\s]*"
 )
-LABEL_END_PATTERN = compile_pattern(rf"{LABEL_END}(?<!\d.)")
+# A fast test that precedes the patterns above.
+LABEL_END_PATTERN = re.compile(r"[:：】](?<!\d.)| (?:(?<=[间間期点點址] )|(?<=[enEN] )[-–iI])")
 INLINE_LABEL_PATTERN = compile_pattern(rf"(?<=[\s,，;；/])(?=(?:{LABEL})[ ]?[:：])")
 
 

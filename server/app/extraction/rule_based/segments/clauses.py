@@ -3,6 +3,7 @@
 import re
 from bisect import bisect_left
 from dataclasses import dataclass, replace
+from functools import cached_property
 from itertools import filterfalse, pairwise
 
 from app.extraction.rule_based.segments.prose import is_prose
@@ -40,6 +41,10 @@ class Clause:
     tokens: list[Token]
     is_prose: bool = False
 
+    @cached_property
+    def token_groups(self) -> list[list[Token]]:
+        return group_tokens(self.text, self.tokens)
+
     @property
     def starts_with_token(self) -> bool:
         first_start = self.tokens[0].start if self.tokens else len(self.text)
@@ -75,10 +80,10 @@ def _find_sentence_ends(line: Clause) -> list[int]:
 
 
 def _find_clause_ends(sentence: Clause) -> list[int]:
-    if len(sentence.tokens) < 2 or RESCHEDULING_PATTERN.search(sentence.text):
+    if len(sentence.token_groups) < 2 or RESCHEDULING_PATTERN.search(sentence.text):
         return []
     ends = []
-    for group, next_group in pairwise(group_tokens(sentence.text, sentence.tokens)):
+    for group, next_group in pairwise(sentence.token_groups):
         gap_start, gap_end = group[-1].end, next_group[0].start
         if is_connecting_text(sentence.text[gap_start:gap_end]):
             continue

@@ -1,7 +1,8 @@
 """The unit that the line parsers work on: one clause, with its timings and its description."""
 
+from collections.abc import Callable
 from dataclasses import dataclass, replace
-from functools import cached_property
+from functools import cache, cached_property
 
 from app.extraction.rule_based.description import Description, read_location, split_description
 from app.extraction.rule_based.document import Line
@@ -20,7 +21,7 @@ from app.extraction.rule_based.segments.leading_numbers import (
 from app.extraction.rule_based.segments.prose import describes_no_event
 from app.extraction.rule_based.segments.sentences import describe_sentence
 from app.extraction.rule_based.segments.timestamps import remove_timestamps
-from app.extraction.rule_based.segments.token_groups import collect_group_timings, group_tokens
+from app.extraction.rule_based.segments.token_groups import collect_group_timings
 from app.extraction.rule_based.segments.wrapping import join_wrapped_lines
 from app.extraction.rule_based.timing import EMPTY_TIMING, Timing
 from app.extraction.rule_based.tokens.rule import HAN, LETTER, compile_pattern
@@ -43,9 +44,12 @@ WEEK_HEADING_PATTERN = compile_pattern(
 )
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Segment:
-    """`line` holds the clause's text, and `remainder` is that text without its tokens."""
+    """`line` holds the clause's text, and `remainder` is that text without its tokens.
+
+    `describe_text` is `split_description`, with a cache that the segments of a source share.
+    """
 
     line: Line
     role: Role | None
@@ -53,6 +57,7 @@ class Segment:
     timings: list[Timing]
     remainder: str
     is_prose: bool
+    describe_text: Callable[[str], Description]
 
     @property
     def timing(self) -> Timing:
@@ -71,7 +76,7 @@ class Segment:
         location = self.description.location
         return location is not None and self.title in (None, location)
 
-    @property
+    @cached_property
     def has_own_title(self) -> bool:
         return self.title is not None and not self.is_only_location
 
@@ -103,7 +108,7 @@ class Segment:
             return Description()
         if self.is_prose:
             return describe_sentence(self.remainder)
-        description = split_description(self.remainder)
+        description = self.describe_text(self.remainder)
         if self.role is Role.TITLE or description.title is None:
             return description
         if self.role is Role.WHEN and description.location is None:
@@ -112,15 +117,15 @@ class Segment:
             return replace(description, title=None)
         if not self.timings and is_person(description.title):
             return Description(notes=clean_field(self.remainder))
+        if self.timings and (description.location or not self.starts_with_token):
+            return description
         return self._read_as_location() or description
 
     def _read_as_location(self) -> Description | None:
         """Text such as "Gym" stays a title too, where its position allows one."""
-        if self.timings and not self.starts_with_token:
-            return None
         text = clean_field(self.remainder)
         location = read_location(text)
-        if location is None or (self.timings and split_description(text).location):
+        if location is None:
             return None
         may_be_title = self.timings or self.line.starts_paragraph or self.is_heading
         return Description(text if may_be_title and location == text else None, location)
@@ -137,16 +142,19 @@ def build_segments(lines: list[Line]) -> list[Segment]:
         punctuate_compact_times,
     ):
         lines = prepare_lines(lines)
+    split_text, describe_text = cache(split_clauses), cache(split_description)
     return [
-        _build_segment(clause, line, starts_line=index == 0)
+        _build_segment(clause, line, describe_text, starts_line=index == 0)
         for line in lines
-        for index, clause in enumerate(split_clauses(line.text))
+        for index, clause in enumerate(split_text(line.text))
     ]
 
 
-def _build_segment(clause: Clause, line: Line, *, starts_line: bool) -> Segment:
+def _build_segment(
+    clause: Clause, line: Line, describe_text: Callable[[str], Description], *, starts_line: bool
+) -> Segment:
     text = clause.text.strip()
-    groups = group_tokens(clause.text, clause.tokens)
+    groups = clause.token_groups
     tokens = [token for group in groups for token in group]
     remainder = remove_tokens(clause.text, tokens).strip(" ")
     role = split_label(text)[0] or (read_timing_label(remainder) if tokens else None)
@@ -163,6 +171,7 @@ def _build_segment(clause: Clause, line: Line, *, starts_line: bool) -> Segment:
         timings=[] if is_ignored else collect_group_timings(clause.text, groups),
         remainder=remainder,
         is_prose=is_sentence,
+        describe_text=describe_text,
     )
 
 

@@ -41,7 +41,7 @@ def join_wrapped_lines(lines: list[Line]) -> list[Line]:
     joined_lines: list[Line] = []
     for line in lines:
         text = _join_texts(joined_lines[-1], line) if joined_lines else None
-        if text is None:
+        if text is None or split_label(f"{line.text}:")[0]:
             joined_lines.append(line)
         else:
             confidence = min(joined_lines[-1].confidence, line.confidence)
@@ -56,7 +56,7 @@ def have_similar_prominence(first: Line, second: Line) -> bool:
 
 def _join_texts(first: Line, second: Line) -> str | None:
     """Return the joined text, or None if `second` does not continue `first`."""
-    if len(first.text) > MAX_JOINED_LENGTH or split_label(f"{second.text}:")[0]:
+    if len(first.text) > MAX_JOINED_LENGTH:
         return None
     if _is_label_of(first.text, second.text):
         return f"{first.text.rstrip(':：')}: {second.text}"

@@ -1,6 +1,7 @@
 """One printed clock reading, and its conversion to the 24-hour clock."""
 
 from dataclasses import dataclass, replace
+from functools import lru_cache
 
 from app.extraction.raw_schedule import RawTime
 from app.extraction.rule_based.tokens.numbers import CHINESE_NUMBER, SMALL_NUMBER, parse_number
@@ -15,6 +16,8 @@ LAST_AMBIGUOUS_HOUR = 7
 # 中午 covers 11:00 to 14:59, and 晚上 runs on to 03:59.
 LAST_MIDDAY_HOUR = 2
 LAST_NIGHT_HOUR = 3
+# A schedule prints the same few times again and again.
+CLOCK_CACHE_SIZE = 512
 MINUTE_WORDS = {"half": 30, "quarter": 15, "半": 30, "一刻": 15, "三刻": 45}
 
 DAY_PART = r"(?:[上中下]午|早[上晨]?|[凌清]晨|傍晚|晚[上间]?|夜[里间])"
@@ -63,6 +66,7 @@ class ClockReading:
     is_24_hour_format: bool = False
 
 
+@lru_cache(maxsize=CLOCK_CACHE_SIZE)
 def parse_clock_reading(text: str) -> ClockReading | None:
     """Parse a match of CLOCK; None if the hour or the minute is out of range."""
     parts = CLOCK_PARTS_PATTERN.search(text)
@@ -87,6 +91,7 @@ def resolve_time(reading: ClockReading) -> RawTime:
     return RawTime(hour, reading.minute, is_ambiguous=reading.hour <= LAST_AMBIGUOUS_HOUR)
 
 
+@lru_cache(maxsize=CLOCK_CACHE_SIZE)
 def resolve_time_range(start: ClockReading, end: ClockReading) -> tuple[RawTime, RawTime]:
     """Give an indefinite end of the range the half of the day that makes the range shortest."""
     if end.is_24_hour_format:

@@ -26,7 +26,8 @@ APPOSITION_GAP_PATTERN = compile_pattern(r"[\s.,(\[/|·-]{0,6}(?:the\s)?")
 RANGE_GAP_PATTERN = compile_pattern(rf"(?:\([^()]{{0,20}})?[.)\]]?起?{RANGE_SEPARATOR}")
 RESCHEDULING_PATTERN = compile_pattern(
     r"""
-    \b(?:moved|moving|rescheduled|postponed|changed?|pushed)(?:[ ]back)?[ ](?:from|to|for|until)\b
+    (?=[mrpc])\b(?:moved|moving|rescheduled|postponed|changed?|pushed)
+        (?:[ ]back)?[ ](?:from|to|for|until)\b
     | (?:改|推迟|延期|提前|调整)[到至为]
 """
 )
@@ -50,8 +51,10 @@ def merge_tokens(text: str, tokens: list[Token]) -> list[Token]:
     merged: list[Token] = []
     for token in merged_days:
         merged.append(token)
-        merged[-2:] = _merge_date_range(text, merged[-2:])
-        merged[-4:] = _merge_date_time_range(text, merged[-4:])
+        if isinstance(token, DateToken):
+            merged[-2:] = _merge_date_range(text, merged[-2:])
+        elif isinstance(token, TimeToken):
+            merged[-4:] = _merge_date_time_range(text, merged[-4:])
     return [_convert_until_date(text, token) for token in merged]
 
 

@@ -23,7 +23,7 @@ MAX_DAY = 31
 CENTURY_START_YEAR = 2000
 MONTH_PREFIXES = "jan feb mar apr may jun jul aug sep oct nov dec".split()  # noqa: SIM905
 
-MONTH_NAME = rf"""(?:
+MONTH_NAME = rf"""(?=[jfmasond])(?:
     jan(?:uary)? | feb(?:ruary)? | mar(?:ch)? | apr(?:il)? | may(?!\s(?:be|have|not|also)\b)
     | june? | july? | aug(?:ust)? | sep(?:t(?:ember)?)? | oct(?:ober)? | (?:nov|dec)(?:ember)?
 ){WORD_END}"""

@@ -116,4 +116,7 @@ NUMERIC_DATE_RULES = (
         re.compile(r"[.-]\d\d?[ (]{0,2}[日号周週星礼上中下晚]"),
     ),
 )
-DAY_OF_MONTH_RULE = Rule(DAY_OF_MONTH_PATTERN, _build_day_of_month, re.compile(r"\d"))
+DAY_OF_MONTH_TRIGGER = re.compile(
+    rf"\d(?: ?[snrt][tdh]|[日号]|[\s,(]{{1,3}}{WEEKDAY_MASK})|{WEEKDAY_MASK}[.,]?{SPACE}[t\d]"
+)
+DAY_OF_MONTH_RULE = Rule(DAY_OF_MONTH_PATTERN, _build_day_of_month, DAY_OF_MONTH_TRIGGER)

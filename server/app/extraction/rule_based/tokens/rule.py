@@ -2,6 +2,8 @@
 
 Rules run in priority order. Each match is overwritten with a mask character, so a later rule
 cannot match it again but can test what kind of token is next to its own match.
+
+A lookahead at the start of a pattern lists its possible first characters, for speed alone.
 """
 
 import re
@@ -33,8 +35,8 @@ CONTEXT_LENGTH = 24
 class Rule:
     """`build_tokens` returns no tokens to reject a match, which later rules may then claim.
 
-    `trigger` is a fast pattern that finds a part of every match in lower-case text. The tokenizer
-    skips the rule if the trigger is absent.
+    `trigger` is a fast pattern that finds a part of every match in the masked, lower-case text.
+    The tokenizer skips the rule if the trigger is absent.
     """
 
     pattern: re.Pattern[str]

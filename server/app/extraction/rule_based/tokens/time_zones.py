@@ -92,4 +92,5 @@ EXPLICIT_ZONE_RULES = (
     Rule(IANA_NAME_PATTERN, _build_iana_name, re.compile(r"/[a-z]")),
     Rule(OFFSET_PATTERN, _build_offset, re.compile(r"utc|gmt")),
 )
-ZONE_ALIAS_RULE = Rule(ALIAS_PATTERN, _build_alias, re.compile("|".join(ZONE_BY_ALIAS)))
+ZONE_ALIAS_TRIGGER = re.compile(rf"(?:{'|'.join(ZONE_BY_ALIAS)})(?![a-z])")
+ZONE_ALIAS_RULE = Rule(ALIAS_PATTERN, _build_alias, ZONE_ALIAS_TRIGGER)

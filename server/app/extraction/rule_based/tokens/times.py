@@ -37,7 +37,7 @@ ITEM_NUMBER = rf"""
     | \d\d?[ ]-[ ] \d\d?(?::\d\d)?{MERIDIEM}? {RANGE_SEPARATOR}\d  # "Heat 1 - 2:00-3:00"
 """
 TIME_RANGE_PATTERN = compile_pattern(rf"""
-    (?P<between>\bbetween\s)? {CLOCK_START} (?!{ITEM_NUMBER}) (?P<start>{CLOCK})
+    (?=[b\dnmhq一-鿿]) (?P<between>\bbetween\s)? {CLOCK_START} (?!{ITEM_NUMBER}) (?P<start>{CLOCK})
     (?(between) (?:\sand\s|{RANGE_SEPARATOR}) | {RANGE_SEPARATOR} ) (?P<end>{CLOCK})
 """)
 SINGLE_TIME_PATTERN = compile_pattern(rf"{CLOCK_START}(?!{ITEM_NUMBER}){CLOCK}")
@@ -155,7 +155,8 @@ def _build_unchecked_time(match: re.Match[str]) -> list[TimeToken]:
     return [TimeToken(*match.span(), time, is_half_day_assumed=not reading.is_definite)]
 
 
-TIME_TRIGGER = re.compile(r"[\d点點时]|noon|mid")
+# The digits of "B12" and of "101" start no time.
+TIME_TRIGGER = re.compile(r"[0-9](?<![a-z0-9].)(?!\d\d++(?! ?[ap]m))|[点點时]|noon|mid")
 TIME_RULES = (
     Rule(MILITARY_RANGE_PATTERN, _build_unchecked_time_range, re.compile(r"\d\d\d[05]")),
     Rule(TIME_RANGE_PATTERN, _build_time_range, TIME_TRIGGER),

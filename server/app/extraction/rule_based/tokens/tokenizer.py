@@ -1,5 +1,6 @@
 """The entry point of the date and time grammar, for English and Chinese."""
 
+import re
 from collections.abc import Iterable, Sequence
 
 from app.extraction.rule_based.tokens.durations import DURATION_RULE
@@ -47,12 +48,14 @@ NAMED_WEEKDAY = r"""
     \b(?:(?<!every[ ])last|happy|good|black|ash|palm|easter|cyber|shrove|maundy|giving|mothering)
     [ ][a-z]{3,6}day\b
 """
-NON_TOKEN_PATTERN = compile_pattern(rf"""
+NON_TOKEN = rf"""(?:
     {NUMBER_LABEL} [ ]? \d++ (?:[./-]\d++){{0,3}}+ (?!:\d|[ ]?[ap]m\b)      # "Room 3.15", "$12.30"
     | {ITEM_LABEL} [ ] (?: [a-h]\b | \d\d?(?=[ ]-[ ]|:[ ]) )              # "Hall F", "Lab 1 - 2pm"
     | {NAMED_WEEKDAY} (?![ ](?:of|in)[ ]) | \bsat[ ](?:prep|test|exam)
     | (?<=章)第?.节 | 下个?月\d\d?[日号] | \(农历[^()]{{1,20}}\)
-""")
+)"""
+# The prefix only rejects most positions early.
+NON_TOKEN_PATTERN = compile_pattern(rf"(?:\b(?=[a-z])|(?=[$£€¥§\#(下])|(?<=章)){NON_TOKEN}")
 
 # A month name or a four-digit year outranks a label: "Lab 3 March" holds a date, "Room 3/4" none.
 UNMISTAKABLE_RULES = (*EXPLICIT_ZONE_RULES, YEAR_FIRST_RULE, *NAMED_DATE_RULES)
@@ -74,21 +77,19 @@ CONTEXTUAL_RULES = (
 def tokenize(text: str) -> list[Token]:
     """Return the date, time and recurrence tokens of `text`, in order and without overlap."""
     folded_text = text.translate(PUNCTUATION_FOLDING)
-    lower_case_text = folded_text.lower()
     masked_text = folded_text
-    tokens: list[Token] = []
-    for excluded_pattern, rules in (
-        (ADDRESS_PATTERN, UNMISTAKABLE_RULES),
-        (NON_TOKEN_PATTERN, CONTEXTUAL_RULES),
-    ):
-        masked_text = excluded_pattern.sub(lambda match: OTHER_MASK * len(match[0]), masked_text)
-        for rule in rules:
-            if rule.trigger.search(lower_case_text) and (
-                rule_tokens := _apply_rule(rule, masked_text)
-            ):
-                masked_text = _mask_tokens(masked_text, rule_tokens)
-                tokens.extend(rule_tokens)
-    return merge_tokens(folded_text, sorted(tokens, key=lambda token: token.start))
+    if has_address(masked_text):
+        masked_text = ADDRESS_PATTERN.sub(_mask_match, masked_text)
+    unmistakable_tokens, masked_text = _apply_rules(UNMISTAKABLE_RULES, masked_text)
+    masked_text = NON_TOKEN_PATTERN.sub(_mask_match, masked_text)
+    contextual_tokens, _ = _apply_rules(CONTEXTUAL_RULES, masked_text)
+    tokens = sorted(unmistakable_tokens + contextual_tokens, key=lambda token: token.start)
+    return merge_tokens(folded_text, tokens)
+
+
+def has_address(text: str) -> bool:
+    """Return False if ADDRESS_PATTERN cannot match, much faster than the pattern does."""
+    return "@" in text or "://" in text or "www." in text.lower()
 
 
 def split_around_tokens(text: str, tokens: Iterable[Token]) -> list[str]:
@@ -106,11 +107,27 @@ def remove_tokens(text: str, tokens: Iterable[Token]) -> str:
     return FIELD_SEPARATOR.join(split_around_tokens(text, tokens))
 
 
-def _apply_rule(rule: Rule, text: str) -> list[Token]:
-    return [token for match in rule.pattern.finditer(text) for token in rule.build_tokens(match)]
+def _apply_rules(rules: Iterable[Rule], text: str) -> tuple[list[Token], str]:
+    """Return the tokens that `rules` find, and `text` with those tokens masked."""
+    tokens: list[Token] = []
+    lower_case_text = text.lower()
+    for rule in rules:
+        if not rule.trigger.search(lower_case_text):
+            continue
+        matches = rule.pattern.finditer(text)
+        if rule_tokens := [token for match in matches for token in rule.build_tokens(match)]:
+            tokens += rule_tokens
+            text = _mask_tokens(text, rule_tokens)
+            lower_case_text = text.lower()
+    return tokens, text
+
+
+def _mask_match(match: re.Match[str]) -> str:
+    return OTHER_MASK * len(match[0])
 
 
 def _mask_tokens(text: str, tokens: Sequence[Token]) -> str:
-    masks = [MASKS.get(type(token), OTHER_MASK) * (token.end - token.start) for token in tokens]
-    gaps = split_around_tokens(text, tokens)
-    return "".join(gap + mask for gap, mask in zip(gaps, [*masks, ""], strict=True))
+    parts = split_around_tokens(text, tokens)
+    for index, token in enumerate(tokens):
+        parts[index] += MASKS.get(type(token), OTHER_MASK) * (token.end - token.start)
+    return "".join(parts)

@@ -38,7 +38,7 @@ PART_OF_DAY = r"(?:[ ](?-i:morning|afternoon|evening|night)s?\b(?![ ]shift))"
 EVERY = rf"(?:{WORD_START}(?:every|each)\s{SPACE}|每个?|每?逢)"
 
 WEEKDAY_LIST_PATTERN = compile_pattern(rf"""
-    (?P<every>{EVERY})?
+    (?=[emtwfs每逢周週星礼]) (?P<every>{EVERY})?
     (?P<items>
         {WEEKDAY}
         (?:
@@ -156,4 +156,5 @@ WEEKDAY_RULES = (
     Rule(WEEKDAY_LIST_PATTERN, _build_weekday_list, WEEKDAY_TRIGGER),
     Rule(WEEKDAY_GROUP_PATTERN, _build_weekday_group, re.compile(r"week|-f|工作日|周末")),
 )
-DAY_CODE_RULE = Rule(DAY_CODE_PATTERN, _build_day_code, re.compile(r"[mtwrfsu][oueharf]?(?![a-z])"))
+DAY_CODE_TRIGGER = re.compile(r"[mtwrfsu](?<![a-z].)[mtwrfsuoeha]*+(?![a-z])")
+DAY_CODE_RULE = Rule(DAY_CODE_PATTERN, _build_day_code, DAY_CODE_TRIGGER)

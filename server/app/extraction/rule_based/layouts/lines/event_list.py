@@ -57,7 +57,8 @@ def _parse_entries(
         is_overview = entry is entries[0] and not is_mostly_untitled and _spans_programme(entries)
         description = describe_record(record, document_title if is_overview else shared_title)
         if _is_event(entry, description, is_mostly_untitled):
-            description = replace(description, title=description.title or document_title)
+            if description.title is None:
+                description = replace(description, title=document_title)
             events += build_events(entry.timings, description, entry.anchors)
     return events
 

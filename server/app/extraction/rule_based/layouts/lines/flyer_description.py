@@ -91,9 +91,9 @@ def _find_name_after_timing(
     segments: list[Segment], anchors: list[Segment], title: str | None
 ) -> str | None:
     """A printed flyer puts the venue directly after the time, whatever the venue is called."""
-    anchor_ids = {id(anchor) for anchor in anchors if anchor.line.box and anchor.timing.has_time}
+    timed_anchors = {anchor for anchor in anchors if anchor.line.box and anchor.timing.has_time}
     for previous, segment in pairwise(segments):
-        is_adjacent = id(segment) in anchor_ids or id(previous) in anchor_ids
+        is_adjacent = segment in timed_anchors or previous in timed_anchors
         if is_adjacent and (name := _read_venue_name(segment, title)):
             return name
     return None
@@ -112,10 +112,9 @@ def _read_venue_name(segment: Segment, title: str | None) -> str | None:
 
 
 def _collect_notes(segments: list[Segment], anchors: list[Segment]) -> str | None:
-    anchor_ids = {id(anchor) for anchor in anchors}
     notes = []
     for segment in segments:
-        if id(segment) in anchor_ids or segment.role in NOTE_ROLES:
+        if segment in anchors or segment.role in NOTE_ROLES:
             notes.append(segment.description.notes)
         elif segment.timings and (segment.title or segment.is_prose):
             notes.append(segment.line.text)
