@@ -5,6 +5,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import { useServices } from './context/ServicesContext';
 import { useTheme } from './context/ThemeContext';
+import { useDeleteOrphanFiles } from './hooks/useDeleteOrphanFiles';
 import { useTrackEvent } from './hooks/useTrackEvent';
 import { Navigation } from './Navigation';
 import { CrashScreen } from './screens/CrashScreen';
@@ -15,6 +16,7 @@ export function AppContent() {
   const { appearance } = useServices();
   const { colorScheme } = useTheme();
   const trackEvent = useTrackEvent();
+  const deleteOrphanFiles = useDeleteOrphanFiles();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isReady = areFontsLoaded || Boolean(fontError);
 
@@ -22,8 +24,9 @@ export function AppContent() {
     if (isReady) {
       appearance.hideSplashScreen();
       trackEvent('app_opened');
+      deleteOrphanFiles();
     }
-  }, [isReady, appearance, trackEvent]);
+  }, [isReady, appearance, trackEvent, deleteOrphanFiles]);
 
   if (!isReady) {
     return null;

@@ -54,6 +54,7 @@ export async function loadBrowserFiles() {
   for (const [fileName, source] of await database.entries()) {
     sourceUrisByName.set(fileName, registerFile(source));
   }
+  const earlierSourceNames = [...sourceUrisByName.keys()];
 
   return {
     registerFile,
@@ -70,6 +71,7 @@ export async function loadBrowserFiles() {
     },
     importPdf: (uri) => storeSource(uri, 'pdf'),
     getSourceUri,
+    listEarlierSources: async () => earlierSourceNames,
     async deleteSource(fileName) {
       await database.del(fileName);
       unregisterFile(getSourceUri(fileName));

@@ -51,6 +51,10 @@ export function createFakeFiles() {
     importImage: (uri) => importFile(uri, 'jpg'),
     importPdf: (uri) => importFile(uri, 'pdf'),
     getSourceUri,
+    async listEarlierSources() {
+      const fileNames = [...filesByUri.values()].map((file) => file.name);
+      return fileNames.filter((fileName) => filesByUri.has(getSourceUri(fileName)));
+    },
     async deleteSource(fileName) {
       filesByUri.delete(getSourceUri(fileName));
     },

@@ -71,7 +71,8 @@ function useReceiveShare() {
   }
 
   return async function receiveShare(share) {
-    const plan = planShare(share, await store.sharedItems.listItems());
+    const { items: storedItems } = await store.sharedItems.listItems();
+    const plan = planShare(share, storedItems);
     const results = await addItems(plan.newItems);
     if (plan.repeatedItems.length > 0 && (await confirmRepeatedShare())) {
       results.push(...(await addItems(plan.repeatedItems)));

@@ -4,15 +4,18 @@ import { queryKeys } from '../context/queryKeys';
 import { useServices } from '../context/ServicesContext';
 import { useStore } from '../context/StoreContext';
 import { AppError } from '../domain/errors';
+import { isPendingItem } from '../domain/sharedItems';
 import { importSourceFile } from '../domain/sourceFiles';
 import { isFileKind } from '../domain/sources';
 import { useReportedMutation } from './useErrorReporting';
 
-/** The query's `data` is the items that wait in the Inbox, newest first. */
-export function usePendingItemsQuery() {
+/** Returns the `items` that wait in the Inbox, newest first, the `unreadableCount` and the `query`. */
+export function usePendingItems() {
   const store = useStore();
+  const query = useQuery({ queryKey: queryKeys.sharedItems, queryFn: store.sharedItems.listItems });
+  const { items = [], unreadableCount = 0 } = query.data ?? {};
 
-  return useQuery({ queryKey: queryKeys.sharedItems, queryFn: store.sharedItems.listPendingItems });
+  return { query, items: items.filter(isPendingItem), unreadableCount };
 }
 
 /** Returns `addSharedItem(incomingItem)`, for an item of the `incomingShares` service. */

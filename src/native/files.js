@@ -5,6 +5,8 @@ import { AppError } from '../domain/errors';
 import { encodeUprightImage, selectSaveFormat } from './imageEncoder';
 import { runStorageWrite } from './storageErrors';
 
+const namesCreatedSinceLaunch = new Set();
+
 // The path of the document directory changes with each iOS update, so records hold only names.
 function getSourcesDirectory() {
   return new Directory(Paths.document, 'sources');
@@ -30,6 +32,7 @@ export function deleteIfExists(fileOrDirectory) {
 
 async function storeSource(extension, writeFile) {
   const destination = getSourceFile(`${randomUUID()}.${extension}`);
+  namesCreatedSinceLaunch.add(destination.name);
   try {
     await runStorageWrite(async () => {
       getSourcesDirectory().create({ idempotent: true });
@@ -58,6 +61,12 @@ export const files = {
   readBase64: async (uri) => getExistingFile(uri).base64(),
   getSourceUri: (fileName) => getSourceFile(fileName).uri,
   deleteSource: async (fileName) => deleteIfExists(getSourceFile(fileName)),
+
+  async listEarlierSources() {
+    const directory = getSourcesDirectory();
+    const fileNames = directory.exists ? directory.list().map((file) => file.name) : [];
+    return fileNames.filter((fileName) => !namesCreatedSinceLaunch.has(fileName));
+  },
 
   async importImage(uri) {
     const original = getExistingFile(uri);

@@ -133,3 +133,16 @@ it('deletes all sources and cache files', async () => {
   await files.deleteAllFiles();
   expect([...Paths.document.list(), ...Paths.cache.list()]).toEqual([]);
 });
+
+describe('listEarlierSources', () => {
+  it('is empty before the sources directory exists', async () => {
+    expect(await files.listEarlierSources()).toEqual([]);
+  });
+
+  it('omits a file imported since launch', async () => {
+    await files.importPdf(PICKED_URI);
+    new File(files.getSourceUri('earlier.pdf')).write('%PDF-');
+
+    expect(await files.listEarlierSources()).toEqual(['earlier.pdf']);
+  });
+});

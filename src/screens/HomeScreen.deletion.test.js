@@ -90,3 +90,12 @@ describe('deleting a capture', () => {
     expect(queryButton(/^Rota/)).toBeOnTheScreen();
   });
 });
+
+it('deletes at launch a source file whose record was never stored', async () => {
+  const services = createFakeServices();
+  await services.files.importPdf(services.files.addFile({ name: 'Rota.pdf' }).uri);
+
+  await renderApp(services);
+
+  expect(await services.files.listEarlierSources()).toEqual([]);
+});

@@ -33,17 +33,15 @@ export function createSharedItemRepository(database, captures, onChange) {
     return closeSharedItem(item, 'imported');
   }
 
-  /** Resolves to the readable items in every state, newest first. */
+  /** Resolves to the readable `items` in every state, newest first, and the `unreadableCount`. */
   async function listItems() {
-    const { records } = await listRecords();
+    const { records, unreadableCount } = await listRecords();
     const captureIds = await captures.listIds();
-    return Promise.all(records.map((item) => recoverInterruptedImport(item, captureIds)));
+    const items = await Promise.all(
+      records.map((item) => recoverInterruptedImport(item, captureIds)),
+    );
+    return { items, unreadableCount };
   }
 
-  async function listPendingItems() {
-    const items = await listItems();
-    return items.filter(isPendingItem);
-  }
-
-  return { addRecord, deleteRecord, closeItem, finishImport, listItems, listPendingItems };
+  return { addRecord, deleteRecord, listRecords, closeItem, finishImport, listItems };
 }

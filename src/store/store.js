@@ -1,5 +1,6 @@
 import { createCaptureRepository } from './captureRepository';
 import { createDatabase } from './database';
+import { findOrphanFiles } from './orphanFiles';
 import { createSettingsRepository } from './settingsRepository';
 import { createSharedItemRepository } from './sharedItemRepository';
 
@@ -10,6 +11,9 @@ export function createStore({ storage, createUuid }, listeners = {}) {
   const database = createDatabase(storage);
   const captures = createCaptureRepository(database, (id, capture) =>
     listeners.onCaptureChange?.(id, capture),
+  );
+  const sharedItems = createSharedItemRepository(database, captures, () =>
+    listeners.onSharedItemChange?.(),
   );
 
   function getInstallId() {
@@ -31,13 +35,12 @@ export function createStore({ storage, createUuid }, listeners = {}) {
 
   return {
     captures,
-    sharedItems: createSharedItemRepository(database, captures, () =>
-      listeners.onSharedItemChange?.(),
-    ),
+    sharedItems,
     settings: createSettingsRepository(database, (settings) =>
       listeners.onSettingsChange?.(settings),
     ),
     getInstallId,
     deleteAllRecords,
+    findOrphanFiles: (fileNames) => findOrphanFiles(fileNames, { database, captures, sharedItems }),
   };
 }

@@ -16,8 +16,9 @@ export async function readCaptures(services) {
   return records;
 }
 
-export function readSharedItems(services) {
-  return createStore(services).sharedItems.listItems();
+export async function readSharedItems(services) {
+  const { items } = await createStore(services).sharedItems.listItems();
+  return items;
 }
 
 /** Presses a button that opens a picker, and chooses `file` in it. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../context/ThemeContext';
-import { usePendingItemsQuery } from '../../hooks/useSharedItems';
+import { usePendingItems } from '../../hooks/useSharedItems';
 import { COMPACT_MAX_FONT_SCALE, radii } from '../../theme/metrics';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -15,7 +15,7 @@ export function InboxButton() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const count = usePendingItemsQuery().data?.length ?? 0;
+  const count = usePendingItems().items.length;
 
   return (
     <IconButton
