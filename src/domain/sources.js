@@ -1,6 +1,8 @@
 import { MAX_TITLE_LENGTH } from './limits';
 
 const FIRST_LINE_PATTERN = new RegExp(`\\S.{0,${MAX_TITLE_LENGTH - 1}}`, 'u');
+// Chinese prose has no spaces, so its punctuation also ends a URL.
+const SINGLE_URL_PATTERN = /^https?:\/\/[^\s，。；！？、]+$/i;
 
 // Failures caused by the source itself, which would fail in the same way again.
 const SOURCE_ERROR_CODES = [
@@ -20,6 +22,10 @@ export function isRetryableErrorCode(errorCode) {
 
 export function isFileKind(sourceKind) {
   return sourceKind === 'image' || sourceKind === 'pdf';
+}
+
+export function isSingleUrl(text) {
+  return SINGLE_URL_PATTERN.test(text);
 }
 
 // An image's name, such as IMG_0042.jpg, would be a worse title than the extracted one.

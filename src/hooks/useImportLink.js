@@ -16,8 +16,8 @@ import { useFormatError } from './useErrorReporting';
 const DOWNLOAD_FILE_NAME = 'link-download';
 
 /**
- * `importLink(item, captureFields)` resolves to the stored capture, or to null if the link was not
- * loaded. `cancelImport()` aborts the request for `loadingItemId`, as does leaving the screen.
+ * `importLink(url, captureFields)` resolves to the stored capture, or to null if the link was not
+ * loaded. `cancelImport()` aborts the request for `loadingUrl`, as does leaving the screen.
  */
 export function useImportLink({ onUseScreenshot }) {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function useImportLink({ onUseScreenshot }) {
   const addCapture = useAddCapture();
   const addFileCapture = useAddFileCapture();
   const abortControllerRef = useRef(null);
-  const [loadingItemId, setLoadingItemId] = useState(null);
+  const [loadingUrl, setLoadingUrl] = useState(null);
 
   const cancelImport = useCallback(() => abortControllerRef.current?.abort(), []);
   useFocusEffect(useCallback(() => cancelImport, [cancelImport]));
@@ -56,22 +56,22 @@ export function useImportLink({ onUseScreenshot }) {
     });
   }
 
-  async function importLink(item, captureFields) {
+  async function importLink(url, captureFields) {
     if (!onlineManager.isOnline()) {
       showToast({ message: t('inbox.linkOffline'), isError: true });
       return null;
     }
-    setLoadingItemId(item.id);
+    setLoadingUrl(url);
     try {
-      return await addLinkCapture(item.url, captureFields).finally(() => setLoadingItemId(null));
+      return await addLinkCapture(url, captureFields).finally(() => setLoadingUrl(null));
     } catch (error) {
       const choice = getErrorCode(error) === 'request_cancelled' ? null : await showFailure(error);
       if (choice === 'screenshot') {
         onUseScreenshot();
       }
-      return choice === 'retry' ? importLink(item, captureFields) : null;
+      return choice === 'retry' ? importLink(url, captureFields) : null;
     }
   }
 
-  return { importLink, cancelImport, loadingItemId };
+  return { importLink, cancelImport, loadingUrl };
 }

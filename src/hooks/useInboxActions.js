@@ -19,7 +19,7 @@ export function useInboxActions({ onImported, onUseScreenshot }) {
   const showDialog = useShowDialog();
   const addCapture = useAddCapture();
   const deleteSharedItem = useDeleteSharedItem();
-  const { importLink, cancelImport, loadingItemId } = useImportLink({ onUseScreenshot });
+  const { importLink, cancelImport, loadingUrl } = useImportLink({ onUseScreenshot });
 
   function confirmTruncation(text) {
     const lengthValues = { length: countCodePoints(text), maxLength: MAX_TEXT_LENGTH };
@@ -42,7 +42,7 @@ export function useInboxActions({ onImported, onUseScreenshot }) {
   function addItemCapture(item) {
     const origin = getCaptureOrigin(item, timeZone);
     if (item.kind === 'link') {
-      return importLink(item, origin);
+      return importLink(item.url, origin);
     }
     if (item.kind === 'text') {
       return importText(item.text, origin);
@@ -59,11 +59,11 @@ export function useInboxActions({ onImported, onUseScreenshot }) {
   });
 
   function deleteItem(item) {
-    if (item.id === loadingItemId) {
+    if (item.kind === 'link' && item.url === loadingUrl) {
       cancelImport();
     }
     deleteSharedItem(item);
   }
 
-  return { importItem, deleteItem, loadingItemId };
+  return { importItem, deleteItem, loadingUrl };
 }

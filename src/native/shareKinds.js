@@ -1,5 +1,5 @@
-// Chinese prose has no spaces, so its punctuation also ends a URL.
-const SINGLE_URL_PATTERN = /^https?:\/\/[^\s，。；！？、]+$/i;
+import { isSingleUrl } from '../domain/sources';
+
 // The iOS extension reports HEIC, and some Android apps any file, as application/octet-stream.
 const IMAGE_EXTENSION_PATTERN = /\.(avif|hei[cf]|jpe?g|png|webp)$/i;
 const PDF_EXTENSION_PATTERN = /\.pdf$/i;
@@ -14,7 +14,7 @@ export const EMPTY_SHARE_ITEM = {
 };
 
 export function classifySharedText(text) {
-  return SINGLE_URL_PATTERN.test(text) ? { kind: 'link', url: text } : { kind: 'text', text };
+  return isSingleUrl(text) ? { kind: 'link', url: text } : { kind: 'text', text };
 }
 
 export function getSharedFileKind({ mimeType, fileName }) {

@@ -16,9 +16,9 @@ import { useTheme } from '../context/ThemeContext';
 import { useShowToast } from '../context/ToastContext';
 import { MAX_TEXT_LENGTH } from '../domain/limits';
 import { countCodePoints } from '../domain/text';
-import { useAddCapture } from '../hooks/useAddCapture';
 import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
 import { useExclusiveAction } from '../hooks/useExclusiveAction';
+import { useImportPastedText } from '../hooks/useImportPastedText';
 import { radii, SCREEN_GUTTER, spacing } from '../theme/metrics';
 
 export function PasteTextScreen() {
@@ -27,7 +27,6 @@ export function PasteTextScreen() {
   const { clipboard } = useServices();
   const navigation = useNavigation();
   const showToast = useShowToast();
-  const addCapture = useAddCapture();
   const [text, setText] = useState('');
 
   const hasText = text.trim() !== '';
@@ -44,10 +43,9 @@ export function PasteTextScreen() {
     setText(hasText ? `${text}\n${clipboardText}` : clipboardText);
   });
 
-  const [submitText] = useExclusiveAction(async () => {
-    const capture = await addCapture({ sourceKind: 'text', sourceText: text });
+  const { importText, isImporting } = useImportPastedText((captureId) => {
     skipDiscardConfirmation();
-    navigation.replace('Extracting', { captureId: capture.id });
+    navigation.replace('Extracting', { captureId });
   });
 
   const footer = (
@@ -55,7 +53,8 @@ export function PasteTextScreen() {
       icon={ScanText}
       label={t('paste.extract')}
       disabled={!hasText || isTooLong}
-      onPress={submitText}
+      isLoading={isImporting}
+      onPress={() => importText(text)}
     />
   );
 

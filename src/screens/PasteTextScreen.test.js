@@ -96,3 +96,38 @@ describe('Paste text', () => {
     expect(screen.getByLabelText('Schedule text')).toHaveDisplayValue('Yoga Monday 8am');
   });
 });
+
+describe('Paste text with a URL', () => {
+  const PAGE_URL = 'https://example.org/programme';
+
+  async function submitText(text, extractorMode = 'canned') {
+    const services = await renderPasteText();
+    services.extractor.setMode(extractorMode);
+    await enterText('Schedule text', text);
+    await pressButton('Extract');
+    return services;
+  }
+
+  it.each([
+    [` ${PAGE_URL}\n`, 'link'],
+    [`Talk 9am ${PAGE_URL}`, 'text'],
+  ])('extracts %j with kind=%s', async (text, kind) => {
+    const services = await submitText(text);
+
+    expect(services.extractor.requests).toMatchObject([{ kind }]);
+  });
+
+  it('says when the link cannot be loaded', async () => {
+    await submitText(PAGE_URL, 'link_unavailable');
+
+    expect(screen.getByRole('heading', { name: 'Couldn’t load link' })).toBeOnTheScreen();
+  });
+
+  it('keeps the text when the link cannot be loaded', async () => {
+    await submitText(PAGE_URL, 'link_unavailable');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByLabelText('Schedule text')).toHaveDisplayValue(PAGE_URL);
+  });
+});

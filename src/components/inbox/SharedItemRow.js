@@ -10,12 +10,12 @@ import { spacing } from '../../theme/metrics';
 import { SourceRow } from '../sources/SourceRow';
 import { Button } from '../ui/Button';
 
-export function SharedItemRow({ item, age, loadingItemId, onImport, onDelete }) {
+export function SharedItemRow({ item, age, loadingUrl, onImport, onDelete }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const showDialog = useShowDialog();
   const stackedStyle = useIsLargeText() && styles.stackedAccessory;
-  const isLoading = loadingItemId === item.id;
+  const isLoading = item.kind === 'link' && item.url === loadingUrl;
   const kindName = t(`sources.kinds.${item.kind}`);
   const title = getSharedItemTitle(item) ?? kindName;
   const description = item.pageCount ? t('inbox.pageCount', { count: item.pageCount }) : kindName;
@@ -25,7 +25,7 @@ export function SharedItemRow({ item, age, loadingItemId, onImport, onDelete }) 
       title: kindName,
       message: getSharedItemExcerpt(item),
       actions: [
-        { value: onImport, label: t('inbox.import'), disabled: loadingItemId !== null },
+        { value: onImport, label: t('inbox.import'), disabled: loadingUrl !== null },
         { value: onDelete, label: t('common.delete'), variant: 'secondary', icon: Trash2 },
       ],
     });
@@ -41,7 +41,7 @@ export function SharedItemRow({ item, age, loadingItemId, onImport, onDelete }) 
       size="small"
       label={t('inbox.import')}
       accessibilityLabel={t('inbox.importItem', { title })}
-      disabled={loadingItemId !== null}
+      disabled={loadingUrl !== null}
       style={[styles.importButton, stackedStyle]}
       onPress={() => onImport(item)}
     />
