@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { storage } from './storage';
 
@@ -36,6 +37,14 @@ it('rejects with storage_full for a localised error when the disk has no free sp
   jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValueOnce(4096);
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('宗卷空间不足'));
   await expect(storage.setItem('third', '3')).rejects.toMatchObject({ code: 'storage_full' });
+});
+
+it('keeps the stored value on Android in place of one that is too large to read back', async () => {
+  const [result] = await Promise.allSettled([storage.setItem('first', '课'.repeat(700_000))]);
+
+  expect([result.reason?.code, (await storage.getItem('first')).length]).toEqual(
+    Platform.select({ android: ['record_too_large', 1], ios: [undefined, 700_000] }),
+  );
 });
 
 it('rethrows any other error', async () => {
