@@ -2,8 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { createContext, useContext, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
-import { getDatePart } from '../domain/dates';
-import { toWallClock } from '../domain/timeZones';
+import { toLocalDate } from '../domain/timeZones';
 import { createFormatters } from '../locales/formatters';
 import { createI18n, resolveLanguage } from '../locales/i18n';
 import { useServices } from './ServicesContext';
@@ -15,7 +14,7 @@ const LocaleContext = createContext(null);
 
 function readDeviceLocale(services) {
   const deviceLocale = services.locale.getDeviceLocale();
-  return { ...deviceLocale, today: getDatePart(toWallClock(Date.now(), deviceLocale.timeZone)) };
+  return { ...deviceLocale, today: toLocalDate(Date.now(), deviceLocale.timeZone) };
 }
 
 export function LocaleProvider({ children }) {

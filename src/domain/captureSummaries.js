@@ -3,7 +3,7 @@
 import { cancelExtraction } from './captures';
 import { pickFields } from './collections';
 import { getCaptureTitle } from './sources';
-import { normalizeText } from './text';
+import { normalizeText, searchItems } from './text';
 
 export function summarizeCapture(capture) {
   // An extraction runs only while its screen is open, so a list never shows one as running.
@@ -23,8 +23,6 @@ export function summarizeCaptureForSearch(capture) {
   return { ...summarizeCapture(capture), searchText: [...texts].map(normalizeText).join('\n') };
 }
 
-/** Returns the summaries whose `searchText` contains every word of `query`. */
 export function searchSummaries(summaries, query) {
-  const words = query.split(/\s+/).map(normalizeText);
-  return summaries.filter(({ searchText }) => words.every((word) => searchText.includes(word)));
+  return searchItems(summaries, query, (summary) => summary.searchText);
 }

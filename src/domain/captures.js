@@ -1,11 +1,10 @@
-import { getDatePart } from './dates';
 import { markContentChanged, updateDrafts } from './drafts/updates';
 import { captureSchema } from './records';
-import { toWallClock } from './timeZones';
+import { toLocalDate } from './timeZones';
 
 /** Requires `id`, `createdAt`, `timeZone` and `sourceKind`. */
 export function createCapture(fields) {
-  const localDate = getDatePart(toWallClock(Date.parse(fields.createdAt), fields.timeZone));
+  const localDate = toLocalDate(Date.parse(fields.createdAt), fields.timeZone);
   return captureSchema.parse({ ...fields, captureDate: fields.captureDate ?? localDate });
 }
 

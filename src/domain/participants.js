@@ -1,6 +1,6 @@
 /** The names of a roster, from which the user chooses their own. */
 
-import { normalizeText } from './text';
+import { normalizeText, searchItems } from './text';
 
 /** Returns the roster's spelling of `name`, or null if `name` is null or not listed. */
 export function findParticipantName({ participantNames }, name) {
@@ -12,10 +12,7 @@ export function findParticipantName({ participantNames }, name) {
 
 /** Lists the names that contain each word of `query`, with `pinnedName` before the others. */
 export function searchParticipantNames({ participantNames }, query, pinnedName) {
-  const words = query.split(/\s+/).map(normalizeText);
-  const names = participantNames.filter((name) =>
-    words.every((word) => normalizeText(name).includes(word)),
-  );
+  const names = searchItems(participantNames, query, normalizeText);
   const otherNames = names.filter((name) => name !== pinnedName);
   return names.includes(pinnedName) ? [pinnedName, ...otherNames] : otherNames;
 }

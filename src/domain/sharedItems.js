@@ -1,9 +1,8 @@
 import { pickFields } from './collections';
-import { getDatePart } from './dates';
 import { MAX_TEXT_LENGTH } from './limits';
 import { sharedItemSchema } from './records';
 import { getFileTitle, getFirstLine } from './sources';
-import { toWallClock } from './timeZones';
+import { toLocalDate } from './timeZones';
 
 const URL_PREFIX_PATTERN = /^https?:\/\/(www\.)?/i;
 const MAX_EXCERPT_LENGTH = 300;
@@ -63,7 +62,7 @@ export function planShare({ items, isColdStart }, storedItems) {
  * store can tell from its keys alone that the item was imported.
  */
 export function getCaptureOrigin(item, timeZone) {
-  const captureDate = getDatePart(toWallClock(Date.parse(item.receivedAt), timeZone));
+  const captureDate = toLocalDate(Date.parse(item.receivedAt), timeZone);
   return { id: item.id, sharedItemId: item.id, captureDate };
 }
 

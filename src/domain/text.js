@@ -3,6 +3,12 @@ export function normalizeText(text) {
   return text.normalize('NFKC').toLowerCase().replace(/\s+/g, '');
 }
 
+/** Returns the `items` whose normalized text contains every word of `query`. */
+export function searchItems(items, query, getNormalizedText) {
+  const words = query.split(/\s+/).map(normalizeText);
+  return items.filter((item) => words.every((word) => getNormalizedText(item).includes(word)));
+}
+
 export function countCodePoints(text) {
   return Array.from(text).length;
 }

@@ -1,6 +1,12 @@
 import moment from 'moment-timezone';
 
-import { formatUtcWallClock, getTimePart, MS_PER_MINUTE, parseUtcWallClock } from './dates';
+import {
+  formatUtcWallClock,
+  getDatePart,
+  getTimePart,
+  MS_PER_MINUTE,
+  parseUtcWallClock,
+} from './dates';
 
 // January and July; in either hemisphere, daylight time applies in only one of them.
 const SEASON_MONTH_INDEXES = [0, 6];
@@ -32,6 +38,10 @@ export function getUtcOffsetMinutes(epochMs, timeZone) {
 
 export function toWallClock(epochMs, timeZone) {
   return formatUtcWallClock(epochMs + getUtcOffsetMinutes(epochMs, timeZone) * MS_PER_MINUTE);
+}
+
+export function toLocalDate(epochMs, timeZone) {
+  return getDatePart(toWallClock(epochMs, timeZone));
 }
 
 /** As in RFC 5545, a skipped or repeated `wallClock` takes the offset before the transition. */

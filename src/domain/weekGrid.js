@@ -2,6 +2,7 @@
 
 import {
   addDays,
+  addMinutes,
   countDaysBetween,
   countMinutesBetween,
   DAYS_PER_WEEK,
@@ -15,7 +16,6 @@ import {
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
   moveToDate,
-  addMinutes,
 } from './dates';
 import { listOccurrenceDates } from './schedule/occurrences';
 import { convertWallClock, MAX_ZONE_DAY_DIFFERENCE } from './timeZones';

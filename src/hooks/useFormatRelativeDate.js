@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '../context/LocaleContext';
-import { addDays, getDatePart } from '../domain/dates';
-import { toWallClock } from '../domain/timeZones';
+import { addDays } from '../domain/dates';
+import { toLocalDate } from '../domain/timeZones';
 
 /** Returns a formatter of an ISO timestamp as "Today", "Yesterday" or a short local date. */
 export function useFormatRelativeDate() {
@@ -10,7 +10,7 @@ export function useFormatRelativeDate() {
   const { today, timeZone, formatShortDate } = useLocale();
 
   return function formatRelativeDate(timestamp) {
-    const date = getDatePart(toWallClock(Date.parse(timestamp), timeZone));
+    const date = toLocalDate(Date.parse(timestamp), timeZone);
     if (date === today) {
       return t('sources.today');
     }

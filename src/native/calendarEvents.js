@@ -5,12 +5,11 @@ import { Platform } from 'react-native';
 import {
   addDays,
   countMinutesBetween,
-  getDatePart,
   joinDateAndTime,
   MIDNIGHT,
   MS_PER_MINUTE,
 } from '../domain/dates';
-import { toEpochMs, toWallClock } from '../domain/timeZones';
+import { toEpochMs, toLocalDate } from '../domain/timeZones';
 
 const MS_PER_SECOND = 1000;
 // Covers every UTC offset, and an overnight event, which Android lists only if it ends in range.
@@ -100,6 +99,6 @@ export function parseListedEvent({ id, title, allDay, startDate }, deviceTimeZon
     deviceEventId: id,
     title: title ?? '',
     allDay,
-    start: allDay ? getDatePart(toWallClock(startMs, getAllDayTimeZone(deviceTimeZone))) : startMs,
+    start: allDay ? toLocalDate(startMs, getAllDayTimeZone(deviceTimeZone)) : startMs,
   };
 }

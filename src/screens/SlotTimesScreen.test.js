@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildUntimedEvent } from '../testing/domainFixtures';
 import { pickTime, queryButton } from '../testing/formControls';
 import { extractText, pressButton, renderApp, renderReview } from '../testing/renderApp';
+import { listDeviceValues, saveSelection } from '../testing/savingActions';
 
 const ROSTER_EVENTS = [
   buildUntimedEvent({ title: 'Night', slotCodes: ['N'] }),
@@ -10,11 +11,19 @@ const ROSTER_EVENTS = [
 ];
 
 async function renderConfirmedRoster() {
-  await renderReview({ events: ROSTER_EVENTS });
+  const services = await renderReview({ events: ROSTER_EVENTS });
   await pressButton('Set shift times');
   await pickTime('Start of Shift N', '19:00');
   await pickTime('End of Shift N', '07:00');
   await pressButton('Shift AL, Not working');
+  await pressButton('Confirm times');
+  return services;
+}
+
+async function markNightAsNotWorking() {
+  await pressButton('Shift times, 2 codes');
+  await pressButton('Options for Shift N');
+  await pressButton('Not working');
   await pressButton('Confirm times');
 }
 
@@ -39,12 +48,22 @@ describe('Slot times of a capture', () => {
   it('change a timed code to not working', async () => {
     await renderConfirmedRoster();
 
-    await pressButton('Shift times, 2 codes');
-    await pressButton('Options for Shift N');
-    await pressButton('Not working');
-    await pressButton('Confirm times');
+    await markNightAsNotWorking();
 
     expect(screen.getByRole('checkbox', { name: /^Night/ })).not.toBeChecked();
+  });
+
+  it.each([
+    ['Remove from calendar', []],
+    ['Keep in calendar', ['Night']],
+  ])('ask about a saved shift that is now off, and on "%s" leave %j', async (answer, expected) => {
+    const services = await renderConfirmedRoster();
+    await saveSelection();
+    await markNightAsNotWorking();
+
+    await pressButton(answer);
+
+    expect(listDeviceValues(services)).toEqual(expected);
   });
 
   it('require an answer for each code', async () => {

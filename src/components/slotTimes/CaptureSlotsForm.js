@@ -13,6 +13,7 @@ import {
 } from '../../domain/schedule/slotForm';
 import { getSlotKind, listSlotCodes, setSlotTimes } from '../../domain/schedule/slots';
 import { useForm } from '../../hooks/useForm';
+import { useRemoveDaysOff } from '../../hooks/useRemoveDaysOff';
 import { FormHint } from '../form/FormHint';
 import { FormScreen } from '../form/FormScreen';
 import { Banner } from '../ui/Banner';
@@ -23,6 +24,7 @@ export function CaptureSlotsForm({ capture }) {
   const { t } = useTranslation();
   const settings = useSettings();
   const store = useStore();
+  const removeDaysOff = useRemoveDaysOff();
   const [isRemembered] = useState(() => usesRememberedTimes(capture, settings.slotTimes));
   const codes = listSlotCodes(capture);
   const kind = getSlotKind(codes);
@@ -30,7 +32,10 @@ export function CaptureSlotsForm({ capture }) {
   async function saveValues(values) {
     const slotTimes = getSlotTimes(listSlots(codes, values));
     await store.settings.updateSettings({ slotTimes: { ...settings.slotTimes, ...slotTimes } });
-    await store.captures.updateRecord(capture.id, (stored) => setSlotTimes(stored, slotTimes));
+    const updatedCapture = await store.captures.updateRecord(capture.id, (stored) =>
+      setSlotTimes(stored, slotTimes),
+    );
+    await removeDaysOff(updatedCapture);
   }
 
   const form = useForm({

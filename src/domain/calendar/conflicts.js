@@ -50,12 +50,8 @@ export async function findConflicts(drafts, calendarId, calendar) {
   return drafts.map((draft) => findConflict(draft, isDuplicated)).filter(Boolean);
 }
 
-export function findDraftConflict(conflicts, draft) {
-  return conflicts.find((conflict) => conflict.draft.id === draft.id);
-}
-
-function findSkippedConflict(draft, { conflicts, acceptedDraftIds }) {
-  return acceptedDraftIds.includes(draft.id) ? undefined : findDraftConflict(conflicts, draft);
+function findSkippedConflict({ id }, { conflicts, acceptedDraftIds }) {
+  return acceptedDraftIds.includes(id) ? undefined : conflicts.find(({ draft }) => draft.id === id);
 }
 
 /** `choices` is `{ conflicts, acceptedDraftIds }`. A conflict that is not accepted is skipped. */

@@ -32,7 +32,7 @@ function createEventIndex(listedEvents) {
   const titleKeys = new Map(titles.map((title) => [title, normalizeText(title)]));
 
   function findEventIds({ title, allDay, start, timeZone }, date = getDatePart(start)) {
-    const titleKey = normalizeText(title);
+    const titleKey = titleKeys.get(title) ?? normalizeText(title);
     const listedStart = allDay
       ? date
       : toEpochMs(joinDateAndTime(date, getTimePart(start)), timeZone);

@@ -4,6 +4,7 @@ import { MAX_EVENT_COUNT } from '../limits';
 import { draftSchema } from '../records';
 import { getLookaheadDateRange, listRuleDates } from '../schedule/occurrences';
 import { getUntilDate, isWeeklyRule } from '../schedule/recurrence';
+import { isWorking } from '../schedule/slots';
 import { applyTerm, detachFromTermStart } from '../schedule/term';
 import { getDraftFields, getFormValues, setFormDateSkipped } from './form';
 import { findDraft, listChangedFields, updateDraft, updateDrafts } from './updates';
@@ -70,7 +71,7 @@ function detachEditedFields(draft, { values, editedFields, capture }) {
     result = { ...result, hasOwnTimeZone: values.timeZone !== capture.timeZone };
   }
   if (editedFields.includes('time')) {
-    const selected = draft.selected || draft.slotStatus === 'not_working';
+    const selected = draft.selected || !isWorking(draft);
     result = { ...result, slotCodes: [], slotStatus: null, selected };
   }
   if (editedFields.includes('repeat')) {

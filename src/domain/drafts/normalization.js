@@ -1,5 +1,6 @@
 /** Converts an extracted event to a draft. */
 
+import { groupBy } from '../collections';
 import {
   addDays,
   addMinutes,
@@ -12,7 +13,6 @@ import { getUntilDate, isWeeklyRule } from '../schedule/recurrence';
 import { applySlotTimes } from '../schedule/slots';
 import { applyTerm } from '../schedule/term';
 import { isValidTimeZone } from '../timeZones';
-import { groupBy } from '../collections';
 import { setWarnings } from './warnings';
 
 /** Returns the zone that most of `events` state, or null if none states one. */
@@ -62,11 +62,6 @@ function getTermFields(event, sourceTerm) {
   };
 }
 
-/** Derives what depends on the capture's slot times and term. */
-export function resolveSchedule(draft, capture) {
-  return applyTerm(applySlotTimes(draft, capture.slotTimes), capture.term);
-}
-
 /** `sourceTimeZone` and `sourceTerm` are what the event's source states, or null. */
 export function createExtractedDraft(capture, event, options) {
   const { id, defaultDurationMin, sourceTimeZone, sourceTerm } = options;
@@ -87,5 +82,6 @@ export function createExtractedDraft(capture, event, options) {
     slotCodes: event.startTime === null ? event.slotCodes : [],
     extractedEvent: event,
   });
-  return resolveSchedule(setWarnings(draft, [...event.warnings, ...timingWarnings]), capture);
+  const warnedDraft = setWarnings(draft, [...event.warnings, ...timingWarnings]);
+  return applyTerm(applySlotTimes(warnedDraft, capture.slotTimes), capture.term);
 }

@@ -1,8 +1,5 @@
+import { isWorking } from '../schedule/slots';
 import { updateDraft, updateDrafts } from './updates';
-
-function isWorking(draft) {
-  return draft.slotStatus !== 'not_working';
-}
 
 export function listSelectedDrafts(capture) {
   return capture.drafts.filter((draft) => draft.selected);

@@ -38,7 +38,7 @@ export function markContentChanged(draft) {
 }
 
 /** Returns `previous` if `next` equals it, and otherwise `next`, marked if its content differs. */
-export function trackChanges(previous, next) {
+function trackChanges(previous, next) {
   if (!hasSameContent(previous, next)) {
     return markContentChanged(next);
   }

@@ -1,9 +1,9 @@
 import { groupBy } from '../collections';
-import { addDays, getDatePart, moveToDate } from '../dates';
+import { addDays, moveToDate } from '../dates';
 import { listSelectedDrafts } from '../drafts/selection';
 import { trimSeries } from '../schedule/occurrences';
 import { sanitizeText } from '../text';
-import { toWallClock } from '../timeZones';
+import { toLocalDate } from '../timeZones';
 import {
   formatDate,
   formatLocalDateTime,
@@ -121,5 +121,5 @@ export function buildIcsContent(capture, nowMs) {
 }
 
 export function getIcsFileName(nowMs, deviceTimeZone) {
-  return `events-${formatDate(getDatePart(toWallClock(nowMs, deviceTimeZone)))}.ics`;
+  return `events-${formatDate(toLocalDate(nowMs, deviceTimeZone))}.ics`;
 }

@@ -7,8 +7,9 @@ import { prepareCapture, removeFromCalendar } from '../calendar/saving';
 import { pickFields } from '../collections';
 import { assertDraftCount } from '../drafts/editing';
 import { findDraft, isInDeviceCalendar } from '../drafts/updates';
+import { isWorking } from '../schedule/slots';
 import { mergeCaptureSettings } from './captureSettings';
-import { listDeletedEvents } from './changes';
+import { listDeletedEvents } from './comparedEvents';
 import { getPastPart } from './merging';
 
 const SOURCE_FIELDS = [
@@ -38,7 +39,7 @@ function listReplacementDrafts(draft, { nextDraft }, { today, term, createUuid }
 }
 
 function isReplacedDayOff(draft, changes) {
-  const isUnsavedDayOff = draft.slotStatus === 'not_working' && !isInDeviceCalendar(draft);
+  const isUnsavedDayOff = !isWorking(draft) && !isInDeviceCalendar(draft);
   return (
     isUnsavedDayOff && changes.some(({ nextDraft }) => nextDraft?.start.startsWith(draft.start))
   );

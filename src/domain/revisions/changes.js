@@ -4,62 +4,19 @@
  * `kind` is `added`, `changed` or `removed`, and `overwrittenFields` are edits that it would undo.
  */
 
-import { groupBy } from '../collections';
-import { compareByStart, countDaysBetween, getEnclosingDateRange, isDateInRange } from '../dates';
+import { compareByStart, countDaysBetween } from '../dates';
 import {
   getDayAndTimeKey,
-  getDayAndTitleKey,
   getDayKey,
   getTitleKey,
-  isWeeklyEvent,
-  listDraftEvents,
   matchEvents,
   SAME_EVENT_KEYS,
 } from '../drafts/matching';
 import { findDraft, listChangedFields } from '../drafts/updates';
-import { isUnboundedSeries, listOccurrenceDates } from '../schedule/occurrences';
 import { normalizeText } from '../text';
 import { mergeCaptureSettings, moveDraftToCapture } from './captureSettings';
+import { listComparedEvents } from './comparedEvents';
 import { getUpcomingPart, mergeDrafts } from './merging';
-
-/** Lists the capture's extracted events whose draft the user deleted. */
-export function listDeletedEvents(capture) {
-  const draftsByEvent = groupBy(capture.drafts, (draft) => JSON.stringify(draft.extractedEvent));
-  return capture.extractedEvents.filter((event) => !draftsByEvent.has(JSON.stringify(event)));
-}
-
-function isUpcoming(event, today) {
-  const { draft } = event;
-  if (draft === null) {
-    return event.date >= today || event.recurrence !== null || isWeeklyEvent(event);
-  }
-  return (
-    isUnboundedSeries(draft) || draft.end >= today || listOccurrenceDates(draft).at(-1) >= today
-  );
-}
-
-// Deleted events take part with a null `draft`, so that their counterparts yield no change.
-function listComparedEvents(capture, drafts, today) {
-  const deletedEvents = listDeletedEvents(capture).map((event) => ({ ...event, draft: null }));
-  const workingDrafts = drafts.filter((draft) => draft.slotStatus !== 'not_working');
-  return [...listDraftEvents(workingDrafts), ...deletedEvents].filter((event) =>
-    isUpcoming(event, today),
-  );
-}
-
-// An earlier event outside the covered range takes part only if the new version lists it again.
-function createCoverageFilter({ coveredDateRange, extractedEvents }) {
-  const dateRange =
-    coveredDateRange ?? getEnclosingDateRange(extractedEvents.map(({ date }) => date));
-  const hasWeeklyEvents = extractedEvents.some(isWeeklyEvent);
-  const listedKeys = new Set(extractedEvents.map(getDayAndTitleKey));
-  return function isCovered(event) {
-    if (isWeeklyEvent(event)) {
-      return hasWeeklyEvents;
-    }
-    return isDateInRange(event.date, dateRange) || listedKeys.has(getDayAndTitleKey(event));
-  };
-}
 
 function getComparedFields(event) {
   const { date, endDate, startTime, endTime, slotCodes } = event;
@@ -119,9 +76,10 @@ function compareChanges(first, second) {
 export function listRevisionChanges(earlier, revised, today) {
   const capture = mergeCaptureSettings(earlier, revised);
   const revisedDrafts = revised.drafts.map((draft) => moveDraftToCapture(draft, capture));
-  const nextEvents = listComparedEvents(revised, revisedDrafts, today);
-  const previousEvents = listComparedEvents(earlier, earlier.drafts, today).filter(
-    createCoverageFilter(revised),
+  const { previousEvents, nextEvents } = listComparedEvents(
+    earlier,
+    { ...revised, drafts: revisedDrafts },
+    today,
   );
 
   // An incomplete result proves no absence, so it neither removes an event nor moves it by title.

@@ -53,6 +53,18 @@ describe('listRevisionChanges', () => {
     expect(describeChanges(EARLIER, buildRevised([ART]), '2027-01-12')).toEqual([]);
   });
 
+  it('keeps a past event that the user made weekly', () => {
+    const earlier = editFirstDraft(EARLIER, { repeat: 'weekly' });
+
+    expect(describeChanges(earlier, buildRevised([MATHS, ART]), '2027-01-12')).toEqual([]);
+  });
+
+  it('does not add again an event that the user moved into the past', () => {
+    const earlier = editFirstDraft(EARLIER, { startDate: '2027-01-08', endDate: '2027-01-08' });
+
+    expect(describeChanges(earlier, buildRevised([MATHS, ART]))).toEqual([]);
+  });
+
   it('keeps manual events', () => {
     const earlier = addManualDraft(EARLIER, 'manual', getFormValues(buildDraft({ title: 'Gym' })));
 

@@ -1,7 +1,11 @@
 /** A slot code is a period number or a shift code whose times the source does not give. */
 
 import { addDays, getDatePart, joinDateAndTime } from '../dates';
-import { updateDrafts } from '../drafts/updates';
+import { isInDeviceCalendar, updateDrafts } from '../drafts/updates';
+
+export function isWorking({ slotStatus }) {
+  return slotStatus !== 'not_working';
+}
 
 function getSlotTiming(draft, slotTimes) {
   const date = getDatePart(draft.start);
@@ -26,15 +30,18 @@ export function applySlotTimes(draft, slotTimes) {
     return draft;
   }
   const timing = getSlotTiming(draft, slotTimes);
-  const wasWorking = draft.slotStatus !== 'not_working';
-  const isWorking = timing.slotStatus !== 'not_working';
-  return { ...draft, ...timing, selected: wasWorking === isWorking ? draft.selected : isWorking };
+  const selected = isWorking(draft) === isWorking(timing) ? draft.selected : isWorking(timing);
+  return { ...draft, ...timing, selected };
 }
 
 /** Merges `confirmedSlotTimes` into the capture's `slotTimes`. */
 export function setSlotTimes(capture, confirmedSlotTimes) {
   const slotTimes = { ...capture.slotTimes, ...confirmedSlotTimes };
   return updateDrafts({ ...capture, slotTimes }, (draft) => applySlotTimes(draft, slotTimes));
+}
+
+export function listSavedDaysOff(capture) {
+  return capture.drafts.filter((draft) => !isWorking(draft) && isInDeviceCalendar(draft));
 }
 
 export function isPeriodNumber(slotCode) {
