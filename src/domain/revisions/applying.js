@@ -66,28 +66,33 @@ function applyChanges(earlier, { revised, changes, today, createUuid }) {
   return { ...capture, drafts, extractedEvents: [...draftEvents, ...listDeletedEvents(earlier)] };
 }
 
-// Returns null for a draft that the revision does not write.
-function findTargetCalendarId(draft, earlier) {
-  const previousDraft = findDraft(earlier, draft.id);
-  if (previousDraft !== null) {
-    return previousDraft.sequence === draft.sequence ? null : findSavedCalendarId([previousDraft]);
-  }
-  return findSavedCalendarId(draft.selected ? [...earlier.drafts, draft] : [draft]);
-}
-
-async function listDuplicateIds(earlier, changes, calendar) {
+/** Resolves to the calendar of `earlier`, and the added drafts that it does not already hold. */
+async function planAdditions(earlier, changes, calendar) {
   const calendarId = findSavedCalendarId(earlier.drafts);
-  const checkedDrafts = calendarId === null ? [] : listAddedDrafts(earlier, changes);
-  const conflicts = await findConflicts(checkedDrafts, calendarId, calendar);
-  return conflicts.map(({ draft }) => draft.id);
+  const drafts = calendarId === null ? [] : listAddedDrafts(earlier, changes);
+  const conflicts = await findConflicts(drafts, calendarId, calendar);
+  const newDrafts = drafts.filter(
+    (draft) => !conflicts.some((conflict) => conflict.draft === draft),
+  );
+  return { calendarId, draftIds: newDrafts.map(({ id }) => id), duplicateCount: conflicts.length };
 }
 
-async function saveRevisedDrafts(capture, { earlier, duplicateIds }, dependencies) {
+// Returns null for a draft that the revision does not write.
+function findTargetCalendarId(draft, earlier, additions) {
+  if (additions.draftIds.includes(draft.id)) {
+    return additions.calendarId;
+  }
+  // The past part of a series is a new draft that holds the device events of that series.
+  const previousDraft = findDraft(earlier, draft.id);
+  const isChanged = previousDraft?.sequence !== draft.sequence;
+  return isChanged ? findSavedCalendarId([previousDraft ?? draft]) : null;
+}
+
+async function saveRevisedDrafts(capture, { earlier, additions }, dependencies) {
   const { calendar } = dependencies;
   const { reminderMinutes } = capture;
   const targets = capture.drafts
-    .filter((draft) => !duplicateIds.includes(draft.id))
-    .map((draft) => ({ draft, calendarId: findTargetCalendarId(draft, earlier) }))
+    .map((draft) => ({ draft, calendarId: findTargetCalendarId(draft, earlier, additions) }))
     .filter(({ calendarId }) => calendarId !== null);
   const steps = targets
     .filter(({ draft }) => getSaveBlockerCode(draft, capture, calendar) === null)
@@ -95,7 +100,7 @@ async function saveRevisedDrafts(capture, { earlier, duplicateIds }, dependencie
   return {
     ...(await executeSteps(steps, dependencies)),
     blockedCount: targets.length - steps.length,
-    duplicateCount: duplicateIds.length,
+    duplicateCount: additions.duplicateCount,
   };
 }
 
@@ -110,14 +115,14 @@ export async function applyRevision(earlier, revision, dependencies) {
   if (earlier.drafts.some(isInDeviceCalendar)) {
     await prepareCapture(dependencies);
   }
-  const duplicateIds = await listDuplicateIds(earlier, revision.changes, dependencies.calendar);
+  const additions = await planAdditions(earlier, revision.changes, dependencies.calendar);
   const removedDraftIds = earlier.drafts
     .map(({ id }) => id)
     .filter((id) => findDraft(preview, id) === null);
   const removalResult = await removeFromCalendar(removedDraftIds, dependencies);
   assertStepsCompleted(removalResult, 'calendar_removal_failed');
   const capture = await dependencies.updateCapture((stored) => applyChanges(stored, revision));
-  return saveRevisedDrafts(capture, { earlier, duplicateIds }, dependencies);
+  return saveRevisedDrafts(capture, { earlier, additions }, dependencies);
 }
 
 /** Returns `capture` with the source of `sourceCapture`. */

@@ -6,6 +6,7 @@ import {
   buildTerm,
   buildWeeklyEvent,
   createUuid,
+  extractEvents,
 } from '../../testing/domainFixtures';
 import { applyRevision, replaceSource } from './applying';
 import { listRevisionChanges } from './changes';
@@ -81,6 +82,15 @@ describe('applyRevision', () => {
     await applyAllChanges(harness, buildCapture([ART]));
 
     expect(harness.calendar.getEvents()).toEqual([]);
+  });
+
+  it('writes no part of a changed series that was never saved', async () => {
+    const harness = await createSavedHarness([ART]);
+    harness.capture = extractEvents(harness.capture, [ART, buildWeeklyEvent()]);
+
+    await applyAllChanges(harness, buildCapture([ART, buildWeeklyEvent({ location: 'B2' })]));
+
+    expect(harness.calendar.getEvents().filter(({ title }) => title === 'Maths')).toEqual([]);
   });
 
   it('keeps a draft whose device event cannot be deleted', async () => {
