@@ -52,7 +52,7 @@ test('picker with several duplicates @main', async ({ app }) => {
 test('export menu of a short screen', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.openReview();
-  await app.pressButton('Export');
+  await app.pressButton(app.t('calendar.actions.export'));
   await app.saveScreenshots('export-menu');
 });
 
@@ -117,6 +117,7 @@ test('Google Calendar steps @main', async ({ app, page }) => {
     await exportMenuButton.click();
   }
   await app.pressButton(app.t('calendar.actions.google'));
+  await app.saveScreenshots('google-first-step');
   await app.pressButton(app.t('calendar.google.skip'));
   await app.saveScreenshots('google-steps');
 });

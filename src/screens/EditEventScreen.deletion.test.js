@@ -36,14 +36,14 @@ describe('Deleting an event', () => {
   it.each([
     ['Delete and remove from calendar', 0],
     ['Delete, but keep in calendar', 1],
-  ])('after "%s", leaves %i calendar events', async (label, expected) => {
+  ])('after "%s", leaves %i calendar events', async (label, expectedEventCount) => {
     const services = await renderSavedEvent();
 
     await pressButton('Delete event');
     await pressButton(label);
 
     expect(screen.getByText('No events found')).toBeOnTheScreen();
-    expect(services.calendar.getEvents()).toHaveLength(expected);
+    expect(services.calendar.getEvents()).toHaveLength(expectedEventCount);
   });
 
   it('keeps the draft when its calendar event cannot be removed', async () => {

@@ -9,5 +9,5 @@ export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
 export const TRANSITION_DURATION_MS = 200;
 
-// Font scale limit for text in a space that cannot grow, such as the header or a badge.
+// Font scale limit for text in a space that cannot grow, such as the header or the timetable.
 export const COMPACT_MAX_FONT_SCALE = 1.3;

@@ -4,17 +4,20 @@ import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme/metrics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const HEADER_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE };
-
 /** A compact action beside other content: in a banner, a card, a toast or the header. */
 export function TextButton({ label, color = 'accent', isInHeader = false, style, ...props }) {
   return (
-    <Touchable label={label} style={[styles.button, style]} {...props}>
+    <Touchable
+      label={label}
+      style={[styles.button, isInHeader && styles.headerButton, style]}
+      {...props}
+    >
       <Text
         variant={isInHeader ? 'body' : 'secondary'}
         weight={isInHeader ? 'semibold' : 'bold'}
         color={color}
-        {...(isInHeader && HEADER_TEXT_PROPS)}
+        align={isInHeader ? 'right' : undefined}
+        maxFontSizeMultiplier={isInHeader ? COMPACT_MAX_FONT_SCALE : undefined}
       >
         {label}
       </Text>
@@ -24,4 +27,5 @@ export function TextButton({ label, color = 'accent', isInHeader = false, style,
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.md },
+  headerButton: { flexShrink: 1 },
 });
