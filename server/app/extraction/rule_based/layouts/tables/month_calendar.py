@@ -62,9 +62,8 @@ def parse_month_calendar(matrix: Matrix, context: TableContext) -> RawSchedule |
 def parse_year_planner(matrix: Matrix) -> RawSchedule | None:
     """Read a term or year of bare day numbers, whose only events are its dated remarks."""
     cells = list_filled_cells(cell for row in matrix for cell in row)
-    remark_cells = [cell for cell in cells if read_day_number(cell) is None]
-    day_numbers = set(map(read_day_number, cells))
-    if len(remark_cells) * 2 > len(cells) or len(day_numbers) < MAX_DAY:
+    remark_cells = [cell for cell in cells if not cell.text.isdecimal()]
+    if len(remark_cells) * 2 > len(cells) or len(set(map(read_day_number, cells))) < MAX_DAY:
         return None
     if any(cell.timing.date and not cell.remainder for cell in remark_cells):
         return None

@@ -30,6 +30,8 @@ from app.extraction.rule_based.tokens.rule import compile_pattern
 
 # Rows or columns: one for each day of a year, and several times what a response can hold.
 _MAX_AXIS_LENGTH = 400
+# Enough rows to rule out a family without running the grammar on every cell of a long list.
+_SAMPLE_ROW_COUNT = 50
 # A table with such a title is the programme of one occasion, although it names only weekdays.
 _ONE_OFF_TITLE_PATTERN = compile_pattern(r"""
     \b(?:keynote|banquet|(?:opening|closing)[ ](?:ceremon\w+|remarks|session))\b | [开闭]幕
@@ -45,7 +47,8 @@ def parse_table(table: Table, context: TableContext) -> RawSchedule | None:
     schedule = _parse_matrix([row[:_MAX_AXIS_LENGTH] for row in matrix[:_MAX_AXIS_LENGTH]], context)
     if schedule is None:
         return None
-    if any(_ONE_OFF_TITLE_PATTERN.search(event.title or "") for event in schedule.events):
+    series_titles = {event.title or "" for event in schedule.events if event.recurrence}
+    if any(map(_ONE_OFF_TITLE_PATTERN.search, series_titles)):
         schedule = replace(schedule, events=tuple(map(_remove_weekly_repeat, schedule.events)))
     return replace(schedule, is_truncated=max(len(matrix), len(matrix[0])) > _MAX_AXIS_LENGTH)
 
@@ -83,6 +86,8 @@ def _parse_day_columns(matrix: Matrix, context: TableContext) -> RawSchedule | N
 
 def _parse_day_rows(matrix: Matrix, context: TableContext) -> RawSchedule | None:
     """A column of days makes a grid or a roster only below a header of times or of names."""
+    if len(matrix) > _SAMPLE_ROW_COUNT and not _parse_day_rows(matrix[:_SAMPLE_ROW_COUNT], context):
+        return None
     sections = find_day_sections(transpose_matrix(matrix), context)
     if roster := parse_roster(sections, context):
         return roster

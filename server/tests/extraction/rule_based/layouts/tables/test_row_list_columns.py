@@ -129,3 +129,24 @@ def test_course_with_a_first_date_keeps_its_weeks_and_its_room():
     assert select_fields(events, "date", "week_numbers", "location") == [
         ("2027-03-01", [1, 2, 3], "东区 B204")
     ]
+
+
+def test_part_of_the_day_without_a_time_is_a_slot_code():
+    events = extract_table_events("Date | Session | Paper\n15 March | FN | Botany")
+
+    assert select_fields(events, "slot_codes") == [["FN"]]
+
+
+def test_programme_that_opens_with_check_in_does_not_repeat():
+    events = extract_table_events("Event | Time\nCheck-in opens | Friday 5pm\nQuiz | Friday 7pm")
+
+    assert select_fields(events, "recurrence") == [None, None]
+
+
+def test_row_with_its_date_and_title_swapped_is_kept():
+    events = extract_table_events("Date | Topic\n15 March | Soil\nWater | 22 March")
+
+    assert select_fields(events, "title", "date") == [
+        ("Soil", "2027-03-15"),
+        ("Water", "2027-03-22"),
+    ]

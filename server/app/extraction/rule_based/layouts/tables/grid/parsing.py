@@ -120,9 +120,12 @@ def _apply_axes(
     timing = merge_timings(_merge_times(entry.timing, slot_timing), day.timing)
     timing = resolve_in_week(attach_weekday(timing), first_slot.timing.date)
     if timing.date is None:
-        week_numbers = timing.week_numbers or first_slot.timing.week_numbers
-        timing = resolve_weekdays(replace(timing, week_numbers=week_numbers), context)
-    return Entry(timing, _apply_slot_name(entry.description, first_slot, context), entry.cell)
+        if first_slot.timing.week_numbers and not timing.week_numbers:
+            timing = replace(timing, week_numbers=first_slot.timing.week_numbers)
+        timing = resolve_weekdays(timing, context)
+    description = _apply_slot_name(entry.description, first_slot, context)
+    is_doubtful = not entry.timing.has_time and any(slot.is_illegible for slot in block_slots)
+    return Entry(timing, description, entry.cell, is_doubtful)
 
 
 def _merge_times(cell_timing: Timing, slot_timing: Timing) -> Timing:

@@ -12,6 +12,7 @@ from app.extraction.rule_based.layouts.tables.shared.day_sections import DaySect
 from app.extraction.rule_based.layouts.tables.shared.entries import is_vacant
 from app.extraction.rule_based.layouts.tables.shared.field_values import (
     format_duration,
+    is_illegible_timing,
     read_field_timing,
 )
 from app.extraction.rule_based.layouts.tables.shared.fields import Field
@@ -28,7 +29,7 @@ from app.extraction.rule_based.layouts.tables.shared.time_arithmetic import (
     subtract_times,
 )
 from app.extraction.rule_based.segments.half_days import apply_half_day_words
-from app.extraction.rule_based.timing import Timing, merge_timings
+from app.extraction.rule_based.timing import EMPTY_TIMING, Timing, merge_timings
 from app.extraction.rule_based.tokens.numbers import SMALL_NUMBER, parse_number_list
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
@@ -50,6 +51,7 @@ class Slot:
     timing: Timing
     name: str
     rows: list[Row]
+    is_illegible: bool = False
 
 
 def read_slots(section: DaySection) -> list[Slot]:
@@ -99,7 +101,7 @@ def _choose_label_field(header: MatrixCell, labels: Row) -> Field:
 
 
 def _read_slot(row: Row, labels: Row, fields: list[Field]) -> Slot:
-    timing = Timing()
+    timing = EMPTY_TIMING
     names = []
     for cell, field in dict(zip(labels, fields, strict=True)).items():
         cell_timing = read_field_timing(cell, field)
@@ -107,7 +109,7 @@ def _read_slot(row: Row, labels: Row, fields: list[Field]) -> Slot:
             timing = replace(timing, end_time=cell_timing.start_time)
         timing = merge_timings(timing, cell_timing)
         if (field is Field.WEEKS and cell.label.isdecimal()) or (
-            cell_timing != Timing() and not cell.tokens
+            cell_timing != EMPTY_TIMING and not cell.tokens
         ):
             continue
         name = cell.remainder.strip("()（）:：-–\t ")
@@ -120,7 +122,7 @@ def _read_slot(row: Row, labels: Row, fields: list[Field]) -> Slot:
         timing = replace(timing, date=None)
         names = [name for name in names if ":" not in name]
     [timing] = apply_half_day_words([timing], " ".join(names))
-    return Slot(timing, " ".join(names), [row])
+    return Slot(timing, " ".join(names), [row], any(map(is_illegible_timing, labels)))
 
 
 def _read_period_codes(label: str) -> tuple[str, ...]:

@@ -4,9 +4,13 @@ import re
 
 from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell, has_timing
 from app.extraction.rule_based.layouts.tables.shared.field_values import read_field_timing
-from app.extraction.rule_based.layouts.tables.shared.fields import TIMING_FIELDS, Field
+from app.extraction.rule_based.layouts.tables.shared.fields import (
+    TIMING_FIELDS,
+    TITLE_FIELDS,
+    Field,
+)
 from app.extraction.rule_based.layouts.tables.shared.matrix import Row, has_majority
-from app.extraction.rule_based.timing import Timing
+from app.extraction.rule_based.timing import EMPTY_TIMING
 from app.extraction.rule_based.tokens.named_dates import DAY_NUMBER
 from app.extraction.rule_based.tokens.numeric_dates import MONTH_NUMBER
 from app.extraction.rule_based.tokens.rule import compile_pattern
@@ -16,10 +20,6 @@ _HEADER_ONLY_FIELDS = (Field.LOCATION, Field.DURATION, Field.NOTES, Field.INDEX,
 # Credits, prices and section codes, which the grammar may read as times: "4.00", "6H30".
 _QUANTITY_PATTERN = re.compile(r"\d+[.A-Z]\d+")
 _IDENTIFIER_PATTERN = re.compile(r"[A-Z]{2,6}[ -]?\d{3}\S*")
-_CATEGORY_PATTERN = compile_pattern(r"""
-    (?: lecture|lec|lab|class|session|lesson|module|unit|discussion|tutorial|seminar|talk|workshop )
-    (?:[ ]?\#?\d\d?)?
-""")
 _MONTH_AND_DAY_PATTERN = compile_pattern(rf"{MONTH_NUMBER}\.{DAY_NUMBER}")
 _ROUND_MINUTES_PATTERN = re.compile(r"\d+\.\d[05]")
 _DURATION_PATTERN = compile_pattern(r"[\d.]+[ ]?(?:min(?:ute)?s?|h(?:ou)?rs?|分钟|小时)")
@@ -32,11 +32,8 @@ def classify_column(header: MatrixCell, cells: Row) -> Field:
         return header_field
     if header_field in TIMING_FIELDS:
         return _verify_timing_field(header, header_field, cells)
-    if header_field in (Field.TITLE, Field.SUBJECT, Field.NAME):
-        if _is_mostly(_IDENTIFIER_PATTERN, cells):
-            return Field.CODE
-        if _is_mostly(_CATEGORY_PATTERN, cells):
-            return Field.CATEGORY
+    if header_field in TITLE_FIELDS and _is_mostly(_IDENTIFIER_PATTERN, cells):
+        return Field.CODE
     if _is_mostly(_DURATION_PATTERN, cells):
         return Field.DURATION
     is_quantity = bool(header.text) and _is_mostly(_QUANTITY_PATTERN, cells)
@@ -70,7 +67,7 @@ def _verify_timing_field(header: MatrixCell, field: Field, cells: Row) -> Field:
     ):
         # 时间 heads dates as well as times: "3.16".
         return Field.DATE
-    has_values = any(cell.month or read_field_timing(cell, field) != Timing() for cell in cells)
+    has_values = any(cell.month or read_field_timing(cell, field) != EMPTY_TIMING for cell in cells)
     return field if has_values else Field.NOTES
 
 

@@ -28,10 +28,9 @@ from app.extraction.rule_based.layouts.tables.shared.matrix import (
 )
 
 _SAMPLE_ROW_COUNT = 40
-_MIN_TITLE_COUNT = 4
 _ACRONYM_PATTERN = re.compile(r"[A-Z]{2,4}")
 _DEADLINE_PATTERN = re.compile(r"\b(?:due|deadline|ddl)\b|截止", re.IGNORECASE)
-_VERSUS_PATTERN = re.compile(r"vs?\.?|[-–]", re.IGNORECASE)
+_VERSUS_PATTERN = re.compile(r"vs?\.?|[-–]|[0-5] [-–] [0-5]", re.IGNORECASE)
 
 
 @dataclass(frozen=True, eq=False)
@@ -56,7 +55,7 @@ def identify_columns(header: Row, rows: Matrix) -> list[Column]:
         columns.append(Column(index, header_cell, field, is_named, sample_cells))
     columns = _demote_secondary_timings(_mark_range_ends(columns))
     columns = _mark_tracks(_mark_teams(columns, sample_rows), sample_rows)
-    return _demote_constant_columns(_mark_unlabelled_location(columns))
+    return _mark_unlabelled_location(columns)
 
 
 def select_columns(columns: list[Column], *fields: Field) -> list[Column]:
@@ -141,7 +140,7 @@ def _classify_values(column: Column) -> Field:
 
 
 def _mark_teams(columns: list[Column], sample_rows: Matrix) -> list[Column]:
-    """The teams of a fixture are on both sides of a column of "vs"."""
+    """The teams of a fixture are on both sides of a column of "vs" or of scores."""
     marked_columns = list(columns)
     for home_column, column, away_column in zip(columns, columns[1:], columns[2:], strict=False):
         labels = [row[column.index].label for row in sample_rows]
@@ -172,20 +171,6 @@ def _mark_unlabelled_location(columns: list[Column]) -> list[Column]:
         if has_locations and not column.header.text:
             marked_columns[column.index] = replace(column, field=Field.LOCATION)
     return marked_columns
-
-
-def _demote_constant_columns(columns: list[Column]) -> list[Column]:
-    """Make notes of a first column that repeats one value, if the next could hold the titles."""
-    match [column for column in select_columns(columns, Field.UNKNOWN) if column.sample_cells]:
-        case [column, next_column, *_] if (
-            _count_values(column) == 1 and _count_values(next_column) >= _MIN_TITLE_COUNT
-        ):
-            return [replace(c, field=Field.NOTES) if c is column else c for c in columns]
-    return columns
-
-
-def _count_values(column: Column) -> int:
-    return len({cell.text for cell in column.sample_cells})
 
 
 def _mark_tracks(columns: list[Column], sample_rows: Matrix) -> list[Column]:

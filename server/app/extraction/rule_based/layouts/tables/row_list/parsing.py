@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass, field, replace
+from dataclasses import replace
 
 from app.extraction.raw_schedule import RawSchedule
 from app.extraction.rule_based.description import Description, merge_descriptions, split_description
@@ -14,8 +14,8 @@ from app.extraction.rule_based.layouts.tables.row_list.columns import (
     select_columns,
 )
 from app.extraction.rule_based.layouts.tables.row_list.row_descriptions import (
+    RowDescriber,
     read_details,
-    read_row_entries,
 )
 from app.extraction.rule_based.layouts.tables.row_list.row_groups import RowGroup
 from app.extraction.rule_based.layouts.tables.row_list.row_timings import (
@@ -40,13 +40,14 @@ from app.extraction.rule_based.layouts.tables.shared.matrix import (
     join_cells,
     list_filled_cells,
 )
-from app.extraction.rule_based.timing import Timing, merge_timings
+from app.extraction.rule_based.timing import EMPTY_TIMING, Timing, merge_timings
 from app.extraction.rule_based.tokens.named_dates import YEAR
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
-_SCHEDULE_SUFFIX_PATTERN = compile_pattern(
-    r"[ ]?(?:\b(?:schedule|timetable|calendar|dates|rota|roster|rotation)|安排表?|[时日][间程]表)$"
-)
+_SCHEDULE_SUFFIX_PATTERN = compile_pattern(r"""
+    [ ]?\b(?:schedule|timetable|calendar|dates|rota|roster|rotation)$
+    | (?:安排表?|(?:时间|日程)表|(?<=值班)表)$
+""")
 
 
 def parse_row_list(groups: list[RowGroup], context: TableContext) -> RawSchedule | None:
@@ -66,8 +67,8 @@ def _read_group(group: RowGroup, cursor: TimingCursor) -> Iterator[Entry]:
     columns = identify_columns(group.header, group.rows)
     if group.day_cell is not None:
         cursor.read_day_heading(group.day_cell)
-    elif group.continued_day_cell is not None and select_columns(columns, Field.DATE):
-        cursor.start_day(group.continued_day_cell.timing)
+    elif select_columns(columns, Field.DATE):
+        cursor.continue_last_date(group.previous_rows)
     occasion_columns = list_occasion_columns(columns)
     if select_columns(columns, *TIMING_FIELDS) and not occasion_columns:
         series_title = _read_series_title(cursor.context.heading)
@@ -88,13 +89,16 @@ def _read_series_title(heading: str | None) -> str | None:
     return _SCHEDULE_SUFFIX_PATTERN.sub("", heading or "") or None
 
 
-@dataclass
 class _RowReader:
-    columns: list[Column]
-    cursor: TimingCursor
-    default_title: str | None
-    entries: list[Entry] = field(default_factory=list)
-    entry_indexes: dict[object, int] = field(default_factory=dict)
+    def __init__(
+        self, columns: list[Column], cursor: TimingCursor, default_title: str | None
+    ) -> None:
+        self.columns = columns
+        self.cursor = cursor
+        self.default_title = default_title
+        self.describer = RowDescriber(columns, default_title)
+        self.entries: list[Entry] = []
+        self.entry_indexes: dict[object, int] = {}
 
     def read_rows(self, rows: Matrix) -> list[Entry]:
         for row in rows:
@@ -113,7 +117,7 @@ class _RowReader:
             if timing.has_day or timing.has_time or self._is_parallel_event(row):
                 self._add_entries(row, timing)
             elif self._is_untimed_event(row):
-                self.cursor.time = Timing()
+                self.cursor.time = EMPTY_TIMING
                 self._add_entries(row, timing)
             else:
                 self._continue_previous_entry(row)
@@ -150,7 +154,7 @@ class _RowReader:
         token_types = TIME_TOKEN_TYPES if has_time_in_title else ()
         is_illegible = has_illegible_timing(row, self.columns, row_timing)
         defaults = Description(self.default_title, self.cursor.venue)
-        entries = read_row_entries(row, self.columns, token_types, self.default_title)
+        entries = self.describer.read_entries(row, token_types)
         for entry in entries or self._read_untitled_row(row, timing):
             description = merge_descriptions([entry.description, defaults])
             entry_timing = merge_timings(entry.timing, timing)
@@ -175,17 +179,19 @@ class _RowReader:
         timing_cell = join_cells(cell for cell in self._select_timing_cells(row) if cell.tokens)
         if timing_cell.text and not timing_cell.has_only_tokens:
             title = split_description(timing_cell.remainder).title
-            return [Entry(Timing(), replace(details, title=title))]
+            return [Entry(EMPTY_TIMING, replace(details, title=title))]
 
         title_columns = select_columns(self.columns, *TITLE_FIELDS, Field.TRACK)
         if not title_columns:
-            return [Entry(Timing(), details)] if timing.has_time or details.location else []
+            return [Entry(EMPTY_TIMING, details)] if timing.has_time or details.location else []
         is_grouped_by_title = title_columns[0].index < timing_columns[0].index
         if is_grouped_by_title and self.entries and not row[title_columns[0].index].text:
-            return [Entry(Timing(), replace(details, title=self.entries[-1].description.title))]
+            return [Entry(EMPTY_TIMING, replace(details, title=self.entries[-1].description.title))]
         is_blank = not any(row[column.index].text for column in title_columns)
         return (
-            [Entry(Timing(), details)] if is_blank and timing.has_time and details.location else []
+            [Entry(EMPTY_TIMING, details)]
+            if is_blank and timing.has_time and details.location
+            else []
         )
 
     def _continue_previous_entry(self, row: Row) -> None:

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 
+from app.extraction.rule_based.layouts.tables.row_list.title_columns import has_wording
 from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.shared.matrix import (
     Matrix,
@@ -31,27 +32,33 @@ def _is_same_column(first_column: Row, second_column: Row) -> bool:
 
 
 def align_rows(rows: Matrix) -> Matrix:
-    """Shift short rows to the right, until their time or date is below that of the first row.
-
-    Text copied from a web page omits the cells that are merged with the row above.
-    """
+    """Move the time, or else the date, of each row below that of the first row."""
     first_row = next((row for row in rows if len(list_filled_cells(row)) > 1), ())
-    for is_anchor in (_is_time_cell, _is_date_cell):
-        if anchor_index := _find_index(first_row, is_anchor):
-            return _shift_rows(rows, anchor_index, is_anchor)
-    return rows
-
-
-def _shift_rows(rows: Matrix, anchor_index: int, is_anchor: Callable[[MatrixCell], bool]) -> Matrix:
-    shifted_rows = [rows[0]]
+    is_anchor = _is_time_cell if any(map(_is_time_cell, first_row)) else _is_date_cell
+    anchor_index = _find_index(first_row, is_anchor)
+    if anchor_index is None:
+        return rows
+    aligned_rows = [rows[0]]
     for row in rows[1:]:
-        index = None if is_anchor(row[anchor_index]) else _find_index(row[:anchor_index], is_anchor)
+        index = None if is_anchor(row[anchor_index]) else _find_index(row, is_anchor)
         if index is not None and len(list_filled_cells(row)) > 1:
-            missing_count = anchor_index - index
-            if not list_filled_cells(row[-missing_count:]):
-                row = [*shifted_rows[-1][:missing_count], *row[:-missing_count]]
-        shifted_rows.append(row)
-    return shifted_rows
+            row = _move_cell(row, index, anchor_index, aligned_rows[-1])
+        aligned_rows.append(row)
+    return aligned_rows
+
+
+def _move_cell(row: Row, index: int, target_index: int, previous_row: Row) -> Row:
+    missing_count = target_index - index
+    if missing_count > 0 and not list_filled_cells(row[-missing_count:]):
+        # Text copied from a web page omits the cells that are merged with the row above.
+        return [*previous_row[:missing_count], *row[:-missing_count]]
+    target_cell = row[target_index]
+    is_swapped = abs(missing_count) == 1 and not previous_row[index].has_only_tokens
+    if is_swapped and has_wording(target_cell) and not target_cell.tokens:
+        cells = list(row)
+        cells[index], cells[target_index] = target_cell, row[index]
+        return cells
+    return row
 
 
 def _find_index(row: Row, predicate: Callable[[MatrixCell], bool]) -> int | None:

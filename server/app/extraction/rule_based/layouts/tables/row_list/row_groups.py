@@ -9,7 +9,6 @@ from app.extraction.rule_based.layouts.tables.row_list.row_alignment import (
 )
 from app.extraction.rule_based.layouts.tables.row_list.row_shapes import normalize_rows
 from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell, has_timing
-from app.extraction.rule_based.layouts.tables.shared.day_rows import is_date_label
 from app.extraction.rule_based.layouts.tables.shared.fields import (
     TIMING_FIELDS,
     TITLE_FIELDS,
@@ -27,13 +26,13 @@ from app.extraction.rule_based.layouts.tables.shared.matrix import (
 class RowGroup:
     """`header` is empty cells where the table has none. `day_cell` names the day of `rows`.
 
-    `continued_day_cell` is the last date on the previous page.
+    `previous_rows` are the rows on the previous page, whose last date may still apply.
     """
 
     header: Row
     rows: list[Row]
     day_cell: MatrixCell | None = None
-    continued_day_cell: MatrixCell | None = None
+    previous_rows: Matrix = ()
 
 
 def find_row_groups(matrix: Matrix, previous_matrix: Matrix) -> list[RowGroup]:
@@ -46,10 +45,7 @@ def find_row_groups(matrix: Matrix, previous_matrix: Matrix) -> list[RowGroup]:
     matrix = [*matrix[: header_index + 1], *align_rows(matrix[header_index + 1 :])]
     parts = _split_side_by_side(matrix, matrix[header_index])
     groups = [group for part in parts for group in _split_at_headers(part, header_index)]
-    previous_cells = (cell for row in reversed(previous_matrix) for cell in row)
-    groups[0] = replace(
-        groups[0], continued_day_cell=next(filter(is_date_label, previous_cells), None)
-    )
+    groups[0] = replace(groups[0], previous_rows=previous_matrix)
     return groups
 
 

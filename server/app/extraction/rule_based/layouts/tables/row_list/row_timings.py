@@ -5,9 +5,8 @@ from dataclasses import dataclass, field, replace
 from functools import reduce
 from itertools import islice, product
 
-from app.extraction.raw_schedule import CalendarDate, NumericDate, RawDate
+from app.extraction.raw_schedule import CalendarDate, NumericDate
 from app.extraction.rule_based.description import split_description
-from app.extraction.rule_based.layouts.lines.events import MIN_CONFIDENCE
 from app.extraction.rule_based.layouts.table_context import TableContext
 from app.extraction.rule_based.layouts.tables.row_list.columns import Column, select_columns
 from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell
@@ -18,26 +17,27 @@ from app.extraction.rule_based.layouts.tables.shared.day_labels import (
     resolve_weekdays,
 )
 from app.extraction.rule_based.layouts.tables.shared.day_parts import is_day_part
+from app.extraction.rule_based.layouts.tables.shared.day_rows import is_date_label
 from app.extraction.rule_based.layouts.tables.shared.entries import is_vacant
 from app.extraction.rule_based.layouts.tables.shared.field_values import (
+    is_illegible_timing,
     read_field_timing,
     read_field_timings,
     read_header_time_zone,
 )
 from app.extraction.rule_based.layouts.tables.shared.fields import TIMING_FIELDS, Field
-from app.extraction.rule_based.layouts.tables.shared.matrix import Row, list_filled_cells
+from app.extraction.rule_based.layouts.tables.shared.matrix import Matrix, Row, list_filled_cells
 from app.extraction.rule_based.layouts.tables.shared.time_arithmetic import (
     resolve_half_day,
 )
 from app.extraction.rule_based.segments.half_days import apply_half_day_words
-from app.extraction.rule_based.timing import Timing, merge_timings
+from app.extraction.rule_based.timing import EMPTY_TIMING, Timing, merge_timings
 from app.extraction.rule_based.tokens.named_dates import YEAR
 from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.extraction.rule_based.tokens.weekdays import DAYS_PER_WEEK
 
 _MAX_TIMINGS_PER_ROW = 20
 _HEADER_YEAR_PATTERN = compile_pattern(rf"(?:(?:spring|summer|fall|autumn)[ ])?({YEAR})")
-_CLOCK_DIGITS_PATTERN = re.compile(r"^\W*\d+[:.]\d")
 
 
 def read_row_timings(row: Row, columns: list[Column]) -> list[Timing]:
@@ -48,11 +48,11 @@ def read_row_timings(row: Row, columns: list[Column]) -> list[Timing]:
         if column.field in TIMING_FIELDS and column.field is not Field.END
     ]
     combinations = islice(product(*alternatives), _MAX_TIMINGS_PER_ROW)
-    timings = [reduce(merge_timings, parts) if parts else Timing() for parts in combinations]
-    for column in columns:
+    timings = [reduce(merge_timings, parts) if parts else EMPTY_TIMING for parts in combinations]
+    for column in select_columns(columns, *TIMING_FIELDS, Field.DURATION):
         timings = [_apply_column(timing, column, row[column.index]) for timing in timings]
     day_part = next((cell.label for cell in row if is_day_part(cell.label)), None)
-    return apply_half_day_words(timings, day_part) if day_part else timings
+    return _apply_day_part(timings, day_part) if day_part else timings
 
 
 def has_illegible_timing(row: Row, columns: list[Column], timing: Timing) -> bool:
@@ -60,11 +60,9 @@ def has_illegible_timing(row: Row, columns: list[Column], timing: Timing) -> boo
     for column in select_columns(columns, *TIMING_FIELDS):
         cell = row[column.index]
         is_day_column = column.field in (Field.DATE, Field.WEEKDAY)
-        if cell.confidence < MIN_CONFIDENCE:
+        if is_illegible_timing(cell):
             return True
         if is_day_column and not (timing.has_day or cell.tokens or is_vacant(cell.label)):
-            return True
-        if cell.timing.start_time and _CLOCK_DIGITS_PATTERN.search(cell.remainder):
             return True
         if column.field is Field.TIME and not timing.has_time and re.search(r"\d", cell.remainder):
             return True
@@ -85,6 +83,13 @@ def _apply_column(timing: Timing, column: Column, cell: MatrixCell) -> Timing:
         time_zone = read_header_time_zone(column.header)
         return replace(timing, time_zone=time_zone) if time_zone else timing
     return timing
+
+
+def _apply_day_part(timings: list[Timing], day_part: str) -> list[Timing]:
+    """Beside a time, "Morning" tells am from pm. Without a time it is a slot code."""
+    if any(timing.has_time for timing in timings):
+        return apply_half_day_words(timings, day_part)
+    return [replace(timing, slot_codes=(day_part,)) for timing in timings]
 
 
 def _apply_date_header(timing: Timing, header: MatrixCell) -> Timing:
@@ -113,27 +118,32 @@ class TimingCursor:
     day_number: int = 0
 
     def read_day_heading(self, cell: MatrixCell) -> None:
-        self.start_day(cell.timing)
+        self._start_day(cell.timing)
         self.venue = split_description(cell.remainder).location
+
+    def continue_last_date(self, previous_rows: Matrix) -> None:
+        cells = (cell for row in reversed(previous_rows) for cell in row)
+        if date_cell := next(filter(is_date_label, cells), None):
+            self._start_day(date_cell.timing)
 
     def read_captions(self, row: Row) -> None:
         """Apply a month, or a day counter such as "Day 2", at the start of `row`."""
         if month := list_filled_cells(row)[0].month:
             self.context, self.day_number = replace(self.context, month=month), 0
         if date := read_day_counter(row[0], self.context):
-            self.start_day(Timing(date=date))
+            self._start_day(Timing(date=date))
 
-    def start_day(self, timing: Timing) -> None:
+    def _start_day(self, timing: Timing) -> None:
         day = _select_day(timing)
         if day != self.day:
-            self.day, self.time = day, Timing()
+            self.day, self.time = day, EMPTY_TIMING
 
     def complete_timing(self, timing: Timing) -> Timing:
         """Fill what the row omits from the rows above it or from the heading."""
         if self.day and not timing.is_recurring and not self.day.end_date:
             timing = resolve_in_week(timing, self.day.date)
         if timing.has_day:
-            self.start_day(timing)
+            self._start_day(timing)
         if timing.has_time:
             timing = resolve_half_day(timing, self.time.start_time)
             self.time = timing
@@ -146,16 +156,17 @@ class TimingCursor:
         timing = merge_timings(timing, self.day)
         if timing.date is None:
             return resolve_weekdays(timing, self.context)
-        timing = replace(timing, date=self._fill_month(timing.date))
+        if isinstance(timing.date, CalendarDate) and timing.date.month is None:
+            timing = replace(timing, date=self._fill_month(timing.date))
         has_several_days = max(len(timing.weekdays), len(timing.week_numbers)) > 1
         is_series = timing.has_time and (timing.end_date or has_several_days)
         if timing.weekdays and (is_series or timing.is_recurring):
             return replace(timing, is_recurring=True)
         return attach_weekday(replace(timing, week_numbers=(), week_parity=None))
 
-    def _fill_month(self, date: RawDate) -> RawDate:
+    def _fill_month(self, date: CalendarDate) -> CalendarDate:
         month = self.context.month
-        if month is None or not isinstance(date, CalendarDate) or date.month is not None:
+        if month is None:
             return date
         if date.day < self.day_number - DAYS_PER_WEEK:
             # The next month has begun above its label, which is centered beside its rows.

@@ -1,77 +1,108 @@
-"""Chooses the columns that hold the title of a row's event."""
+"""Ranks the columns of a list as the source of its titles, by their headers and their content."""
 
-from app.extraction.rule_based.fields.event_words import COURSE_CODE
+from dataclasses import dataclass
+
 from app.extraction.rule_based.fields.locations import is_placeholder
 from app.extraction.rule_based.layouts.tables.row_list.columns import Column, select_columns
 from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell
-from app.extraction.rule_based.layouts.tables.shared.entries import has_letters, is_vacant
-from app.extraction.rule_based.layouts.tables.shared.fields import (
-    TIMING_FIELDS,
-    TITLE_FIELDS,
-    Field,
-)
-from app.extraction.rule_based.layouts.tables.shared.matrix import Row
+from app.extraction.rule_based.layouts.tables.shared.day_parts import is_day_part
+from app.extraction.rule_based.layouts.tables.shared.entries import has_letters
+from app.extraction.rule_based.layouts.tables.shared.fields import TITLE_FIELDS, Field
+from app.extraction.rule_based.layouts.tables.shared.matrix import has_majority
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
-_NON_TEXT_FIELDS = TIMING_FIELDS | {Field.DURATION, Field.INDEX}
-_COURSE_CODE_PATTERN = compile_pattern(COURSE_CODE)
+_MAX_CANDIDATE_COUNT = 10
+_MIN_SENTENCE_LENGTH = 40
+# With fewer rows, one value may fill a column by chance.
+_MIN_CONSTANT_CELL_COUNT = 4
+_LABEL_PATTERN = compile_pattern(r"""
+    (?: lecture|lec|lab|class|session|lesson|module|unit|discussion|tutorial|seminar|talk|workshop
+        |chapter|round|[a-z]|课程 )
+    (?:[ ]?\#?\d\d?)?
+    | 第.{1,3}[讲章课次轮期]
+""")
 
 
-def list_text_columns(row: Row, columns: list[Column]) -> list[Column]:
-    """Return the columns with content in `row`. A merged cell belongs to its first column."""
-    first_columns: dict[MatrixCell, Column] = {}
-    for column in columns:
-        cell = row[column.index]
-        if column.field not in _NON_TEXT_FIELDS or cell.has_only_tokens:
-            first_columns.setdefault(cell, column)
-    return [
+@dataclass(frozen=True)
+class TitleColumns:
+    """A row takes its title from the first of `columns` in which it has wording.
+
+    `is_guessed` means that the headers alone do not decide which column is first.
+    """
+
+    columns: list[Column]
+    is_guessed: bool
+
+
+def rank_title_columns(columns: list[Column]) -> TitleColumns:
+    named_columns = [column for field in TITLE_FIELDS for column in select_columns(columns, field)]
+    unknown_columns = [
         column
-        for cell, column in first_columns.items()
-        if column.field not in _NON_TEXT_FIELDS and not is_vacant(cell.label)
+        for column in select_columns(columns, Field.UNKNOWN)
+        if any(map(has_wording, column.sample_cells))
     ]
+    unknown_columns.sort(key=lambda column: _holds_labels(column) or _is_constant(column))
+    if not named_columns:
+        rivals = [*unknown_columns, *select_columns(columns, Field.PERSON)]
+        is_guessed = any(not _is_sparse(rival, rivals[0]) for rival in rivals[1:])
+        return TitleColumns(unknown_columns, is_guessed)
+
+    candidates = [*named_columns[:_MAX_CANDIDATE_COUNT], *filter(_is_varied, unknown_columns[:1])]
+    first_column = min(candidates, key=lambda column: _is_unlikely_title(column, candidates))
+    other_columns = [column for column in named_columns if column is not first_column]
+    has_rival = any(
+        column.header is not first_column.header and not _holds_labels(column)
+        for column in select_columns(other_columns, first_column.field)
+    )
+    is_guessed = has_rival or first_column.field is Field.UNKNOWN
+    return TitleColumns([first_column, *other_columns], is_guessed)
 
 
-def choose_title_columns(row: Row, columns: list[Column]) -> list[Column]:
-    text_columns = list_text_columns(row, columns)
-    if team_columns := select_columns(text_columns, Field.HOME_TEAM, Field.AWAY_TEAM):
-        return team_columns
-    worded_columns = [column for column in text_columns if _is_wording(row[column.index])]
-    for field in TITLE_FIELDS:
-        if title_columns := select_columns(worded_columns, field):
-            return _prepend_course_code(row, worded_columns, title_columns[0])
-    if title_columns := select_columns(columns, *TITLE_FIELDS):
-        is_programme = select_columns(columns, *TIMING_FIELDS)[0].index < title_columns[0].index
-        return _select_speaker_columns(row, worded_columns)[:1] if is_programme else []
-    unknown_columns = select_columns(worded_columns, Field.UNKNOWN)
-    if unknown_columns and not unknown_columns[0].header.text:
-        return select_columns(columns[unknown_columns[0].index :], Field.UNKNOWN)
-    return (unknown_columns or select_columns(worded_columns, Field.PERSON, Field.NOTES))[:1]
-
-
-def is_guessed_title(title_columns: list[Column], columns: list[Column]) -> bool:
-    """Return whether no header names `title_columns` and another column could be the title."""
-    if not select_columns(title_columns, Field.UNKNOWN):
-        return bool(select_columns(title_columns, Field.PERSON, Field.NOTES))
-    candidates = select_columns(columns, Field.UNKNOWN, Field.PERSON)
-    return sum(any(map(_is_wording, column.sample_cells)) for column in candidates) > 1
-
-
-def _select_speaker_columns(row: Row, columns: list[Column]) -> list[Column]:
-    """A talk without a title is known by its speaker, but not by an audience that rows share."""
-    return [
-        column
-        for column in select_columns(columns, Field.PERSON)
-        if sum(cell.text == row[column.index].text for cell in column.sample_cells) <= 1
-    ]
-
-
-def _is_wording(cell: MatrixCell) -> bool:
+def has_wording(cell: MatrixCell) -> bool:
     return has_letters(cell.label) and not is_placeholder(cell.label)
 
 
-def _prepend_course_code(row: Row, columns: list[Column], title_column: Column) -> list[Column]:
-    for column in select_columns(columns, Field.CODE, Field.SUBJECT):
-        is_course_code = _COURSE_CODE_PATTERN.fullmatch(row[column.index].label)
-        if is_course_code and column.index < title_column.index:
-            return [column, title_column]
-    return [title_column]
+def _is_unlikely_title(column: Column, candidates: list[Column]) -> bool:
+    if _holds_labels(column) or has_majority(column.sample_cells, _is_sentence):
+        return True
+    return any(_is_outranked(column, rival) for rival in candidates)
+
+
+def _is_outranked(column: Column, rival: Column) -> bool:
+    """A module groups many lectures, and few of them have an assignment to their right."""
+    if column.field is rival.field and _count_values(column) * 2 <= _count_values(rival):
+        return True
+    return (
+        _is_sparse(column, rival) and column.field is not Field.TITLE and rival.index < column.index
+    )
+
+
+def _is_sparse(column: Column, rival: Column) -> bool:
+    return len(column.sample_cells) * 2 < len(rival.sample_cells)
+
+
+def _holds_labels(column: Column) -> bool:
+    """Detect a column that numbers or classifies its rows: "Lecture 3", "L03", "AM"."""
+    return not has_majority(column.sample_cells, _is_name)
+
+
+def _is_name(cell: MatrixCell) -> bool:
+    return has_wording(cell) and not (
+        _LABEL_PATTERN.fullmatch(cell.label) or is_day_part(cell.label)
+    )
+
+
+def _is_sentence(cell: MatrixCell) -> bool:
+    return len(cell.text) >= _MIN_SENTENCE_LENGTH and cell.text.endswith((".", "。"))
+
+
+def _is_constant(column: Column) -> bool:
+    return _count_values(column) == 1 and len(column.sample_cells) >= _MIN_CONSTANT_CELL_COUNT
+
+
+def _is_varied(column: Column) -> bool:
+    return _count_values(column) * 2 > len(column.sample_cells) + 1
+
+
+def _count_values(column: Column) -> int:
+    return len({cell.text for cell in column.sample_cells})

@@ -2,11 +2,11 @@
 
 import re
 from dataclasses import dataclass, field, replace
-from functools import cache
+from functools import cache, cached_property
 
 from app.extraction.rule_based.layouts.tables.shared.cell_descriptions import split_cell_description
 from app.extraction.rule_based.layouts.tables.shared.fields import Field, classify_header
-from app.extraction.rule_based.timing import Timing, collect_timing
+from app.extraction.rule_based.timing import EMPTY_TIMING, Timing, collect_timing
 from app.extraction.rule_based.tokens.token_types import MonthToken, Token
 from app.extraction.rule_based.tokens.tokenizer import remove_tokens, tokenize
 
@@ -30,21 +30,22 @@ class TextAnalyzer:
     def __init__(self) -> None:
         self.tokenize = cache(tokenize)
         self.split_description = cache(split_cell_description)
-        self.format_label = cache(_format_label)
         self.classify_header = cache(classify_header)
         self._analyses: dict[str, _Analysis] = {}
 
-    def analyze_text(self, text: str) -> _Analysis:
-        if text not in self._analyses:
-            self._analyses[text] = self._analyze_label(self.format_label(text))
-        return self._analyses[text]
+    def analyze_label(self, label: str) -> _Analysis:
+        if label not in self._analyses:
+            self._analyses[label] = self._build_analysis(label)
+        return self._analyses[label]
 
-    def _analyze_label(self, label: str) -> _Analysis:
+    def _build_analysis(self, label: str) -> _Analysis:
         tokens = self.tokenize(label)
+        if not tokens:
+            return _Analysis([], EMPTY_TIMING, None, label, has_only_tokens=False)
         month = next((token for token in tokens if isinstance(token, MonthToken)), None)
         remainder = remove_tokens(label, tokens).strip()
         stray_byte_count = len("".join(filter(str.isalpha, remainder)).encode())
-        has_only_tokens = bool(tokens) and stray_byte_count <= _MAX_STRAY_BYTE_COUNT
+        has_only_tokens = stray_byte_count <= _MAX_STRAY_BYTE_COUNT
         return _Analysis(tokens, collect_timing(tokens), month, remainder, has_only_tokens)
 
 
@@ -56,9 +57,9 @@ class MatrixCell:
     analyzer: TextAnalyzer = field(default_factory=TextAnalyzer)
     confidence: float = 1.0
 
-    @property
+    @cached_property
     def label(self) -> str:
-        return self.analyzer.format_label(self.text)
+        return _format_label(self.text)
 
     @property
     def header_field(self) -> Field:
@@ -68,24 +69,28 @@ class MatrixCell:
     @property
     def tokens(self) -> list[Token]:
         """The tokens of `label`."""
-        return self.analyzer.analyze_text(self.text).tokens
+        return self._analysis.tokens
 
     @property
     def timing(self) -> Timing:
-        return self.analyzer.analyze_text(self.text).timing
+        return self._analysis.timing
 
     @property
     def month(self) -> MonthToken | None:
-        return self.analyzer.analyze_text(self.text).month
+        return self._analysis.month
 
     @property
     def remainder(self) -> str:
         """`label` without its tokens."""
-        return self.analyzer.analyze_text(self.text).remainder
+        return self._analysis.remainder
 
     @property
     def has_only_tokens(self) -> bool:
-        return self.analyzer.analyze_text(self.text).has_only_tokens
+        return self._analysis.has_only_tokens
+
+    @cached_property
+    def _analysis(self) -> _Analysis:
+        return self.analyzer.analyze_label(self.label)
 
 
 def has_timing(cell: MatrixCell) -> bool:

@@ -28,7 +28,7 @@ from app.extraction.rule_based.layouts.tables.shared.matrix import (
     join_cells,
     list_filled_cells,
 )
-from app.extraction.rule_based.timing import Timing, merge_timings
+from app.extraction.rule_based.timing import EMPTY_TIMING, Timing, merge_timings
 
 # A school day has fewer periods than this, so a longer run of numbers is a run of days.
 _MIN_UNLABELLED_DAY_COUNT = 17
@@ -114,7 +114,8 @@ def _read_header(
         if _is_list_row(matrix, row_index, weekdays):
             return []
         dates = read_date_row(next_row, context) or read_day_number_row(next_row)
-        return [weekdays, dates] if dates else [weekdays]
+        has_dates = dates and not _is_list_row(matrix, row_index + 1, dates)
+        return [weekdays, dates] if has_dates else [weekdays]
 
     dates = read_date_row(row, context)
     day_numbers = {} if dates else read_day_number_row(row)
@@ -142,7 +143,7 @@ def _build_days(header_rows: Matrix, day_rows: list[DayRow]) -> list[Day]:
     corner_date = header_rows[0][0].timing.date
     days: list[Day] = []
     for column_index, cells in enumerate(zip(*header_rows, strict=True)):
-        timing = reduce(merge_timings, [row.get(column_index, Timing()) for row in day_rows])
+        timing = reduce(merge_timings, [row.get(column_index, EMPTY_TIMING) for row in day_rows])
         timing = resolve_in_week(attach_weekday(timing), corner_date)
 
         is_adjacent = bool(days) and days[-1].column_indexes.stop == column_index

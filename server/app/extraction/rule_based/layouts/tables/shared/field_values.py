@@ -4,10 +4,11 @@ import re
 from dataclasses import replace
 
 from app.extraction.raw_schedule import CalendarDate
+from app.extraction.rule_based.layouts.lines.events import MIN_CONFIDENCE
 from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.shared.fields import Field
 from app.extraction.rule_based.segments.token_groups import collect_group_timings, group_tokens
-from app.extraction.rule_based.timing import Timing, collect_timing
+from app.extraction.rule_based.timing import EMPTY_TIMING, Timing
 from app.extraction.rule_based.tokens.named_dates import DAY_NUMBER, ORDINAL_SUFFIX
 from app.extraction.rule_based.tokens.rule import RANGE_SEPARATOR, compile_pattern
 from app.extraction.rule_based.tokens.term_units import parse_week_numbers
@@ -22,7 +23,8 @@ _DATE_SEPARATOR_PATTERN = re.compile(r"(?<=\d)\.(?=\d)|(?<=^\d\d)-(?=\d\d$)")
 # A line break, with or without a dash that is rotated like the range.
 _VERTICAL_RANGE_PATTERN = re.compile(r" (?:[|｜│︱丨] )?")
 _UNPADDED_TIME_PATTERN = re.compile(r"^(?=[6-9][0-5][05]\b)")
-_BARE_MINUTES_PATTERN = re.compile(r"(?<=\d\d) ?m?$")
+_CLOCK_DIGITS_PATTERN = re.compile(r"^\W*\d+[:.]\d|^[-–~] ?\d|\d ?[-–~]$")
+_BARE_MINUTES_PATTERN = re.compile(r"(?<=\d\d) ?[m'’]?$")
 
 
 def read_field_timing(cell: MatrixCell, field: Field) -> Timing:
@@ -48,6 +50,12 @@ def read_field_timings(cell: MatrixCell, field: Field) -> list[Timing]:
 def read_day_number(cell: MatrixCell) -> int | None:
     match = _DAY_NUMBERS_PATTERN.fullmatch(cell.label)
     return int(match[1]) if match and not match[2] else None
+
+
+def is_illegible_timing(cell: MatrixCell) -> bool:
+    """Detect a poorly recognized cell, or the digits of a second time that was not read."""
+    has_unread_digits = cell.timing.start_time and _CLOCK_DIGITS_PATTERN.search(cell.remainder)
+    return cell.confidence < MIN_CONFIDENCE or bool(has_unread_digits)
 
 
 def format_duration(cell: MatrixCell) -> str:
@@ -81,19 +89,21 @@ def _read_bare_value(cell: MatrixCell, field: Field) -> Timing:
             return Timing(weekdays=weekdays)
         case Field.WEEKDAY:
             return _read_as(cell, f"星期{cell.label}")
-    return Timing()
+    return EMPTY_TIMING
 
 
 def _read_as(cell: MatrixCell, text: str) -> Timing:
-    return collect_timing(cell.analyzer.tokenize(text))
+    return cell.analyzer.analyze_label(text).timing
 
 
 def _split_timings(cell: MatrixCell) -> list[Timing]:
     """Two times on consecutive lines are a range, and "9am ET / 6am PT" is one time."""
+    if len(cell.tokens) == 1:
+        return [cell.timing]
     match [token for token in cell.tokens if isinstance(token, TimeToken)]:
         case [TimeToken(end_time=None) as start, TimeToken(end_time=None) as end]:
             if _VERTICAL_RANGE_PATTERN.fullmatch(cell.label, start.end, end.start):
                 return [replace(cell.timing, end_time=end.start_time)]
-    if len(cell.tokens) == 1 or cell.timing.time_zone:
+    if cell.timing.time_zone:
         return [cell.timing]
     return collect_group_timings(cell.label, group_tokens(cell.label, cell.tokens)) or [cell.timing]

@@ -98,7 +98,7 @@ _PATTERN_SOURCES = {
         | ^(?:(?:exam|class|meeting|lecture)[ ]?)?
           (?: rooms?|rm|hall|building|bldg|campus|studio
               |field|court|pitch|ground|stadium|arena|rink
-              |branch|cent(?:er|re)|theat(?:er|re)|city )
+              |branch|cent(?:er|re)|theat(?:er|re)|city|circuit )
           (?:[ ](?:no|number|name|\#)|[ ]?[/&].*)?$
         | 地点|地點|教室|场地|场馆|考场|地址|校区|教学楼|球场|位置|場地|^(?:会场|會場|会议室)$
     """,
@@ -127,8 +127,9 @@ _PATTERN_SOURCES = {
         \b(?:subjects?|courses?|class(?:es)?|modules?|activit(?:y|ies)|sessions?|lectures?|lessons?
             |exam(?:ination)?s?|papers?|talks?|workshop|agenda|program(?:me)?|item|what|tasks?
             |assignments?|assessment|milestone|holidays?|match|fixture|game|meeting|schedule
-            |occasion|festival|particulars)\b
-        | [课課]程$|科目|活[动動]|[日议議流行]程|事[项項]|[项項]目|环节|安排|对阵|节日|任务
+            |occasion|festival|particulars|phase)\b
+        | [课課]程$|科目|活[动動]|[日议議流行]程|事[项項]|[项項]目|环节|安排|对阵
+        | 节日|任务|论文|分享
     """,
     Field.NAME: r"\bname\b",
     Field.DESCRIPTION: r"\b(?:description|contents?|details?|summary)\b | 内容|內容",
