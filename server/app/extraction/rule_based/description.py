@@ -24,7 +24,7 @@ MIN_WORD_COUNT_BEFORE_SPEAKER = 3
 # Text beyond this length goes to the notes unread, which bounds the cost of one description.
 MAX_SPLIT_LENGTH = 600
 
-COLUMN_BOUNDARY_PATTERN = compile_pattern(r"[|｜•◇]|[ ]?·[ ]|(?=📍)|(?<=[ ])(?=@)")
+COLUMN_BOUNDARY_PATTERN = compile_pattern(r"\|[ ]onwards?\b|[|｜•◇]|[ ]?·[ ]|(?=📍)|(?<=[ ])(?=@)")
 PART_BOUNDARY_PATTERN = compile_pattern(rf"""(
     [,;][ ] | [，；] | [ ][-–—/]{{1,2}}[ ]
     # An opening parenthesis
@@ -42,9 +42,9 @@ LOCATION_PREPOSITION_PATTERN = compile_pattern(rf"""
 SENTENCE_END_PATTERN = re.compile(
     r"(?<=[a-z]{3})(?<!Prof)(?<!Chap)\. (?=[A-Z])|。|，(?=其中|共\d|请)"
 )
-# Short parentheses belong to a title; long ones, and those with a time, are a remark.
+# Short parentheses belong to a title; long ones, and those with a time or a deadline, are a remark.
 REMARK_PATTERN = compile_pattern(
-    r"[(（]([^()（）]{30,200}|[^()（）]{0,30}\d:\d[^()（）]{0,30})[)）]"
+    r"[(（]([^()（）]{30,200}|[^()（）]{0,30}(?:\d:\d|\bdue[ ])[^()（）]{0,30})[)）]"
 )
 COUNTER_PATTERN = compile_pattern(r"[(\#]?\d{1,2}[.)]?")
 # "CS 101" and "Lecture 3" are completed by the field after them.

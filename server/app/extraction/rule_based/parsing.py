@@ -14,6 +14,7 @@ from app.extraction.rule_based.layouts.lines.event_list import (
 from app.extraction.rule_based.layouts.lines.flyer import parse_flyer
 from app.extraction.rule_based.layouts.sections import Section, list_section_bodies, split_sections
 from app.extraction.rule_based.layouts.week_view.grid import convert_week_views
+from app.extraction.rule_based.plausibility import flag_implausible_events
 from app.extraction.rule_based.segments.segment import Segment
 from app.extraction.rule_based.stated_values.heading_dates import find_year
 from app.extraction.rule_based.stated_values.legend import apply_shift_codes
@@ -41,7 +42,7 @@ def parse_document(document: Document, participant_name: str | None) -> RawSched
     events = apply_venue(apply_class_time(events, segments), segments)
     events = apply_shift_codes(events, slot_definitions)
     return RawSchedule(
-        events=tuple(events),
+        events=tuple(flag_implausible_events(events, title)),
         title=title,
         year=find_year(segments) or _get_first(table.year for table in tables),
         time_zone=find_time_zone(segments) or _get_first(table.time_zone for table in tables),

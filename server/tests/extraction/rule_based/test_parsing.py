@@ -150,3 +150,20 @@ def test_parse_document_returns_most_prominent_heading_as_title():
 
 def test_parse_document_keeps_is_truncated():
     assert parse_document(Document((), is_truncated=True), participant_name=None).is_truncated
+
+
+def test_parse_document_dates_grid_by_week_heading():
+    events = extract_text_events(
+        "Week of 18 January 2027", "Time|Mon|Tue", "9:00-10:00|Maths|", "10:00-11:00||Drama"
+    )
+
+    assert select_fields(events, "date", "recurrence") == [
+        ("2027-01-18", None),
+        ("2027-01-19", None),
+    ]
+
+
+def test_parse_document_tells_room_code_from_time_and_section():
+    events = extract_text_events("Calculus, MATH 210-002, 4 March 9am, 6H34")
+
+    assert select_fields(events, "start_time", "location") == [("09:00", "6H34")]

@@ -78,7 +78,10 @@ LEADING_LABEL_PATTERN = compile_pattern(
 )
 # A fast test that precedes the patterns above.
 LABEL_END_PATTERN = re.compile(r"[:：】](?<!\d.)| (?:(?<=[间間期点點址] )|(?<=[enEN] )[-–iI])")
-INLINE_LABEL_PATTERN = compile_pattern(rf"(?<=[\s,，;；/])(?=(?:{LABEL})[ ]?[:：])")
+# In "Term starts:" the last word continues a phrase, and is no label.
+INLINE_LABEL_PATTERN = compile_pattern(
+    rf"(?<=[\s,，;；/])(?!(?<=[a-z][ ])(?-i:[a-z]))(?=(?:{LABEL})[ ]?[:：])"
+)
 
 
 def split_label(text: str) -> tuple[Role | None, str]:

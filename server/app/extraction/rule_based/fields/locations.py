@@ -44,17 +44,20 @@ CHINESE_ROOM = rf"""
 """
 NAME_AND_NUMBER = r"[a-z]{3,}+[ ][a-z]?(?!20[1-3]\d)\d{3,4}[a-z]?"
 
-# A field is a location if one of its comma-separated parts matches.
-LOCATION_PATTERN = compile_pattern(rf"""
+# A field is a venue if one of its comma-separated parts matches.
+VENUE_PATTERN = compile_pattern(rf"""
     (?:^|[,/][ ]?) (?:
         (?:[^\s,-]++[ -]){{0,4}} (?:{VENUE_NOUN}|{NUMBERED_ROOM}) (?:[ ][a-z]?\d[\w.-]*+|[ ][a-z])?
-        | {NUMBERED_ROOM} (?:[ ][^\s,]++){{1,3}}
+        | (?:{NUMBERED_ROOM}|caf[eéÉ]) (?:[ ][^\s,]++){{1,3}}
         | {ONLINE_SERVICE} (?:[ ](?:meeting|call|webinar|only))? [\d :：-]*+
     ) [ ]? (?:$|[,(/])
     | {STREET_ADDRESS}
     | {CHINESE_VENUE}[a-z]?(?:$|[(（]) | {CHINESE_ROOM} | [路街]\d+号
-    | ^(?!{NON_ROOM_CODE}$)(?:{ROOM_CODE}|{BUILDING_AND_NUMBER}|{NAME_AND_NUMBER}|\d{{3}}[a-z]?)$
 """)
+# A course code has the same form.
+ROOM_CODE_PATTERN = compile_pattern(
+    rf"(?!{NON_ROOM_CODE}$)(?:{ROOM_CODE}|{BUILDING_AND_NUMBER}|{NAME_AND_NUMBER}|\d{{3}}[a-z]?)"
+)
 # Within running text only these forms mark where a location starts.
 TRAILING_LOCATION_PATTERN = compile_pattern(rf"""
     (?<![^ ]) (?:
@@ -70,9 +73,16 @@ PLACEHOLDER_PATTERN = compile_pattern(r"tb[acd]|n/a|none|staff|to[ ]be[ ]\w+|无
 
 def is_location(text: str) -> bool:
     """Return whether all of `text` names a location. "Trip to the Science Museum" does not."""
+    if ROOM_CODE_PATTERN.fullmatch(text):
+        return not ACTIVITY_PATTERN.search(text)
+    return is_venue(text)
+
+
+def is_venue(text: str) -> bool:
+    """Return whether `text` names a location in words, and not by a code such as "MC 2017"."""
     if len(text) > MAX_LOCATION_LENGTH or ACTIVITY_PATTERN.search(text):
         return False
-    return LOCATION_PATTERN.search(text) is not None
+    return VENUE_PATTERN.search(text) is not None
 
 
 def is_placeholder(text: str) -> bool:

@@ -49,7 +49,8 @@ def _set_half_day(timing: Timing, is_pm: bool) -> Timing:
 
 
 def _follows_closely(previous: RawTime, time: RawTime) -> bool:
-    return count_minutes(previous, time) <= MAX_PROGRAMME_GAP_MINUTES
+    is_same_time = (previous.hour, previous.minute) == (time.hour, time.minute)
+    return is_same_time or count_minutes(previous, time) <= MAX_PROGRAMME_GAP_MINUTES
 
 
 def _shift_timing(timing: Timing, hour_shift: int, *, is_ambiguous: bool) -> Timing:

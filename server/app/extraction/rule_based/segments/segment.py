@@ -36,7 +36,7 @@ MIN_MEASURED_HEADING_PROMINENCE = 1.25
 WORD_PATTERN = compile_pattern(rf"{LETTER}|{HAN}|[^\x00-\u036f\u2000-\u2bff]")
 FILLER_PATTERN = compile_pattern(r"""
     day[ ]?(?:\d\d?|one|two|three) | 第.天 | week | meets | (?:lec|tut)[ ]\d+ | all[ -]day | 全天
-    | [一二三四五六日] | morning | afternoon | evening | [上下]午 | 晚上
+    | due | available | [一二三四五六日] | morning | afternoon | evening | [上下]午 | 晚上
     | [\d.]+[ ]?(?:hours?|hrs?|h|min(?:ute)?s?)
 """)
 WEEK_HEADING_PATTERN = compile_pattern(

@@ -5,9 +5,9 @@ from dataclasses import replace
 from app.extraction.rule_based.description import join_wrapped_texts
 from app.extraction.rule_based.document import Line
 from app.extraction.rule_based.fields.labels import is_bare_label, read_timing_label, split_label
-from app.extraction.rule_based.fields.locations import is_location
+from app.extraction.rule_based.fields.locations import is_venue
 from app.extraction.rule_based.segments.prose import is_prose
-from app.extraction.rule_based.tokens.clock import CLOCK
+from app.extraction.rule_based.tokens.clock import MERIDIEM
 from app.extraction.rule_based.tokens.named_dates import DAY, MONTH_NAME
 from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.extraction.rule_based.tokens.weekdays import CHINESE_WEEKDAY, WEEKDAY
@@ -31,9 +31,10 @@ STACKED_DATE_PATTERN = compile_pattern(rf"""
     {WEEKDAY},?[ ]{DAY} | (?:{WEEKDAY},?[ ])? (?: {MONTH_NAME}[ ]{DAY} | {DAY}[ ]{MONTH_NAME} )
     | \d\d?\.\d\d?[ ]{CHINESE_WEEKDAY}.*
 """)
+LIST_TIME = rf"\d\d?:\d\d{MERIDIEM}?"
 # A calendar app prints the start time beside the title, and the end time beside the location.
 STACKED_TIMES_PATTERN = compile_pattern(
-    rf"(?P<title>[^\t]++)\t(?P<start>{CLOCK})\n(?P<location>[^\t]++)\t(?P<end>{CLOCK})"
+    rf"(?P<title>\D{{1,80}})\s(?P<start>{LIST_TIME})\n(?P<location>.{{1,80}})\s(?P<end>{LIST_TIME})"
 )
 
 
@@ -67,7 +68,7 @@ def _join_texts(first: Line, second: Line) -> str | None:
 
 def _join_stacked_times(text: str, next_text: str) -> str | None:
     match = STACKED_TIMES_PATTERN.fullmatch(f"{text}\n{next_text}")
-    if match is None or is_location(match["title"]) or not is_location(match["location"]):
+    if match is None or not is_venue(match["location"]) or is_venue(match["title"]):
         return None
     return match.expand(r"\g<title>\t\g<start> - \g<end>\t\g<location>")
 

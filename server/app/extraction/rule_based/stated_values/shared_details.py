@@ -14,7 +14,9 @@ MIN_SERIES_MEETING_COUNT = 2
 CLASS_TIME_PATTERN = compile_pattern(
     r"\b(?:classe?|lecture|seminar|session|meet|meeting|talk|rehearsal|time)s?\b|时间"
 )
-SERIES_PATTERN = compile_pattern(r"\b(?:talk|seminar|meeting|rehearsal)s[ ](?:are|will|take)\b")
+SERIES_PATTERN = compile_pattern(
+    r"\b(?:(?:talk|seminar|meeting|rehearsal)s[ ](?:are|will|take)|we[ ]meet)\b"
+)
 ALL_EVENTS_PATTERN = compile_pattern(r"^(?:(?:all|each)[ ]|times?:|(?:上课)?时间[:：])")
 OWN_TIME_PATTERN = compile_pattern(r"\b(?:final[ ]exam|deadline)|^[^,;(]*\bdue$")
 

@@ -12,6 +12,7 @@ from app.extraction.rule_based.fields.event_words import (
 from app.extraction.rule_based.segments.segment import MIN_HEADING_PROMINENCE, Segment
 from app.extraction.rule_based.segments.wrapping import have_similar_prominence
 from app.extraction.rule_based.tokens.rule import compile_pattern
+from app.extraction.rule_based.tokens.tokenizer import ADDRESS_PATTERN
 
 MAX_TITLE_LINE_COUNT = 4
 MAX_OPENING_LINE_COUNT = 3
@@ -61,7 +62,8 @@ def find_opening_title(segments: list[Segment]) -> str | None:
             return None
         text = clean_field(segment.line.text)
         is_short = len(text) <= MAX_OPENING_TITLE_LENGTH and not text.endswith("?")
-        if segment.is_title_line and is_short and not PRESENTER_PATTERN.search(text):
+        is_credit = PRESENTER_PATTERN.search(text) or ADDRESS_PATTERN.search(text)
+        if segment.is_title_line and is_short and not is_credit:
             return _shorten_notice_title(segment.title or text if segment.role else text)
     return None
 

@@ -4,7 +4,6 @@ from dataclasses import replace
 from itertools import takewhile
 
 from app.extraction.raw_schedule import RawEvent
-from app.extraction.rule_based.fields.event_words import is_institution
 from app.extraction.rule_based.fields.labels import Role, split_at_labels, split_label
 from app.extraction.rule_based.segments.segment import Segment
 from app.extraction.rule_based.stated_values.term import read_term_statement
@@ -15,6 +14,7 @@ MAX_INTRODUCTION_LENGTH = 15
 GATHERING_PATTERN = compile_pattern(
     r"\b(?:held|hosted|takes?[ ]place|we[ ](?:meet|train|practi[cs]e))\b|举[办行]|召开"
 )
+HOST_PATTERN = compile_pattern(r"(?:university[ ]of[ ]\w+|\w+[ ]university)(?:,[ ][^,]{2,30}){0,2}")
 
 
 def apply_venue(events: list[RawEvent], segments: list[Segment]) -> list[RawEvent]:
@@ -46,8 +46,7 @@ def _find_introduced_venue(segments: list[Segment]) -> str | None:
     date_indexes = [index for index, segment in enumerate(introduction) if segment.timing.date]
     venues = {segment.description.location for segment in introduction if _states_venue(segment)}
     for index in date_indexes[:1]:
-        # The first segment is the title of the source.
-        venues.update(map(_read_venue_line, introduction[max(index - 1, 1) : index + 2]))
+        venues.update(map(_read_venue_line, introduction[max(index - 1, 0) : index + 2]))
     venues.discard(None)
     return venues.pop() if len(venues) == 1 else None
 
@@ -59,7 +58,9 @@ def _states_venue(segment: Segment) -> bool:
 def _read_venue_line(segment: Segment) -> str | None:
     if segment.is_only_location or (segment.timing.date and not _is_listed_event(segment)):
         return segment.description.location
-    is_host = segment.is_title_line and not segment.timings and is_institution(segment.line.text)
+    is_host = not (segment.is_heading or segment.timings) and HOST_PATTERN.fullmatch(
+        segment.line.text
+    )
     return segment.line.text if is_host else None
 
 

@@ -20,7 +20,10 @@ LAST_NIGHT_HOUR = 3
 CLOCK_CACHE_SIZE = 512
 MINUTE_WORDS = {"half": 30, "quarter": 15, "半": 30, "一刻": 15, "三刻": 45}
 
-DAY_PART = r"(?:[上中下]午|早[上晨]?|[凌清]晨|傍晚|晚[上间]?|夜[里间])"
+DAY_PART = r"""(?:
+    [上中下]午 | 早[上晨]? | [凌清]晨 | 傍晚 | 晚[上间]? | 夜[里间]
+    | (?<!\d[ ])(?-i:[AP]M)(?=[ ]?\d\d?:\d)
+)"""
 MERIDIEM = rf"""(?:
     [ ]{{0,2}} (?:[ap]\.[ ]?m\.?|[ap]m|noon|midnight|in\sthe\s(?:morning|afternoon|evening))
     {WORD_END}

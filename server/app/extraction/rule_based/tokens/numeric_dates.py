@@ -71,6 +71,8 @@ DAY_OF_MONTH_PATTERN = compile_pattern(rf"""
         (?!\s(?!(?:at|from|in|for|to|and)\b)[a-z])
     # "11th at 7pm"
     | (?:\bthe\s)? {NUMBER_START} ({DAY_NUMBER}){ORDINAL_SUFFIX} (?=,?\s(?:at\s|from\s)?{TIME_MASK})
+    # 至11日
+    | (?<=至) ({DAY_NUMBER}) 日
     # 11日, 11号下午三点
     | {NUMBER_START} ({DAY_NUMBER})
         (?: 日(?!{HAN}) | [日号](?=[\s,(]{{0,2}}[{WEEKDAY_MASK}{TIME_MASK}]) )

@@ -43,9 +43,11 @@ ZONE_BY_ALIAS = {
 }
 
 IANA_NAME_PATTERN = compile_pattern(r"\b(?-i:[A-Z][a-z]{3,9}(?:/[A-Z][A-Za-z_]{2,20}){1,2})")
-OFFSET_PATTERN = compile_pattern(
-    r"\b(?:utc|gmt)[ ]?(?P<sign>[+-])(?P<hours>\d\d?)(?::?(?P<minutes>\d\d))?(?!\d)"
-)
+# "UTC+8", and the end of "2027-03-04T10:00:00+08:00".
+OFFSET_PATTERN = compile_pattern(r"""
+    (?: \b(?:utc|gmt)[ ]? | (?<=\dT\d\d:\d\d:\d\d) )
+    (?P<sign>[+-]) (?P<hours>\d\d?) (?::?(?P<minutes>\d\d))? (?!:?\d)
+""")
 ALIAS_PATTERN = compile_pattern(rf"""
     {WORD_START} (?P<alias>{"|".join(ZONE_BY_ALIAS)})
     (?P<suffix>(?:[ ](?:standard|daylight))?[ ]time|时间)? {WORD_END} (?![+-]\d)
@@ -90,7 +92,7 @@ def _build_alias(match: re.Match[str]) -> list[TimeZoneToken]:
 
 EXPLICIT_ZONE_RULES = (
     Rule(IANA_NAME_PATTERN, _build_iana_name, re.compile(r"/[a-z]")),
-    Rule(OFFSET_PATTERN, _build_offset, re.compile(r"utc|gmt")),
+    Rule(OFFSET_PATTERN, _build_offset, re.compile(r"utc|gmt|t\d")),
 )
 ZONE_ALIAS_TRIGGER = re.compile(rf"(?:{'|'.join(ZONE_BY_ALIAS)})(?![a-z])")
 ZONE_ALIAS_RULE = Rule(ALIAS_PATTERN, _build_alias, ZONE_ALIAS_TRIGGER)

@@ -30,14 +30,17 @@ MAX_LISTED_HOUR_COUNT = 4
 END_OF_DAY = RawTime(23, 59)
 
 DAY_MASK = rf"[{DATE_MASK}{WEEKDAY_MASK}]"
-CLOCK_START = rf"(?:(?=[\dnmhq]){NUMBER_START}|(?=[次上中下早凌清傍晚夜零一二两三四五六七八九十]))"
+CLOCK_START = (
+    rf"(?:(?=[\dnmhqap]){NUMBER_START}|(?=[次上中下早凌清傍晚夜零一二两三四五六七八九十]))"
+)
 ITEM_NUMBER = rf"""
     \d\d?:[ ]\d\d?[:.]\d                                           # the 1 of "1: 08:00"
     | (?<=[a-z][ ]) \d\d?:[ ]1[0-2]                                # "Heat 1: 10am"
     | \d\d?[ ]-[ ] \d\d?(?::\d\d)?{MERIDIEM}? {RANGE_SEPARATOR}\d  # "Heat 1 - 2:00-3:00"
 """
 TIME_RANGE_PATTERN = compile_pattern(rf"""
-    (?=[b\dnmhq一-鿿]) (?P<between>\bbetween\s)? {CLOCK_START} (?!{ITEM_NUMBER}) (?P<start>{CLOCK})
+    (?=[b\dnmhqap一-鿿]) (?P<between>\bbetween\s)?
+    {CLOCK_START} (?!{ITEM_NUMBER}) (?P<start>{CLOCK})
     (?(between) (?:\sand\s|{RANGE_SEPARATOR}) | {RANGE_SEPARATOR} ) (?P<end>{CLOCK})
 """)
 SINGLE_TIME_PATTERN = compile_pattern(rf"{CLOCK_START}(?!{ITEM_NUMBER}){CLOCK}")

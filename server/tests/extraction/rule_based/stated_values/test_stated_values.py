@@ -138,3 +138,14 @@ def test_class_time_applies_to_dated_topics_in_place_of_series():
     )
 
     assert select_fields(events, "start_time") == ["14:00", "14:00", None, "14:00", "14:00"]
+
+
+@pytest.mark.parametrize(
+    "statement", ["Talks are Fridays at 3:30pm.", "We meet Fridays at 3:30pm."]
+)
+def test_series_time_applies_to_rows_below(statement):
+    events = extract_text_events(
+        statement, "", "Jan 22", "Title: Knots", "", "Jan 29", "Title: Maps"
+    )
+
+    assert summarize_events(events) == ["2027-01-22 15:30 Knots", "2027-01-29 15:30 Maps"]

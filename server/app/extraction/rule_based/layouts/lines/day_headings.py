@@ -86,11 +86,13 @@ def _is_period_heading(entry: Entry, next_entry: Entry) -> bool:
         return False
     if timing.end_date:
         is_untitled = entry.description.title is None
-        precedes_day_heading = next_entry.timing.has_day and not next_entry.description.title
-        return next_entry.timing.has_bare_weekdays or (
-            is_untitled and precedes_day_heading and not next_entry.following
-        )
+        return next_entry.timing.has_bare_weekdays or (is_untitled and _is_bare_day(next_entry))
     return not timing.has_day
+
+
+def _is_bare_day(entry: Entry) -> bool:
+    is_single_day = entry.timing.has_day and not entry.timing.end_date
+    return is_single_day and not (entry.description.title or entry.following)
 
 
 def _apply_period(timing: Timing, period: Timing) -> Timing:
@@ -137,5 +139,5 @@ def _inherit_day(entry: Entry, day_entry: Entry, next_entry: Entry | None) -> No
 def _is_one_event(day_entry: Entry, time_entry: Entry) -> bool:
     """Detect a date line with a time line under it, and a titled heading whose text has a time."""
     if day_entry.anchors[0].is_heading and day_entry.has_own_title:
-        return time_entry.is_prose or not time_entry.has_own_title
+        return not (time_entry.has_own_title and time_entry.anchors[0].starts_with_token)
     return not time_entry.preceding and not time_entry.description.title

@@ -111,7 +111,8 @@ def _extend_timings(entry: Entry, segment: Segment) -> list[Timing] | None:
 def _is_end(entry: Entry, segment: Segment) -> bool:
     """Detect an "End:" label, and an end time printed directly under its start time."""
     if segment.role is Role.END:
-        return not segment.timing.date or any(anchor.role is Role.START for anchor in entry.anchors)
+        has_start = any(anchor.role in (Role.START, Role.WHEN) for anchor in entry.anchors)
+        return has_start or not segment.timing.date
     if entry.following or len(entry.anchors) > 1 or segment.has_own_title:
         return False
     ends_with_time = entry.anchors[0].remainder.endswith(FIELD_SEPARATOR)

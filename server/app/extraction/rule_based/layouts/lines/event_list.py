@@ -11,10 +11,12 @@ from app.extraction.rule_based.layouts.lines.entries import Entry, collect_entri
 from app.extraction.rule_based.layouts.lines.events import build_events, is_announcement
 from app.extraction.rule_based.layouts.lines.matchups import expand_matchups
 from app.extraction.rule_based.layouts.lines.record_description import describe_record
-from app.extraction.rule_based.layouts.lines.records import build_records
+from app.extraction.rule_based.layouts.lines.records import build_records, has_guessed_title
 from app.extraction.rule_based.layouts.lines.time_order import apply_time_order
 from app.extraction.rule_based.layouts.lines.weekday_scope import apply_weekday_scope
+from app.extraction.rule_based.plausibility import flag_low_confidence
 from app.extraction.rule_based.segments.segment import Segment
+from app.extraction.rule_based.segments.sentences import names_event
 from app.extraction.rule_based.timing import merge_timings, starts_during
 
 # Times without any day are a programme only where they make up much of the text.
@@ -38,7 +40,11 @@ def parse_lines_beside_table(segments: list[Segment]) -> list[RawEvent]:
         for entry in entries
         if entry.has_own_title or (is_programme and entry.timing.has_time)
     ]
-    return _parse_entries(event_entries, segments, document_title=None)
+    events = _parse_entries(event_entries, segments, document_title=None)
+    # Text that names no event is often a footnote, or a row that was cut off from the table.
+    return [
+        event if names_event(event.title or "") else flag_low_confidence(event) for event in events
+    ]
 
 
 def _parse_entries(
@@ -56,11 +62,21 @@ def _parse_entries(
             shared_title = record.above[0].title
         is_overview = entry is entries[0] and not is_mostly_untitled and _spans_programme(entries)
         description = describe_record(record, document_title if is_overview else shared_title)
-        if _is_event(entry, description, is_mostly_untitled):
+        is_caption = is_overview and description.title is None
+        if not is_caption and _is_event(entry, description, is_mostly_untitled):
             if description.title is None:
                 description = replace(description, title=document_title)
-            events += build_events(entry.timings, description, entry.anchors)
+            is_doubtful = _may_be_mention(entry) or has_guessed_title(record)
+            events += build_events(
+                entry.timings, description, entry.anchors, is_doubtful=is_doubtful
+            )
     return events
+
+
+def _may_be_mention(entry: Entry) -> bool:
+    """Among other events, a sentence often refers to a day or an hour without planning anything."""
+    is_complete = entry.timing.has_day and entry.timing.has_time
+    return entry.is_prose and not (is_complete and names_event(entry.description.title or ""))
 
 
 def _assign_missing_days(entries: list[Entry]) -> list[Entry]:
@@ -68,7 +84,7 @@ def _assign_missing_days(entries: list[Entry]) -> list[Entry]:
     dated_entries = [entry for entry in entries if _has_day(entry)]
     undated_entries = [entry for entry in entries if not _has_day(entry)]
     if len(undated_entries) <= len(dated_entries):
-        return [entry for entry in entries if _has_day(entry) or _names_event(entry)]
+        return [entry for entry in entries if _has_day(entry) or _is_event_line(entry)]
     if len(dated_entries) != 1:
         return entries
     for entry in undated_entries:
@@ -85,7 +101,7 @@ def _has_day(entry: Entry) -> bool:
     return entry.timing.has_day or entry.timing.until_date is not None
 
 
-def _names_event(entry: Entry) -> bool:
+def _is_event_line(entry: Entry) -> bool:
     return not entry.is_prose and has_event_noun(entry.description.title or "")
 
 

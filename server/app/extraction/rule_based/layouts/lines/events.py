@@ -5,10 +5,10 @@ from dataclasses import replace
 from app.extraction.raw_schedule import CalendarDate, RawEvent
 from app.extraction.rule_based.description import Description, split_description
 from app.extraction.rule_based.fields.event_words import has_event_noun
+from app.extraction.rule_based.plausibility import flag_low_confidence
 from app.extraction.rule_based.segments.segment import Segment
 from app.extraction.rule_based.timing import Timing, build_event
 from app.extraction.rule_based.tokens.rule import compile_pattern
-from app.schemas import WarningCode
 
 MIN_CONFIDENCE = 0.8
 
@@ -28,9 +28,9 @@ def is_announcement(timing: Timing, title: str | None) -> bool:
 
 
 def build_events(
-    timings: list[Timing], description: Description, anchors: list[Segment]
+    timings: list[Timing], description: Description, anchors: list[Segment], *, is_doubtful: bool
 ) -> list[RawEvent]:
-    is_doubtful = any(map(_is_doubtful, anchors))
+    """`is_doubtful` flags the events for a reason that lies outside `anchors`."""
     if sentences := [anchor for anchor in anchors if anchor.is_prose]:
         notes = [*(sentence.line.text for sentence in sentences), description.notes or ""]
         description = replace(description, notes="\n".join(notes).strip())
@@ -40,8 +40,8 @@ def build_events(
                 description, title=split_description(sentences[0].remainder).title
             )
     events = [build_event(timing, description) for timing in _join_consecutive_days(timings)]
-    if is_doubtful:
-        return [replace(event, warnings=(WarningCode.LOW_CONFIDENCE,)) for event in events]
+    if is_doubtful or any(map(_is_doubtful, anchors)):
+        return list(map(flag_low_confidence, events))
     return events
 
 

@@ -8,7 +8,10 @@ from app.extraction.rule_based.fields.cleaning import has_content
 from app.extraction.rule_based.fields.labels import split_label
 from app.extraction.rule_based.layouts.lines.entries import Entry, collect_entries
 from app.extraction.rule_based.layouts.lines.events import build_events, is_announcement
-from app.extraction.rule_based.layouts.lines.flyer_description import describe_flyer
+from app.extraction.rule_based.layouts.lines.flyer_description import (
+    describe_flyer,
+    has_guessed_title,
+)
 from app.extraction.rule_based.segments.segment import Segment
 from app.extraction.rule_based.segments.sentences import names_event
 from app.extraction.rule_based.timing import Timing, have_conflict, merge_timings
@@ -47,7 +50,8 @@ def parse_flyer(segments: list[Segment]) -> list[RawEvent] | None:
     description = describe_flyer(segments, anchors)
     if not _is_event(main_entries[0], combined, description.title):
         return []
-    return build_events(timings, description, anchors)
+    is_doubtful = has_guessed_title(description, segments)
+    return build_events(timings, description, anchors, is_doubtful=is_doubtful)
 
 
 def _select_main_entries(entries: list[Entry]) -> list[Entry]:

@@ -10,6 +10,8 @@ from app.extraction.rule_based.segments.sentences import find_sentence_location
 from app.extraction.rule_based.stated_values.title import find_display_title, find_opening_title
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
+MAX_MESSAGE_SEGMENT_COUNT = 4
+
 LEAD_IN_PATTERN = compile_pattern(r"""
     (?:(?:show|music|event|race)[ ])?(?:starts?|begins?) | show | kick-?off | doors(?:[ ]open)?
     | free | see[ ]you.*
@@ -33,6 +35,20 @@ def describe_flyer(segments: list[Segment], anchors: list[Segment]) -> Descripti
     return Description(title, location, _collect_notes(segments, anchors))
 
 
+def has_guessed_title(description: Description, segments: list[Segment]) -> bool:
+    """Return whether a long text gave a title that no label, heading or first line holds."""
+    title = description.title or ""
+    is_announced = any(item.title == title and item.timing.has_day for item in segments)
+    if len(segments) <= MAX_MESSAGE_SEGMENT_COUNT or (is_announced and has_event_noun(title)):
+        return False
+    title_lines = [item for item in segments if item.is_heading or item.role is Role.TITLE]
+    first_word, _, _ = title.partition(" ")
+    return not any(
+        first_word in segment.line.text and not segment.is_prose
+        for segment in [segments[0], *title_lines]
+    )
+
+
 def _find_title(segments: list[Segment], anchors: list[Segment]) -> str | None:
     own_titles = [
         item.title or "" for item in segments if item in anchors and _names_occasion(item)
@@ -46,6 +62,7 @@ def _find_title(segments: list[Segment], anchors: list[Segment]) -> str | None:
         find_opening_title(segments),
         *(segment.title for segment in segments if has_event_noun(segment.title or "")),
         *(anchor.title for anchor in anchors),
+        *(item.title for item in segments if item.is_prose and has_event_noun(item.line.text)),
     ]
     titles = list(filter(None, candidates))
     if anchors[0].is_prose:
@@ -90,13 +107,20 @@ def _find_location(
 def _find_name_after_timing(
     segments: list[Segment], anchors: list[Segment], title: str | None
 ) -> str | None:
-    """A printed flyer puts the venue directly after the time, whatever the venue is called."""
-    timed_anchors = {anchor for anchor in anchors if anchor.line.box and anchor.timing.has_time}
+    """A flyer puts the venue directly after the time, whatever the venue is called."""
+    timed_anchors = {anchor for anchor in anchors if anchor.timing.has_time}
     for previous, segment in pairwise(segments):
-        is_adjacent = segment in timed_anchors or previous in timed_anchors
-        if is_adjacent and (name := _read_venue_name(segment, title)):
+        is_beside = segment in timed_anchors and segment.line.box is not None
+        is_below = previous in timed_anchors and _continues_details(previous, segment)
+        if (is_beside or is_below) and (name := _read_venue_name(segment, title)):
             return name
     return None
+
+
+def _continues_details(anchor: Segment, segment: Segment) -> bool:
+    """In typed text, a name after a sentence or a blank line is more often a signature."""
+    is_separate = anchor.is_prose or anchor.title or segment.line.starts_paragraph
+    return not segment.timings and (segment.line.box is not None or not is_separate)
 
 
 def _read_venue_name(segment: Segment, title: str | None) -> str | None:

@@ -8,6 +8,8 @@ from app.extraction.rule_based.fields.people import resembles_names
 from app.extraction.rule_based.layouts.lines.entries import Entry
 from app.extraction.rule_based.segments.segment import Segment
 
+MAX_PLAIN_TITLE_CHOICE_COUNT = 2
+
 
 @dataclass(frozen=True)
 class Record:
@@ -37,11 +39,21 @@ def build_records(entries: list[Entry]) -> list[Record]:
     return records
 
 
+def has_guessed_title(record: Record) -> bool:
+    """Return whether the title was chosen among many lines, with no label or heading to mark it."""
+    if record.entry.has_own_title or record.entry.course_title:
+        return False
+    titles = [segment for segment in record.above + record.below if segment.is_title_line]
+    return len(titles) > MAX_PLAIN_TITLE_CHOICE_COUNT and not (
+        titles[0].role or titles[0].is_heading
+    )
+
+
 def _detect_title_above(entries: list[Entry]) -> bool:
     """Return whether entries without a title of their own have it above them, rather than below."""
-    untitled = [entry for entry in entries if not entry.has_own_title]
-    above_score = sum(_score_title_above(entry) for entry in untitled)
-    below_score = sum(_score_title_below(entry) for entry in untitled)
+    untitled = [entry for entry in entries if not (entry.has_own_title or entry.is_prose)]
+    above_score = _combine_scores(list(map(_score_title_above, untitled)))
+    below_score = _combine_scores(list(map(_score_title_below, untitled)))
     if above_score != below_score:
         return above_score > below_score
     # With one line after every entry, the line above the first entry is the list's heading.
@@ -49,8 +61,15 @@ def _detect_title_above(entries: list[Entry]) -> bool:
     return not has_one_line_each and not all(entry.day_heading for entry in untitled)
 
 
+def _combine_scores(scores: list[int]) -> tuple[int, int]:
+    """The side that gives more entries a title wins, however close the titles of the other are."""
+    return sum(map(bool, scores)), sum(scores)
+
+
 def _score_title_above(entry: Entry) -> int:
-    if not any(segment.is_title_line for segment in entry.preceding):
+    titles = [segment for segment in entry.preceding if segment.is_title_line]
+    is_venue_of_day = entry.day_heading and all(segment.is_only_location for segment in titles)
+    if not titles or is_venue_of_day:
         return 0
     is_detached = entry.anchors[0].line.starts_paragraph and not entry.preceding[-1].is_heading
     return 1 if is_detached else 2
