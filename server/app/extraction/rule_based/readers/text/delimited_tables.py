@@ -9,17 +9,20 @@ from app.extraction.rule_based.layouts.tables.shared.fields import Field, classi
 from app.extraction.rule_based.layouts.tables.shared.matrix import has_majority
 from app.extraction.rule_based.readers.text.markup import is_rule
 from app.extraction.rule_based.readers.text.table_format import Rows
+from app.extraction.rule_based.tokens.named_dates import MONTH_NAME, YEAR
 from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.extraction.rule_based.tokens.weekdays import WEEKDAY
 
 _PIPE = re.compile(r"(?<!\\)[|｜│┃║]")
 _PADDED_PIPE = re.compile(r"\t *\||\| *\t|^\|")
 _WEEKDAY = compile_pattern(WEEKDAY)
+_MONTH_CAPTION = compile_pattern(rf"{MONTH_NAME}(?:[ ]{YEAR})?")
+_TAB_RUN = re.compile(r"\t+")
 _NUMBER = re.compile(r"\d+")
 _HEADER_AND_BODY_SECTION_COUNT = 2
 _MAX_QUOTED_ROW_LINE_COUNT = 40
-_MAX_HEADER_WORD_COUNT = 2
-_MAX_HEADER_BYTE_COUNT = 18
+_MAX_HEADER_WORD_COUNT = 4
+_MAX_HEADER_BYTE_COUNT = 20
 _MIN_HEADERLESS_COLUMN_COUNT = 3
 
 
@@ -49,10 +52,12 @@ class TabFormat:
     """Cells copied from a spreadsheet or a web page."""
 
     def count_row_lines(self, lines: list[str], index: int) -> int:
+        if _is_month_between_rows(lines, index):
+            return 1
         return 0 if _PADDED_PIPE.search(lines[index]) else _count_record_lines(lines, index, "\t")
 
     def split_rows(self, lines: list[str]) -> Rows:
-        rows = _split_records(lines, "\t")
+        rows = _split_records(_collapse_alignment_tabs(lines), "\t")
         is_only_indented = all(_count_filled_cells(row) <= 1 for row in rows)
         return [] if is_only_indented else rows
 
@@ -76,16 +81,29 @@ class PunctuationFormat:
             return []
         if _is_header(first_row):
             return rows
-        has_columns = len(first_row) >= _MIN_HEADERLESS_COLUMN_COUNT or _is_column_name(
-            first_row[0]
-        )
-        return rows if has_columns and self._is_machine_written(lines) else []
+        if len(first_row) < _MIN_HEADERLESS_COLUMN_COUNT and not _is_column_name(first_row[0]):
+            return []
+        return rows if self._is_machine_written(lines) else []
 
     def _is_machine_written(self, lines: list[str]) -> bool:
         """In prose a space follows the delimiter, except within a number such as "1,000"."""
         unspaced_pattern = re.compile(rf"{self.delimiter}(?!\s|$|\d{{3}}\b)")
         content_lines = [line for line in lines if line.strip(f" {self.delimiter}")]
         return self.delimiter.isascii() and has_majority(content_lines, unspaced_pattern.search)
+
+
+def _is_month_between_rows(lines: list[str], index: int) -> bool:
+    if not 0 < index < len(lines) - 1 or not _MONTH_CAPTION.fullmatch(lines[index]):
+        return False
+    return "\t" in lines[index - 1] and "\t" in lines[index + 1] and lines[index + 1][0].isdigit()
+
+
+def _collapse_alignment_tabs(lines: list[str]) -> list[str]:
+    """In a table typed by hand, every row is full once each run of tabs counts as one."""
+    collapsed_lines = [_TAB_RUN.sub("\t", line.rstrip()) for line in lines]
+    tab_counts = {line.count("\t") for line in lines if line}
+    collapsed_counts = {line.count("\t") for line in collapsed_lines if line}
+    return collapsed_lines if len(collapsed_counts) == 1 and len(tab_counts) > 1 else lines
 
 
 def _split_at_pipes(line: str, *, has_left_border: bool) -> list[str]:

@@ -150,3 +150,42 @@ def test_row_with_its_date_and_title_swapped_is_kept():
         ("Soil", "2027-03-15"),
         ("Water", "2027-03-22"),
     ]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Month | Day | Topic\nMarch | 1 | Soil\n | 15 | Water\nApril | 5 | Air",
+        "March | 1 | Soil\nMarch | 15 | Water\nApril | 5 | Air",
+        "Date | Topic\n3-1 | Soil\n3-15 | Water\n4-5 | Air",
+        "时间 | 内容\n3.1-3.7 | Soil\n3.15-3.21 | Water\n4.5-4.11 | Air",
+    ],
+)
+def test_column_decides_that_its_numbers_are_dates(text):
+    events = extract_table_events(text)
+
+    assert select_fields(events, "date") == ["2027-03-01", "2027-03-15", "2027-04-05"]
+
+
+@pytest.mark.parametrize("header", ["📍 Room", "会场 Room"])
+def test_header_may_have_an_icon_or_two_languages(header):
+    events = extract_table_events(f"Date | Topic | {header}\n15 March | Soil | 12")
+
+    assert select_fields(events, "location") == ["12"]
+
+
+def test_end_of_term_exam_is_not_the_end_of_a_range():
+    events = extract_table_events("Course | Mid Term | End Term\nBotany | 15 March | 17 May")
+
+    assert select_fields(events, "date", "end_date") == [("2027-03-15", None), ("2027-05-17", None)]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Date | Event\n15 March | Sowing\n | Weeding",
+        "Date | Paper | Room\n15 March | Sowing | 12\n | Weeding | 14",
+    ],
+)
+def test_undated_event_is_on_the_day_of_the_row_above(text):
+    assert select_fields(extract_table_events(text), "date") == ["2027-03-15", "2027-03-15"]

@@ -150,3 +150,15 @@ def test_timetable_cells_may_have_unquoted_line_breaks():
 
 def test_empty_rows_give_no_lines():
     assert read_blocks("|\n|\n| |") == []
+
+
+def test_tabs_that_only_align_give_no_empty_cells():
+    assert read_blocks("Class\t\tDay\nMathematics\tMon\nArt\t\tTue") == [
+        [["Class", "Day"], ["Mathematics", "Mon"], ["Art", "Tue"]]
+    ]
+
+
+def test_month_between_rows_does_not_end_the_table():
+    assert read_blocks("Date\tEvent\nMarch 2027\n15\tSowing") == [
+        [["Date", "Event"], ["March 2027", ""], ["15", "Sowing"]]
+    ]

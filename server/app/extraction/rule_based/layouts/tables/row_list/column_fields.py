@@ -13,15 +13,16 @@ from app.extraction.rule_based.layouts.tables.shared.matrix import Row, has_majo
 from app.extraction.rule_based.timing import EMPTY_TIMING
 from app.extraction.rule_based.tokens.named_dates import DAY_NUMBER
 from app.extraction.rule_based.tokens.numeric_dates import MONTH_NUMBER
-from app.extraction.rule_based.tokens.rule import compile_pattern
+from app.extraction.rule_based.tokens.rule import RANGE_SEPARATOR, compile_pattern
 
 # Values of these fields resemble times and dates: room 2.15, a duration of 1:30.
 _HEADER_ONLY_FIELDS = (Field.LOCATION, Field.DURATION, Field.NOTES, Field.INDEX, Field.CODE)
 # Credits, prices and section codes, which the grammar may read as times: "4.00", "6H30".
 _QUANTITY_PATTERN = re.compile(r"\d+[.A-Z]\d+")
 _IDENTIFIER_PATTERN = re.compile(r"[A-Z]{2,6}[ -]?\d{3}\S*")
-_MONTH_AND_DAY_PATTERN = compile_pattern(rf"{MONTH_NUMBER}\.{DAY_NUMBER}")
-_ROUND_MINUTES_PATTERN = re.compile(r"\d+\.\d[05]")
+_MONTH_AND_DAY = rf"{MONTH_NUMBER}\.{DAY_NUMBER}"
+_MONTH_AND_DAY_PATTERN = compile_pattern(rf"{_MONTH_AND_DAY}(?:{RANGE_SEPARATOR}{_MONTH_AND_DAY})?")
+_ROUND_MINUTES_PATTERN = re.compile(r"\d+\.\d[05](?:\D+\d+\.\d[05])?")
 _DURATION_PATTERN = compile_pattern(r"[\d.]+[ ]?(?:min(?:ute)?s?|h(?:ou)?rs?|分钟|小时)")
 _NUMBER_PATTERN = re.compile(r"\d+")
 

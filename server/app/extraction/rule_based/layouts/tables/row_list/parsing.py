@@ -7,10 +7,9 @@ from dataclasses import replace
 from app.extraction.raw_schedule import RawSchedule
 from app.extraction.rule_based.description import Description, merge_descriptions, split_description
 from app.extraction.rule_based.layouts.table_context import TableContext
+from app.extraction.rule_based.layouts.tables.row_list.column_identification import identify_columns
 from app.extraction.rule_based.layouts.tables.row_list.columns import (
     Column,
-    identify_columns,
-    list_occasion_columns,
     select_columns,
 )
 from app.extraction.rule_based.layouts.tables.row_list.row_descriptions import (
@@ -23,6 +22,7 @@ from app.extraction.rule_based.layouts.tables.row_list.row_timings import (
     has_illegible_timing,
     read_row_timings,
 )
+from app.extraction.rule_based.layouts.tables.row_list.timing_columns import list_occasion_columns
 from app.extraction.rule_based.layouts.tables.shared.entries import (
     TIME_TOKEN_TYPES,
     Entry,
@@ -44,6 +44,7 @@ from app.extraction.rule_based.timing import EMPTY_TIMING, Timing, merge_timings
 from app.extraction.rule_based.tokens.named_dates import YEAR
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
+_EVENT_HEADER_PATTERN = compile_pattern(r"events?|holidays?|事项|活动")
 _SCHEDULE_SUFFIX_PATTERN = compile_pattern(r"""
     [ ]?\b(?:schedule|timetable|calendar|dates|rota|roster|rotation)$
     | (?:安排表?|(?:时间|日程)表|(?<=值班)表)$
@@ -89,6 +90,12 @@ def _read_series_title(heading: str | None) -> str | None:
     return _SCHEDULE_SUFFIX_PATTERN.sub("", heading or "") or None
 
 
+def _is_event_column(column: Column) -> bool:
+    """One day may list several topics of one class, but each event or room stands alone."""
+    has_event_header = _EVENT_HEADER_PATTERN.fullmatch(column.header.label) is not None
+    return has_event_header or column.field is Field.LOCATION
+
+
 class _RowReader:
     def __init__(
         self, columns: list[Column], cursor: TimingCursor, default_title: str | None
@@ -129,10 +136,13 @@ class _RowReader:
 
     def _is_parallel_event(self, row: Row) -> bool:
         """Tell a second event at the time of the row above from the rest of that row's text."""
-        if not self.cursor.time.has_time or self._has_timing_text(row):
-            return False
         cells = list_filled_cells(row)
-        return len(cells) > 1 and not any(cell.text[0].islower() for cell in cells)
+        if self._has_timing_text(row) or any(cell.text[0].islower() for cell in cells):
+            return False
+        if self.cursor.time.has_time:
+            return len(cells) > 1
+        filled_columns = [column for column in self.columns if row[column.index].text]
+        return self.cursor.day is not None and any(map(_is_event_column, filled_columns))
 
     def _is_untimed_event(self, row: Row) -> bool:
         """Detect an event of the current day whose time is a word: "Evening", "TBA"."""

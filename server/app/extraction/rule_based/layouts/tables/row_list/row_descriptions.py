@@ -57,16 +57,14 @@ class RowDescriber:
             return _read_track_entries(row, track_columns, token_types)
         title_columns = self._choose_title_columns(row)
         title_cells = {row[column.index] for column in title_columns}
-        details = read_details(
-            row, [column for column in self._columns if row[column.index] not in title_cells]
-        )
+        other_columns = [column for column in self._columns if row[column.index] not in title_cells]
+        details = read_details(row, other_columns)
         is_doubtful = self._is_guessed(title_columns)
-        return [
-            Entry(
-                entry.timing, self._add_details(entry.description, details), entry.cell, is_doubtful
-            )
-            for entry in _read_title_entries(row, title_columns, token_types)
-        ]
+        entries = []
+        for entry in _read_title_entries(row, title_columns, token_types):
+            description = self._add_details(entry.description, details)
+            entries.append(Entry(entry.timing, description, entry.cell, is_doubtful))
+        return entries
 
     def _choose_title_columns(self, row: Row) -> list[Column]:
         text_columns = _list_text_columns(row, self._columns)

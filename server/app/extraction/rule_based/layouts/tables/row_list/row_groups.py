@@ -9,6 +9,7 @@ from app.extraction.rule_based.layouts.tables.row_list.row_alignment import (
 )
 from app.extraction.rule_based.layouts.tables.row_list.row_shapes import normalize_rows
 from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell, has_timing
+from app.extraction.rule_based.layouts.tables.shared.field_values import is_day_number_or_range
 from app.extraction.rule_based.layouts.tables.shared.fields import (
     TIMING_FIELDS,
     TITLE_FIELDS,
@@ -80,7 +81,8 @@ def _find_first_header(matrix: Matrix) -> int | None:
             return row_index
         if len(cells) <= 1 or any(map(_is_named_header, matrix[row_index + 1 : row_index + 2])):
             continue
-        if any(cell.timing.has_time for cell in cells):
+        has_split_date = cells[0].month and is_day_number_or_range(cells[1])
+        if has_split_date or any(cell.timing.has_time for cell in cells):
             break
         if any(cell.has_only_tokens and cell.timing.has_day for cell in cells):
             return row_index if _is_above_times(matrix, row_index) else header_index

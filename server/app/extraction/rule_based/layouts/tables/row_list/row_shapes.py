@@ -1,8 +1,11 @@
 """Joins and splits the rows of a list so that each holds one event."""
 
+from dataclasses import replace
+
 from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell, split_cell_lines
 from app.extraction.rule_based.layouts.tables.shared.day_rows import is_weekday_label
 from app.extraction.rule_based.layouts.tables.shared.field_values import read_day_number
+from app.extraction.rule_based.layouts.tables.shared.fields import Field
 from app.extraction.rule_based.layouts.tables.shared.matrix import (
     Matrix,
     Row,
@@ -10,15 +13,33 @@ from app.extraction.rule_based.layouts.tables.shared.matrix import (
     list_filled_cells,
     transpose_matrix,
 )
+from app.extraction.rule_based.tokens.named_dates import DAY_NUMBER
+from app.extraction.rule_based.tokens.numeric_dates import MONTH_NUMBER
+from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.extraction.rule_based.tokens.weekdays import ENGLISH_PREFIXES, WORKING_DAYS, parse_day_code
 
 _RANGE_LINE_COUNT = 2
+_MIN_DASHED_DATE_COUNT = 3
+_DASHED_DATE_PATTERN = compile_pattern(rf"{MONTH_NUMBER}-{DAY_NUMBER}")
 _MARKS = ("", "x", "X", "Y", "✓", "✔", "√", "●", "•")
 
 
 def normalize_rows(matrix: Matrix) -> Matrix:
+    matrix = transpose_matrix([_slash_dashed_dates(column) for column in transpose_matrix(matrix)])
     rows = _join_stacked_dates(_join_weekday_marks(matrix))
     return [line_row for row in rows for line_row in _split_listed_row(row)]
+
+
+def _slash_dashed_dates(column: Row) -> Row:
+    """One "2-9" is a range of days, but a date column with nothing else holds months and days."""
+    header, *cells = column
+    filled_cells = list_filled_cells(cells)
+    if header.header_field is not Field.DATE or len(filled_cells) < _MIN_DASHED_DATE_COUNT:
+        return column
+    if not all(_DASHED_DATE_PATTERN.fullmatch(cell.text) for cell in filled_cells):
+        return column
+    slashed_cells = {cell: replace(cell, text=cell.text.replace("-", "/")) for cell in filled_cells}
+    return [slashed_cells.get(cell, cell) for cell in column]
 
 
 def _join_weekday_marks(matrix: Matrix) -> Matrix:

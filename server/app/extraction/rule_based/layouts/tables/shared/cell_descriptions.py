@@ -44,15 +44,14 @@ def split_cell_description(text: str) -> Description:
 
 
 def _split_at_details(text: str) -> tuple[str, str]:
-    """In a long text, the title ends at a line that had room for the next word."""
+    """In a long text, the title ends at the first line that the next word would have fitted."""
+    if len(text) <= MAX_PLAUSIBLE_TITLE_LENGTH:
+        return text, ""
     lines = text.split("\n")
-    width = max(map(len, lines))
-    if len(text) > MAX_PLAUSIBLE_TITLE_LENGTH:
-        for index, (line, next_line) in enumerate(pairwise(lines), 1):
-            next_word, _, _ = next_line.partition(" ")
-            has_room = (
-                len(line) + len(next_word[:_MAX_WORD_LENGTH]) < _MIN_WRAPPED_WIDTH_SHARE * width
-            )
-            if has_room and len(line) >= _MIN_TITLE_LINE_LENGTH and not line.endswith((":", "：")):
-                return "\n".join(lines[:index]), "\n".join(lines[index:])
+    min_wrapped_length = _MIN_WRAPPED_WIDTH_SHARE * max(map(len, lines))
+    for index, (line, next_line) in enumerate(pairwise(lines), 1):
+        next_word, _, _ = next_line[:_MAX_WORD_LENGTH].partition(" ")
+        is_wrapped = len(line) + len(next_word) >= min_wrapped_length
+        if not is_wrapped and len(line) >= _MIN_TITLE_LINE_LENGTH and line[-1] not in ":：":
+            return "\n".join(lines[:index]), "\n".join(lines[index:])
     return text, ""

@@ -52,6 +52,10 @@ def read_day_number(cell: MatrixCell) -> int | None:
     return int(match[1]) if match and not match[2] else None
 
 
+def is_day_number_or_range(cell: MatrixCell) -> bool:
+    return _DAY_NUMBERS_PATTERN.fullmatch(cell.label) is not None
+
+
 def is_illegible_timing(cell: MatrixCell) -> bool:
     """Detect a poorly recognized cell, or the digits of a second time that was not read."""
     has_unread_digits = cell.timing.start_time and _CLOCK_DIGITS_PATTERN.search(cell.remainder)

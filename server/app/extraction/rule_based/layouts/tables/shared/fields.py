@@ -3,7 +3,7 @@
 import re
 from enum import IntEnum, auto
 
-from app.extraction.rule_based.tokens.rule import compile_pattern
+from app.extraction.rule_based.tokens.rule import HAN, compile_pattern
 
 
 class Field(IntEnum):
@@ -57,9 +57,10 @@ TITLE_FIELDS = (
 )
 
 _MAX_HEADER_LENGTH = 40
-_ANNOTATION_PATTERN = re.compile(r"[(（\[].*|[:：.*]+$|^#+ ")
+_ANNOTATION_PATTERN = re.compile(r"[(（\[].*|[:：.*]+$|^\W+ ")
 # Exported files name their columns "start_time" or "StartTime".
 _IDENTIFIER_BOUNDARY_PATTERN = re.compile(r"_|(?<=[a-z])(?=[A-Z])")
+_LANGUAGE_BOUNDARY_PATTERN = compile_pattern(rf"(?<={HAN})[ /]+(?=[a-z]{{3}})")
 
 # The first pattern that occurs in a header decides, so "Start Time" is START and not TIME.
 _PATTERN_SOURCES = {
@@ -78,7 +79,8 @@ _PATTERN_SOURCES = {
         \b(?:starts?|starting|begins?|depart\w*)\b | ^(?:from|(?:time[ ]|clock[ ])?in)$ | 开始|上班
     """,
     Field.END: r"""
-        \b(?:ends?|ending|finish|arrives?)\b | ^(?:to|until|(?:time[ ]|clock[ ])?out)$ | 结束|下班
+        \b(?:ends?|ending|finish|arrives?)\b(?![ -](?:sem|term))
+        | ^(?:to|until|(?:time[ ]|clock[ ])?out)$ | 结束|下班
     """,
     Field.DATE: r"""
         \bdates?\b | ^(?:when|due|deadline|w/c|week[ ](?:of|beginning|commencing))$ | 日期|^日$
@@ -143,5 +145,8 @@ def classify_header(header: str) -> Field:
     name = _IDENTIFIER_BOUNDARY_PATTERN.sub(" ", name).strip()
     if not name or len(name) > _MAX_HEADER_LENGTH:
         return Field.UNKNOWN
-    matching_fields = (field for field, pattern in _PATTERNS.items() if pattern.search(name))
+    names = _LANGUAGE_BOUNDARY_PATTERN.split(name)
+    matching_fields = (
+        field for field, pattern in _PATTERNS.items() if any(map(pattern.search, names))
+    )
     return next(matching_fields, Field.UNKNOWN)
