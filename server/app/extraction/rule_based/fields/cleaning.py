@@ -50,6 +50,8 @@ def clean_field(text: str) -> str:
 def remove_trailing_connector(text: str) -> str:
     """Remove the word that led to a token: "Dentist on" becomes "Dentist"."""
     text = text.strip()
+    if not text:
+        return text
     match = TRAILING_CONNECTOR_PATTERN.search(text, max(0, len(text) - MAX_CONNECTOR_LENGTH))
     return text[: match.start()] if match else text
 

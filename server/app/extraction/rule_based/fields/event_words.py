@@ -58,6 +58,11 @@ def has_event_noun(text: str) -> bool:
     return EVENT_NOUN_PATTERN.search(text) is not None
 
 
+def is_event_type(text: str) -> bool:
+    """Return whether `text` is an event noun alone: "Seminar", 学术讲座."""
+    return EVENT_NOUN_PATTERN.fullmatch(text.removeprefix("学术")) is not None
+
+
 def is_course_heading(text: str) -> bool:
     """Return whether `text` is a course code with its name: "CS 341 - Algorithms"."""
     return COURSE_HEADING_PATTERN.match(text) is not None

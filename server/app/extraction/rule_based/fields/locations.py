@@ -24,7 +24,7 @@ VENUE_NOUN = r"""(?:
     | studio | building | campus | lounge | lobby | foyer | atrium | plaza | square | gardens?
     | lawn | quad | courtyard | terrace | rooftop | beach | pavilion | (?:club|boat)house | office
     | floor | clinic | hospital | airport | stage | playground | union | commons | hq | school
-    | store | resort | lodge | mall | (?:maker|hacker|hack)space
+    | store | resort | lodge | barn | vineyard | winery | mall | (?:maker|hacker|hack)space
 )"""
 STREET_ADDRESS = r"""\b\d{1,5}[a-z]?,?[ ](?:[\w.'’]++[ ]){1,3}
     (?:st|street|ave|avenue|rd|road|blvd|boulevard|drive|lane|ln|way|place|hwy|pkwy

@@ -53,11 +53,7 @@ def split_sections(document: Document, participant_name: str | None) -> list[Sec
         segments += new_segments
         context = _update_context(context, new_segments)
         table_schedule = parse_table(block, context)
-        if (
-            table_schedule is None
-            or _is_layout_table(block, table_schedule, context)
-            or _has_unread_days(block, table_schedule)
-        ):
+        if table_schedule is None or _has_unread_days(block, table_schedule):
             lines = _convert_to_lines(block)
             continue
         sections.append(_build_section(segments, table_schedule))
@@ -92,13 +88,6 @@ def _ends_with_caption(timed_segments: list[Segment]) -> bool:
         sum(segment.has_own_title and segment.starts_with_token for segment in timed_segments[-2:])
         < 2
     )
-
-
-def _is_layout_table(table: Table, schedule: RawSchedule, context: TableContext) -> bool:
-    """The panels of a flyer and a page footer also form a table, which gives a single event."""
-    if len(schedule.events) != 1 or schedule.participant_names or context.previous_table:
-        return False
-    return table.cells[0].box is not None and schedule.events[0].recurrence is None
 
 
 def _has_unread_days(table: Table, schedule: RawSchedule) -> bool:

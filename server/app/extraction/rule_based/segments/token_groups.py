@@ -1,6 +1,7 @@
 """Groups the tokens of a text so that each group states one occurrence or series."""
 
 from dataclasses import replace
+from itertools import groupby
 
 from app.extraction.raw_schedule import RelativeDate
 from app.extraction.rule_based.segments.half_days import apply_half_day_words
@@ -53,8 +54,8 @@ def group_tokens(text: str, tokens: list[Token]) -> list[list[Token]]:
 
 
 def collect_group_timings(text: str, groups: list[list[Token]]) -> list[Timing]:
-    """Return a timing for each group. In "3 and 10 March, 7pm" the groups share the time."""
-    timings = [_collect_group_timing(group) for group in groups]
+    """Return the timings, without repeats. In "3 and 10 March, 7pm" the days share the time."""
+    timings = [timing for timing, _ in groupby(map(_collect_group_timing, groups))]
     if timings and timings[0].time_zone:
         # "9am PT / 12pm ET" is one time.
         timings = [timing for timing in timings if timing.time_zone in (None, timings[0].time_zone)]

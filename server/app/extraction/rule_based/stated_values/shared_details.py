@@ -47,6 +47,9 @@ def apply_class_time(events: list[RawEvent], segments: list[Segment]) -> list[Ra
 def _states_class_time(segment: Segment) -> bool:
     if segment.timing.start_time is None or segment.timing.date:
         return False
+    if segment.timing.is_recurring and segment.line.box and not segment.title:
+        # A poster lists the dates of a series, and prints "Sundays at 7pm" once.
+        return True
     pattern = CLASS_TIME_PATTERN if segment.timing.weekdays else ALL_EVENTS_PATTERN
     return pattern.search(segment.remainder) is not None
 

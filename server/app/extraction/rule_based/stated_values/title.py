@@ -6,6 +6,7 @@ from app.extraction.rule_based.description import join_wrapped_texts
 from app.extraction.rule_based.fields.cleaning import clean_field
 from app.extraction.rule_based.fields.event_words import (
     has_event_noun,
+    is_event_type,
     is_generic_heading,
     is_institution,
 )
@@ -42,7 +43,10 @@ def find_document_title(segments: list[Segment]) -> str | None:
 
 
 def find_display_title(segments: list[Segment]) -> str | None:
-    """Return the most prominent heading, which may run over several lines of similar size."""
+    """Return the most prominent heading, which may run over several lines of similar size.
+
+    A poster's "WORKSHOP" is completed by the next most prominent heading, which is its subject.
+    """
     blocks: list[list[Segment]] = [[]]
     for segment in segments:
         if not _is_display_text(segment):
@@ -51,8 +55,13 @@ def find_display_title(segments: list[Segment]) -> str | None:
             blocks[-1].append(segment)
         else:
             blocks.append([segment] if segment.is_heading else [])
-    best_block = max(filter(None, blocks), key=_weigh_block, default=None)
-    return _shorten_notice_title(_join_block(best_block)) if best_block else None
+    ranked_blocks = sorted(filter(None, blocks), key=_weigh_block, reverse=True)
+    headings = list(map(_join_block, ranked_blocks[:2]))
+    if not headings:
+        return None
+    if ranked_blocks[0][0].line.box and is_event_type(headings[0]):
+        return ": ".join(headings)
+    return _shorten_notice_title(headings[0])
 
 
 def find_opening_title(segments: list[Segment]) -> str | None:

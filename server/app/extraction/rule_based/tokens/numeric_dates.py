@@ -115,10 +115,10 @@ NUMERIC_DATE_RULES = (
     Rule(
         BEFORE_CHINESE_WEEKDAY_PATTERN,
         _build_year_first_date,
-        re.compile(r"[.-]\d\d?[ (]{0,2}[日号周週星礼上中下晚]"),
+        re.compile(r"[.-]\d\d?[ (]{0,2}(?:[日号星礼上中下晚]|[周週][一-鿿])"),
     ),
 )
 DAY_OF_MONTH_TRIGGER = re.compile(
-    rf"\d(?: ?[snrt][tdh]|[日号]|[\s,(]{{1,3}}{WEEKDAY_MASK})|{WEEKDAY_MASK}[.,]?{SPACE}[t\d]"
+    rf"\d(?: ?[snrt][tdh]|[日号])|{WEEKDAY_MASK}[.,]?{SPACE}[t\d]|^{SPACE}\d"
 )
 DAY_OF_MONTH_RULE = Rule(DAY_OF_MONTH_PATTERN, _build_day_of_month, DAY_OF_MONTH_TRIGGER)

@@ -48,7 +48,7 @@ LABELLED_WEEKS_PATTERN = compile_pattern(rf"""
 """)
 WEEK_PARITY_PATTERN = compile_pattern(r"(?<!单)[单双]周|\b(?:odd|even)[ ]weeks?(?:[ ]only)?\b")
 PERIODS_PATTERN = compile_pattern(rf"""
-    (?:第[ ]?|{NUMBER_START}(?<![共每这那上下])(?<!\d[-,])(?!.节))
+    (?:第[ ]?|(?=[\d零一二两三四五六七八九十]){NUMBER_START}(?<![共每这那上下])(?<!\d[-,])(?!.节))
         {SMALL_NUMBER} (?:(?:节?{DASH}第?|[,、]|(?=[二四六八十])){SMALL_NUMBER}){{0,5}}
         {SPACE} (?:[大小]?节课?|\(节\))
     | \bperiods?[ ]{ENGLISH_NUMBER_LIST}

@@ -24,6 +24,7 @@ def test_flyer_combines_facts_from_separate_lines():
         ([("Seminar Series", 2), "No. 4", ("Single-atom catalysis", 1.7)], "Single-atom catalysis"),
         ([("Qx)", 4, 0.7), ("Poetry slam", 2)], "Poetry slam"),
         ([("TACO TUESDAY", 3)], "TACO TUESDAY"),
+        ([("SEMINAR", 4), "No. 7", ("Tidal power", 2)], "SEMINAR: Tidal power"),
         ([("NOTICE", 3), "Topic: Fire drill"], "Fire drill"),
     ],
 )
@@ -91,3 +92,11 @@ def test_chinese_notice_gives_one_event():
     )
 
     assert summarize_events(events) == ["2027-03-12 09:00-16:00 春季招聘会 @ 活动中心"]
+
+
+def test_flyer_gives_weekly_time_to_listed_dates():
+    dates = ["7 March Vertigo", "14 March Amélie", "21 March Ran", "28 March Heat"]
+
+    events = extract_page_events(("Cinema Society", 3), *dates, "Sundays at 8pm")
+
+    assert select_fields(events, "start_time") == ["20:00", "20:00", "20:00", "20:00"]
