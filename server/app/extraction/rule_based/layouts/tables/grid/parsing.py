@@ -10,6 +10,7 @@ from app.extraction.rule_based.layouts.table_context import TableContext
 from app.extraction.rule_based.layouts.tables.grid.blocks import Block, collect_blocks
 from app.extraction.rule_based.layouts.tables.grid.breaks import is_break
 from app.extraction.rule_based.layouts.tables.grid.time_axis import Slot, read_slots
+from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.shared.day_labels import (
     attach_weekday,
     resolve_in_week,
@@ -50,7 +51,10 @@ def parse_grid(sections: list[DaySection], context: TableContext) -> RawSchedule
         slots = [_remove_break(slot, section.days) for slot in read_slots(section)]
         slot_definitions += _list_slot_definitions(slots)
         for day in section.days:
-            entries += _read_day_entries(day, slots, context)
+            day_entries = _read_day_entries(day, slots, context)
+            if any(map(_is_day_mention, day.select_cells(section.header_rows[0]))):
+                day_entries = [replace(entry, is_doubtful=True) for entry in day_entries]
+            entries += day_entries
     if not entries:
         return None
     return RawSchedule(
@@ -58,6 +62,13 @@ def parse_grid(sections: list[DaySection], context: TableContext) -> RawSchedule
         covered_dates=get_covered_dates(sections[0].days[0].timing, sections[-1].days[-1].timing),
         slot_definitions=tuple(slot_definitions),
     )
+
+
+def _is_day_mention(header: MatrixCell) -> bool:
+    """A header such as "Reading for Tuesday" may name a field of a list rather than a day."""
+    if not header.timing.weekdays or header.has_only_tokens:
+        return False
+    return header.tokens[0].start > 0
 
 
 def _remove_break(slot: Slot, days: list[Day]) -> Slot:

@@ -59,8 +59,8 @@ def list_people(section: DaySection) -> list[Person]:
     people = []
     name_counts: Counter[str] = Counter()
     for name_cell, rows in _group_rows(section, name_indexes or [_guess_name_index(section)]):
-        day_cells = [cell for row in rows for cell in row[len(section.select_labels(row)) :]]
-        if is_name(name_cell) and set(list_filled_cells(day_cells)) - {name_cell}:
+        day_cells = (cell for row in rows for cell in row[len(section.select_labels(row)) :])
+        if is_name(name_cell) and any(cell.text and cell is not name_cell for cell in day_cells):
             name_counts[name_cell.label] += 1
             count = name_counts[name_cell.label]
             suffix = f" ({count})" if count > 1 else ""

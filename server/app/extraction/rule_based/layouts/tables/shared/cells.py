@@ -30,6 +30,7 @@ class TextAnalyzer:
     def __init__(self) -> None:
         self.tokenize = cache(tokenize)
         self.split_description = cache(split_cell_description)
+        self.format_label = cache(_format_label)
         self.classify_header = cache(classify_header)
         self._analyses: dict[str, _Analysis] = {}
 
@@ -59,7 +60,7 @@ class MatrixCell:
 
     @cached_property
     def label(self) -> str:
-        return _format_label(self.text)
+        return self.analyzer.format_label(self.text)
 
     @property
     def header_field(self) -> Field:

@@ -138,6 +138,8 @@ def apply_label(description: Description, label: str) -> Description:
 
 
 def append_notes(description: Description, *notes: str | None) -> Description:
+    if not any(notes):
+        return description
     return replace(description, notes="\n".join(filter(None, (description.notes, *notes))) or None)
 
 
