@@ -11,8 +11,7 @@ from app.extraction.rule_based.fields.event_words import COURSE_CODE
 from app.extraction.rule_based.tokens.rule import HAN, compile_pattern
 from app.extraction.rule_based.tokens.tokenizer import FIELD_SEPARATOR
 
-MAX_PLAUSIBLE_TITLE_LENGTH = 100
-
+_MAX_UNSPLIT_LENGTH = 100
 _MAX_WORD_LENGTH = 12
 # A shorter line, such as "Keynote", only introduces the title.
 _MIN_TITLE_LINE_LENGTH = 16
@@ -45,7 +44,7 @@ def split_cell_description(text: str) -> Description:
 
 def _split_at_details(text: str) -> tuple[str, str]:
     """In a long text, the title ends at the first line that the next word would have fitted."""
-    if len(text) <= MAX_PLAUSIBLE_TITLE_LENGTH:
+    if len(text) <= _MAX_UNSPLIT_LENGTH:
         return text, ""
     lines = text.split("\n")
     min_wrapped_length = _MIN_WRAPPED_WIDTH_SHARE * max(map(len, lines))

@@ -17,13 +17,11 @@ from app.extraction.rule_based.fields.cleaning import has_content
 from app.extraction.rule_based.fields.event_words import is_day_off
 from app.extraction.rule_based.fields.locations import is_location
 from app.extraction.rule_based.layouts.lines.events import MIN_CONFIDENCE
-from app.extraction.rule_based.layouts.tables.shared.cell_descriptions import (
-    MAX_PLAUSIBLE_TITLE_LENGTH,
-)
 from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.shared.course_records import read_course_records
 from app.extraction.rule_based.layouts.tables.shared.matrix import EMPTY_CELL
 from app.extraction.rule_based.layouts.tables.shared.time_arithmetic import subtract_times
+from app.extraction.rule_based.plausibility import flag_low_confidence
 from app.extraction.rule_based.timing import Timing, build_event, collect_timing
 from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.extraction.rule_based.tokens.token_types import (
@@ -37,7 +35,6 @@ from app.extraction.rule_based.tokens.token_types import (
     WeekParityToken,
 )
 from app.extraction.rule_based.tokens.tokenizer import remove_tokens
-from app.schemas import WarningCode
 
 TokenTypes = tuple[type[Token], ...]
 
@@ -52,7 +49,6 @@ _VACANCY_PATTERN = compile_pattern(
 _ENTRY_SEPARATOR_PATTERN = re.compile(r"\n\s*\n|[-_=]{4,}")
 # A letter, or a number too long to be a day or a count, such as the film "1917".
 _TITLE_PATTERN = re.compile(r"[^\W\d_]|^\d{4,}$")
-_CLOCK_TIME_PATTERN = re.compile(r"\d:\d\d")
 _BRACKETED_PATTERN = re.compile(r"[(（][^()（）]{1,80}[)）]")
 _CLAUSE_SEPARATOR_PATTERN = re.compile(r"[;；,，]| [/&+] ")
 
@@ -82,17 +78,9 @@ class Entry:
 
     def to_event(self) -> RawEvent:
         event = build_event(self.timing, self.description)
-        if self.is_doubtful or self.cell.confidence < MIN_CONFIDENCE or _is_implausible(event):
-            return replace(event, warnings=(*event.warnings, WarningCode.LOW_CONFIDENCE))
+        if self.is_doubtful or self.cell.confidence < MIN_CONFIDENCE:
+            return flag_low_confidence(event)
         return event
-
-
-def _is_implausible(event: RawEvent) -> bool:
-    """Detect a title that still holds other fields, and a weekly event that lost its time."""
-    title = event.title or ""
-    if len(title) > MAX_PLAUSIBLE_TITLE_LENGTH or _CLOCK_TIME_PATTERN.search(title):
-        return True
-    return event.recurrence is not None and not (event.start_time or event.slot_codes)
 
 
 def is_vacant(text: str) -> bool:
