@@ -46,6 +46,7 @@ SENTENCE_END_PATTERN = re.compile(
 REMARK_PATTERN = compile_pattern(
     r"[(（]([^()（）]{30,200}|[^()（）]{0,30}(?:\d:\d|\bdue[ ])[^()（）]{0,30})[)）]"
 )
+CHINESE_LINE_BREAK_PATTERN = re.compile(rf"\n(?<={HAN}\n)(?={HAN})")
 COUNTER_PATTERN = compile_pattern(r"[(\#]?\d{1,2}[.)]?")
 # "CS 101" and "Lecture 3" are completed by the field after them.
 TITLE_PREFIX_PATTERN = compile_pattern(r"[a-z]{2,9}[ -]?\#?\d{1,4}[a-z]?")
@@ -107,7 +108,7 @@ def merge_descriptions(descriptions: Iterable[Description]) -> Description:
 
 def join_wrapped_texts(texts: Iterable[str]) -> str:
     """Join with spaces, except between Chinese characters."""
-    return re.sub(rf"(?<={HAN})\n(?={HAN})", "", "\n".join(texts)).replace("\n", " ")
+    return CHINESE_LINE_BREAK_PATTERN.sub("", "\n".join(texts)).replace("\n", " ")
 
 
 def read_location(text: str) -> str | None:

@@ -1,6 +1,7 @@
 """Flags the events whose form suggests a misreading, whichever layout they were read from."""
 
-from collections.abc import Callable
+from collections import Counter
+from collections.abc import Callable, Hashable
 from dataclasses import replace
 
 from app.extraction.raw_schedule import RawEvent
@@ -9,6 +10,8 @@ from app.extraction.rule_based.tokens.clock import MINUTES_PER_HOUR, count_minut
 from app.extraction.rule_based.tokens.named_dates import MONTH_NAME
 from app.extraction.rule_based.tokens.rule import compile_pattern
 from app.schemas import WarningCode
+
+Predicate = Callable[[RawEvent], bool]
 
 # In UTF-8 bytes, so that Chinese titles need fewer characters.
 MAX_TITLE_SIZE = 110
@@ -22,8 +25,24 @@ TITLE_FRAGMENT_PATTERN = compile_pattern(
 
 
 def flag_implausible_events(events: list[RawEvent], document_title: str | None) -> list[RawEvent]:
-    """Flag an event that is malformed, or lacks a property that most of the others have."""
-    properties: list[Callable[[RawEvent], bool]] = [
+    """Flag an event that is malformed, shares a weekly slot, or lacks what most others have."""
+    usual_properties = _find_usual_properties(events, document_title)
+    # Normalization merges equal events, so they count once.
+    slot_counts = Counter(_get_weekly_slot(event) for event in set(events) if event.recurrence)
+
+    def is_plausible(event: RawEvent) -> bool:
+        is_usual = all(has_property(event) for has_property in usual_properties)
+        return is_usual and _is_well_formed(event) and slot_counts[_get_weekly_slot(event)] <= 1
+
+    return [event if is_plausible(event) else flag_low_confidence(event) for event in events]
+
+
+def flag_low_confidence(event: RawEvent) -> RawEvent:
+    return replace(event, warnings=(*event.warnings, WarningCode.LOW_CONFIDENCE))
+
+
+def _find_usual_properties(events: list[RawEvent], document_title: str | None) -> list[Predicate]:
+    properties: list[Predicate] = [
         _has_time,
         lambda event: event.end_time is not None,
         lambda event: event.recurrence is None,
@@ -31,17 +50,11 @@ def flag_implausible_events(events: list[RawEvent], document_title: str | None) 
         lambda event: event.title != document_title,
     ]
     min_count = len(events) * MIN_MAJORITY_RATIO
-    usual_properties = [test for test in properties if sum(map(test, events)) > min_count]
-    return [
-        event
-        if _is_well_formed(event) and all(test(event) for test in usual_properties)
-        else flag_low_confidence(event)
-        for event in events
-    ]
+    return [predicate for predicate in properties if sum(map(predicate, events)) > min_count]
 
 
-def flag_low_confidence(event: RawEvent) -> RawEvent:
-    return replace(event, warnings=(*event.warnings, WarningCode.LOW_CONFIDENCE))
+def _get_weekly_slot(event: RawEvent) -> Hashable:
+    return event.recurrence, event.date, event.week_numbers, event.start_time, event.slot_codes
 
 
 def _has_time(event: RawEvent) -> bool:

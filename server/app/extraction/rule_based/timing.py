@@ -58,6 +58,10 @@ class Timing:
         return bool(self.weekdays) and self.date is None
 
     @property
+    def is_only_date(self) -> bool:
+        return self == Timing(date=self.date)
+
+    @property
     def has_time(self) -> bool:
         return bool(self.start_time or self.slot_codes)
 
@@ -98,6 +102,10 @@ def have_conflict(first: Timing, second: Timing) -> bool:
         return first.date != second.date
     first_numbers, second_numbers = _get_date_numbers(first.date), _get_date_numbers(second.date)
     return not (first_numbers <= second_numbers or second_numbers <= first_numbers)
+
+
+def have_same_day(first: Timing, second: Timing) -> bool:
+    return (first.date, first.weekdays) == (second.date, second.weekdays)
 
 
 def starts_during(timing: Timing, other: Timing) -> bool:

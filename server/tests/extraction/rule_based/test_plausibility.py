@@ -52,3 +52,13 @@ def test_mentioned_date_or_guessed_title_is_flagged(text, expected):
     events = extract_text_events(text)
 
     assert [event["title"] for event in events if "low_confidence" in event["warnings"]] == expected
+
+
+def test_two_classes_in_one_weekly_slot_are_flagged():
+    pottery = replace(EVENT, recurrence=WEEKLY)
+    weaving = replace(pottery, title="Weaving")
+    glazing = replace(pottery, title="Glazing", start_time=RawTime(8))
+
+    events = flag_implausible_events([pottery, weaving, glazing, glazing], document_title=None)
+
+    assert [event.title for event in events if event.warnings] == ["Pottery", "Weaving"]

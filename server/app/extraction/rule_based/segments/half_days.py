@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from app.extraction.raw_schedule import RawTime
-from app.extraction.rule_based.timing import Timing
+from app.extraction.rule_based.timing import Timing, have_same_day
 from app.extraction.rule_based.tokens.clock import HOURS_PER_DAY, NOON_HOUR, count_minutes
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
@@ -26,7 +26,7 @@ def apply_half_day_words(timings: list[Timing], text: str) -> list[Timing]:
 
 def apply_previous_time(timing: Timing, previous: Timing) -> Timing:
     """Read "8:00" as 20:00 after "6:30", and confirm "1:00" as 13:00 after "12:00"."""
-    is_same_day = (timing.date, timing.weekdays) == (previous.date, previous.weekdays)
+    is_same_day = have_same_day(timing, previous)
     if not (
         timing.start_time and previous.start_time and timing.is_half_day_assumed and is_same_day
     ):

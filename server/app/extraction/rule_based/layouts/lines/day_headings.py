@@ -106,10 +106,13 @@ def _takes_day_from(entry: Entry, day_entry: Entry) -> bool:
     if not entry.timing.has_day:
         return entry.timing.has_time
     # A date on one line, and its weekday at the start of the next.
-    is_bare_date = day_entry.timing == Timing(date=day_entry.timing.date)
     is_adjacent = entry.preceding is day_entry.following and not entry.preceding
     has_one_weekday = entry.timing.has_bare_weekdays and len(entry.timing.weekdays) == 1
-    return is_bare_date and is_adjacent and has_one_weekday and not day_entry.description.title
+    return is_adjacent and has_one_weekday and _is_untitled_date(day_entry)
+
+
+def _is_untitled_date(entry: Entry) -> bool:
+    return entry.timing.is_only_date and not entry.description.title
 
 
 def _is_day_heading(entry: Entry, next_entry: Entry | None) -> bool:

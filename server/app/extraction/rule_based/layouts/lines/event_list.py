@@ -11,13 +11,13 @@ from app.extraction.rule_based.layouts.lines.entries import Entry, collect_entri
 from app.extraction.rule_based.layouts.lines.events import build_events, is_announcement
 from app.extraction.rule_based.layouts.lines.matchups import expand_matchups
 from app.extraction.rule_based.layouts.lines.record_description import describe_record
-from app.extraction.rule_based.layouts.lines.records import build_records, has_guessed_title
+from app.extraction.rule_based.layouts.lines.records import Record, build_records, has_guessed_title
 from app.extraction.rule_based.layouts.lines.time_order import apply_time_order
 from app.extraction.rule_based.layouts.lines.weekday_scope import apply_weekday_scope
 from app.extraction.rule_based.plausibility import flag_low_confidence
 from app.extraction.rule_based.segments.segment import Segment
 from app.extraction.rule_based.segments.sentences import names_event
-from app.extraction.rule_based.timing import merge_timings, starts_during
+from app.extraction.rule_based.timing import have_same_day, merge_timings, starts_during
 
 # Times without any day are a programme only where they make up much of the text.
 MAX_SEGMENT_COUNT_PER_UNDATED_ENTRY = 6
@@ -64,13 +64,18 @@ def _parse_entries(
         description = describe_record(record, document_title if is_overview else shared_title)
         is_caption = is_overview and description.title is None
         if not is_caption and _is_event(entry, description, is_mostly_untitled):
-            if description.title is None:
-                description = replace(description, title=document_title)
-            is_doubtful = _may_be_mention(entry) or has_guessed_title(record)
-            events += build_events(
-                entry.timings, description, entry.anchors, is_doubtful=is_doubtful
-            )
+            events += _build_record_events(record, description, document_title)
     return events
+
+
+def _build_record_events(
+    record: Record, description: Description, document_title: str | None
+) -> list[RawEvent]:
+    entry = record.entry
+    if description.title is None:
+        description = replace(description, title=document_title)
+    is_doubtful = _may_be_mention(entry) or has_guessed_title(record)
+    return build_events(entry.timings, description, entry.anchors, is_doubtful=is_doubtful)
 
 
 def _may_be_mention(entry: Entry) -> bool:
@@ -85,16 +90,23 @@ def _assign_missing_days(entries: list[Entry]) -> list[Entry]:
     undated_entries = [entry for entry in entries if not _has_day(entry)]
     if len(undated_entries) <= len(dated_entries):
         return [entry for entry in entries if _has_day(entry) or _is_event_line(entry)]
-    if len(dated_entries) != 1:
+    if len(dated_entries) != 1 or _is_appointment(dated_entries[0]):
         return entries
     for entry in undated_entries:
         entry.timings = [merge_timings(timing, dated_entries[0].timing) for timing in entry.timings]
     return undated_entries
 
 
+def _is_appointment(entry: Entry) -> bool:
+    return entry.timing.has_time and entry.has_own_title
+
+
 def _spans_programme(entries: list[Entry]) -> bool:
     """Return whether the first entry gives the hours of the occasion that the others belong to."""
-    return len(entries) > 1 and starts_during(entries[1].timing, entries[0].timing)
+    match [entry.timing for entry in entries[:2]]:
+        case [first, second]:
+            return have_same_day(first, second) and starts_during(second, first)
+    return False
 
 
 def _has_day(entry: Entry) -> bool:

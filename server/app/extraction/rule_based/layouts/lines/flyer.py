@@ -10,7 +10,7 @@ from app.extraction.rule_based.layouts.lines.entries import Entry, collect_entri
 from app.extraction.rule_based.layouts.lines.events import build_events, is_announcement
 from app.extraction.rule_based.layouts.lines.flyer_description import (
     describe_flyer,
-    has_guessed_title,
+    is_guessed_title,
 )
 from app.extraction.rule_based.segments.segment import Segment
 from app.extraction.rule_based.segments.sentences import names_event
@@ -50,7 +50,7 @@ def parse_flyer(segments: list[Segment]) -> list[RawEvent] | None:
     description = describe_flyer(segments, anchors)
     if not _is_event(main_entries[0], combined, description.title):
         return []
-    is_doubtful = has_guessed_title(description, segments)
+    is_doubtful = is_guessed_title(description.title, segments)
     return build_events(timings, description, anchors, is_doubtful=is_doubtful)
 
 
@@ -145,10 +145,8 @@ def _is_secondary(entry: Entry, is_list: bool) -> bool:
 
 def _is_bare_date(entry: Entry) -> bool:
     anchor = entry.anchors[0]
-    is_only_date = entry.timing == Timing(date=entry.timing.date)
-    return (
-        is_only_date and not anchor.is_heading and not has_content(split_label(anchor.remainder)[1])
-    )
+    _, text = split_label(anchor.remainder)
+    return entry.timing.is_only_date and not anchor.is_heading and not has_content(text)
 
 
 def _describe_one_event(entries: list[Entry]) -> bool:

@@ -3,11 +3,19 @@
 from itertools import filterfalse, pairwise
 
 from app.extraction.rule_based.description import Description
-from app.extraction.rule_based.fields.event_words import has_event_noun, is_institution
+from app.extraction.rule_based.fields.event_words import (
+    has_event_noun,
+    is_event_type,
+    is_institution,
+)
 from app.extraction.rule_based.fields.labels import NOTE_ROLES, Role
 from app.extraction.rule_based.segments.segment import Segment
 from app.extraction.rule_based.segments.sentences import find_sentence_location
-from app.extraction.rule_based.stated_values.title import find_display_title, find_opening_title
+from app.extraction.rule_based.stated_values.title import (
+    find_display_title,
+    find_document_title,
+    find_opening_title,
+)
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
 MAX_MESSAGE_SEGMENT_COUNT = 4
@@ -35,18 +43,17 @@ def describe_flyer(segments: list[Segment], anchors: list[Segment]) -> Descripti
     return Description(title, location, _collect_notes(segments, anchors))
 
 
-def has_guessed_title(description: Description, segments: list[Segment]) -> bool:
-    """Return whether a long text gave a title that no label, heading or first line holds."""
-    title = description.title or ""
-    is_announced = any(item.title == title and item.timing.has_day for item in segments)
-    if len(segments) <= MAX_MESSAGE_SEGMENT_COUNT or (is_announced and has_event_noun(title)):
+def is_guessed_title(title: str | None, segments: list[Segment]) -> bool:
+    """Return whether `title` comes from the body of a long text, where nothing marks it."""
+    if len(segments) <= MAX_MESSAGE_SEGMENT_COUNT or title == find_document_title(segments):
         return False
-    title_lines = [item for item in segments if item.is_heading or item.role is Role.TITLE]
-    first_word, _, _ = title.partition(" ")
-    return not any(
-        first_word in segment.line.text and not segment.is_prose
-        for segment in [segments[0], *title_lines]
-    )
+    return not any(segment.title == title and _marks_title(segment) for segment in segments)
+
+
+def _marks_title(segment: Segment) -> bool:
+    title = segment.title or ""
+    is_dated_name = segment.timing.has_day and has_event_noun(title) and not is_event_type(title)
+    return is_dated_name or segment.is_heading or segment.role is Role.TITLE
 
 
 def _find_title(segments: list[Segment], anchors: list[Segment]) -> str | None:

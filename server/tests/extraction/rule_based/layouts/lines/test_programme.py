@@ -96,3 +96,15 @@ def test_week_number_without_day_is_not_event():
     events = extract_text_events("4 March Sets", "Essay (hand in by week 3)", "11 March Maps")
 
     assert select_fields(events, "title") == ["Sets", "Maps"]
+
+
+def test_appointment_below_programme_stays_event():
+    events = extract_text_events("9:00 Pottery", "10:00 Weaving", "Dentist 4 March 3pm")
+
+    assert select_fields(events, "title") == ["Pottery", "Weaving", "Dentist"]
+
+
+def test_untitled_hours_on_another_day_stay_event():
+    events = extract_text_events("3 March 9:00-17:00", "4 March 10:00 Dentist")
+
+    assert select_fields(events, "date") == ["2027-03-03", "2027-03-04"]
