@@ -13,7 +13,7 @@ def configure_logging() -> None:
     logging.getLogger("uvicorn.access").disabled = True
     logging.getLogger("uvicorn.error").addFilter(_is_not_websocket_handshake)
     # These libraries quote the malformed input that they skip.
-    for logger_name in ("aiohttp", "bs4", "pdfminer", "pdfplumber", "PIL", "pypdfium2"):
+    for logger_name in ("aiohttp", "bs4", "PIL", "pypdfium2"):
         logging.getLogger(logger_name).setLevel(logging.CRITICAL)
 
 

@@ -31,6 +31,7 @@ OCR_TIME_BUDGET_SECONDS = 30
 MIN_PHONE_ASPECT_RATIO = 1.7
 STATUS_BAR_HEIGHT_TO_WIDTH_RATIO = 0.1
 STATUS_BAR_CLOCK_PATTERN = re.compile(r"\D{0,3}\d\d?:\d\d[^:]{0,4}")
+BATTERY_LEVEL_PATTERN = re.compile(r"\d ?%")
 STATUS_BAR_LABEL_PATTERN = re.compile(r"(Vo)?LTE|VPN|中国(移动|联通|电信)|[上下]午")
 
 
@@ -61,10 +62,12 @@ def _remove_status_bar(words: list[Word], pixels: Pixels) -> list[Word]:
         return words
     height, width = pixels.shape[:2]
     top_row, *other_rows = group_text_rows(words)
+    has_battery_level = BATTERY_LEVEL_PATTERN.search(top_row.phrases[-1].text)
+    has_description = DESCRIPTION_PATTERN.search(STATUS_BAR_LABEL_PATTERN.sub("", top_row.text))
     is_status_bar = (
         height >= MIN_PHONE_ASPECT_RATIO * width
         and top_row.box.center_y < STATUS_BAR_HEIGHT_TO_WIDTH_RATIO * width
         and any(STATUS_BAR_CLOCK_PATTERN.fullmatch(word.text) for word in top_row.words)
-        and not DESCRIPTION_PATTERN.search(STATUS_BAR_LABEL_PATTERN.sub("", top_row.text))
+        and (has_battery_level or not has_description)
     )
     return list_words(other_rows) if is_status_bar else words

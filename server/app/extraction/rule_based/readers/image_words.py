@@ -12,6 +12,7 @@ import numpy as np
 from app.extraction.rule_based.document import Box, Rule, Word
 from app.extraction.rule_based.readers.characters import normalize_characters
 from app.extraction.rule_based.readers.ocr import recognize_text
+from app.extraction.rule_based.readers.ocr_corrections import correct_ocr_text
 from app.extraction.rule_based.readers.raster.arrays import (
     FloatArray,
     Pixels,
@@ -63,7 +64,7 @@ def split_at_rules(
 def recognize_word(pixels: Pixels, quad: FloatArray) -> Word | None:
     """Return None for a segment that is illegible or holds only decoration."""
     text, confidence = _recognize_in_any_direction(pixels, quad)
-    text = DECORATION_PATTERN.sub("", normalize_characters(text)).strip()
+    text = DECORATION_PATTERN.sub("", correct_ocr_text(normalize_characters(text))).strip()
     min_confidence = MIN_WORD_CONFIDENCE if len(text) > 1 else MIN_SINGLE_CHARACTER_CONFIDENCE
     if not text or confidence < min_confidence:
         return None

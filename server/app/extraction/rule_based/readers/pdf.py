@@ -75,5 +75,8 @@ def _read_rules(pdf_page: pypdfium2.PdfPage, scale: float, text_size: float) -> 
         return Rules()
     for text_object in text_objects:
         pdfium.FPDFTextObj_SetTextRenderMode(text_object, pdfium.FPDF_TEXTRENDERMODE_INVISIBLE)
-    bitmap = pdf_page.render(scale, draw_annots=False, force_bitmap_format=pdfium.FPDFBitmap_BGR)
+    # Anti-aliasing would draw a seam between adjacent fills of one color.
+    bitmap = pdf_page.render(
+        scale, draw_annots=False, no_smoothpath=True, force_bitmap_format=pdfium.FPDFBitmap_BGR
+    )
     return detect_rules(bitmap.to_numpy(), text_boxes=[], text_size=text_size)

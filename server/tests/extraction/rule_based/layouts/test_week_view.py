@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 
 from app.extraction.raw_schedule import CalendarDate
@@ -19,13 +21,19 @@ DAYS = ("Mon", "Tue", "Wed")
 
 def build_lines(text, left, top):
     lines = text.split("\n")
-    return [build_word(line, left, top + index * LINE_HEIGHT) for index, line in enumerate(lines)]
+    return [
+        build_word(line, left, top + index * LINE_HEIGHT)
+        for index, line in enumerate(lines)
+        if line
+    ]
 
 
-def read_week(blocks, days=DAYS, labels=HOURS, has_labels_below_gridlines=False):
+def build_week_page(
+    blocks, days=DAYS, labels=HOURS, has_labels_below_gridlines=False, stray_rules=()
+):
     """Each block is (text, day position, top, bottom), measured from the first gridline."""
     words = [build_word("March 2027", GRID_LEFT, 20)]
-    horizontal_rules, vertical_rules = [], []
+    horizontal_rules, vertical_rules = list(stray_rules), []
     for index, day in enumerate(days):
         words += build_lines(day, GRID_LEFT + index * COLUMN_WIDTH + 50, 60)
 
@@ -42,9 +50,11 @@ def read_week(blocks, days=DAYS, labels=HOURS, has_labels_below_gridlines=False)
         horizontal_rules += [Rule(top, left, right), Rule(bottom, left, right)]
         vertical_rules += [Rule(left, top, bottom), Rule(right, top, bottom)]
 
-    return parse_page(
-        Page(600, tuple(words), Rules(tuple(horizontal_rules), tuple(vertical_rules)))
-    )
+    return Page(600, tuple(words), Rules(tuple(horizontal_rules), tuple(vertical_rules)))
+
+
+def read_week(blocks, **options):
+    return parse_page(build_week_page(blocks, **options))
 
 
 def parse_page(page):
@@ -201,3 +211,35 @@ def test_table_cell_that_ends_between_two_hours_is_timed_by_its_position():
     """)
 
     assert format_events(parse_page(page)) == ["9:00-10:30 Art"]
+
+
+def test_gridline_between_the_text_lines_of_a_translucent_block_does_not_split_it():
+    page = build_week_page([("Art", 0, 47, 150)])
+    second_line = build_word("Room 2", GRID_LEFT + 2, GRID_TOP + 59)
+
+    events = parse_page(replace(page, words=(*page.words, second_line)))
+
+    assert format_events(events) == ["10:45-12:30 Art"]
+
+
+def test_short_edge_above_the_text_is_not_the_top_of_its_block():
+    stray_rule = Rule(GRID_TOP + 12, GRID_LEFT + 2, GRID_LEFT + 20)
+
+    events = read_week([("\nArt", 0, 0, 45)], stray_rules=[stray_rule])
+
+    assert format_events(events) == ["10:00-10:45 Art"]
+
+
+def test_chinese_initials_without_the_undetected_monday_are_a_header():
+    events = read_week([("Art", 0, 0, 45), ("Law", 2, 0, 45)], days=("", "二", "三", "四", "五"))
+
+    assert format_events(events) == ["10:00-10:45 Art", "10:00-10:45 Law"]
+
+
+def test_block_with_one_undetected_side_is_timed_by_its_edges():
+    page = build_week_page([("Art", 0, 0, 45), ("Law", 2, 60, 105)])
+    rules = replace(page.rules, vertical=page.rules.vertical[:-1])
+
+    events = parse_page(replace(page, rules=rules))
+
+    assert format_events(events) == ["10:00-10:45 Art", "11:00-11:45 Law"]

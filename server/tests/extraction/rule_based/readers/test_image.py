@@ -40,8 +40,9 @@ def test_long_screenshot_gives_text_on_a_tile_boundary_once():
     assert read_contents(screenshot) == ["Biology", "History", "Drama"]
 
 
-def test_clock_in_the_status_bar_is_dropped():
-    screenshot = draw_text_image("9:41", size=(500, 1_000), font_size=20)
+@pytest.mark.parametrize("status_text", ["9:41", "9:41                Orange                82%"])
+def test_status_bar_is_dropped(status_text):
+    screenshot = draw_text_image(status_text, size=(500, 1_000), font_size=20)
     screenshot.paste(draw_text_image("Dentist"), (0, 300))
 
     assert read_contents(screenshot) == ["Dentist"]

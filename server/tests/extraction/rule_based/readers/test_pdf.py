@@ -105,3 +105,44 @@ def test_scan_past_the_time_budget_is_skipped_and_text_pages_are_kept(monkeypatc
     document = read_pdf(content)
 
     assert (list_contents(document.blocks), document.is_truncated) == (["Quiz night"], True)
+
+
+def build_positioned_pdf(words, letter_spacing, word_spacing):
+    """Draw each character separately, with no space character between the words."""
+    canvas = Canvas(BytesIO())
+    x = 100
+    for word in words:
+        for character in word:
+            canvas.drawString(x, 500, character)
+            x += canvas.stringWidth(character) + letter_spacing
+        x += word_spacing
+    return canvas.getpdfdata()
+
+
+@pytest.mark.parametrize("letter_spacing", [0, 2, 4])
+def test_letter_spaced_text_is_split_only_between_words(letter_spacing):
+    content = build_positioned_pdf(["FRIDAY", "12", "MARCH"], letter_spacing, word_spacing=3)
+
+    assert read_contents(content) == ["FRIDAY 12 MARCH"]
+
+
+def test_adjacent_fills_of_one_color_form_one_merged_cell():
+    canvas = Canvas(BytesIO())
+    canvas.setFillColor("green")
+    for y in (400, 418):
+        canvas.roundRect(138, y, 49, 18, radius=0.1, stroke=0, fill=1)
+    rows = [["Time", "Monday"], ["9:00", "Art"], ["10:00", ""]]
+    table = Table(rows, colWidths=[38, 49], rowHeights=18, style=GRID_STYLE)
+    table.wrapOn(canvas, 0, 0)
+    table.drawOn(canvas, 100, 400)
+
+    assert list_merged_texts(canvas.getpdfdata()) == ["Art"]
+
+
+def test_hairline_rules_form_cells():
+    canvas = Canvas(BytesIO())
+    table = Table(ROWS, style=[("GRID", (0, 0), (-1, -1), 0.05, "black"), ("SPAN", (1, 1), (1, 2))])
+    table.wrapOn(canvas, 0, 0)
+    table.drawOn(canvas, 100, 400)
+
+    assert list_merged_texts(canvas.getpdfdata()) == ["Art\nRoom 2"]

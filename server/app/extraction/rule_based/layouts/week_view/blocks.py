@@ -1,7 +1,6 @@
 """Groups the words in one day of a week view into blocks, by the edges drawn around them."""
 
 import math
-from bisect import bisect
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
@@ -9,12 +8,19 @@ from app.extraction.rule_based.document import Box, Page, Rule, Rules, Word, mer
 
 # In line heights.
 MAX_LINE_GAP = 1.0
+MIN_BLOCK_PADDING = 0.1
 GRIDLINE_TOLERANCE = 0.2
 MIN_HEADER_OVERLAP = 0.5
 MAX_CORNER_RADIUS = 0.8
 
-MAX_FRAME_WIDTH_RATIO = 1.4
+# From the center of the column, in column widths.
+MAX_SIDE_DISTANCE_RATIO = 0.8
+
 MIN_GRIDLINE_HEIGHT_RATIO = 0.8
+MIN_GRIDLINE_WIDTH_RATIO = 2.5
+
+# A shorter edge between the sides of a block is unrecognized text or noise.
+MIN_END_WIDTH_RATIO = 0.45
 
 
 @dataclass
@@ -41,8 +47,8 @@ def find_blocks(page: Page, column: Box, column_index: int) -> list[Block]:
     column_words = [word for word in page.words if column.contains_center(word.box)]
     for word in sorted(column_words, key=lambda word: word.box.center_y):
         frame, own_side = _find_frame(word, column, page.rules)
-        block = next((block for block in blocks if _belongs_to_block(word, frame, block)), None)
-        if block:
+        matches = (block for block in blocks if _belongs_to_block(word, frame, block, page.rules))
+        if block := next(matches, None):
             block.words.append(word)
         else:
             blocks.append(Block([word], column_index, frame, own_side))
@@ -50,28 +56,37 @@ def find_blocks(page: Page, column: Box, column_index: int) -> list[Block]:
 
 
 def _find_frame(word: Word, column: Box, rules: Rules) -> tuple[Box | None, Rule | None]:
+    """One side may be missing, at the edge of the image or beside a block of a similar color."""
     x, y = word.box.center_x, word.box.center_y
-    sides = _find_enclosing_rules(rules.vertical, x, y)
-    ends = _find_enclosing_rules(rules.horizontal, y, x)
-    if not sides or not ends:
-        return None, None
-    frame = Box(sides[0].position, ends[0].position, sides[1].position, ends[1].position)
-    if frame.width > MAX_FRAME_WIDTH_RATIO * column.width:
+    max_distance = MAX_SIDE_DISTANCE_RATIO * column.width
+    near_rules = [
+        rule for rule in rules.vertical if abs(rule.position - column.center_x) < max_distance
+    ]
+    left_side, right_side = _find_enclosing_rules(near_rules, x, y)
+    left = left_side.position if left_side else column.left
+    right = right_side.position if right_side else column.right
+
+    min_length = MIN_END_WIDTH_RATIO * (right - left)
+    long_rules = [rule for rule in rules.horizontal if rule.length >= min_length]
+    top_end, bottom_end = _find_enclosing_rules(long_rules, y, x)
+    sides = [side for side in (left_side, right_side) if side]
+    if not (sides and top_end and bottom_end):
         return None, None
     own_sides = [side for side in sides if not _is_gridline(side, column, rules, word.size)]
+    frame = Box(left, top_end.position, right, bottom_end.position)
     return frame, min(own_sides, key=lambda side: side.end, default=None)
 
 
 def _find_enclosing_rules(
     rules: Sequence[Rule], position: float, cross_position: float
-) -> tuple[Rule, Rule] | None:
+) -> tuple[Rule | None, Rule | None]:
     """Return the nearest rules before and after `position` that span `cross_position`."""
     spanning_rules = [rule for rule in rules if rule.start <= cross_position <= rule.end]
-    spanning_rules.sort(key=lambda rule: rule.position)
-    index = bisect(spanning_rules, position, key=lambda rule: rule.position)
-    if 0 < index < len(spanning_rules):
-        return spanning_rules[index - 1], spanning_rules[index]
-    return None
+    spanning_rules.sort(key=lambda rule: abs(rule.position - position))
+    return (
+        next((rule for rule in spanning_rules if rule.position <= position), None),
+        next((rule for rule in spanning_rules if rule.position > position), None),
+    )
 
 
 def _is_gridline(side: Rule, column: Box, rules: Rules, text_size: float) -> bool:
@@ -84,16 +99,22 @@ def _is_gridline(side: Rule, column: Box, rules: Rules, text_size: float) -> boo
     )
 
 
-def _belongs_to_block(word: Word, frame: Box | None, block: Block) -> bool:
+def _belongs_to_block(word: Word, frame: Box | None, block: Block, rules: Rules) -> bool:
     gap = (word.box.top - block.words[-1].box.bottom) / word.size
     if not block.frame:
         return not frame and gap < MAX_LINE_GAP
-    return block.frame.contains_center(word.box) or _is_cut_by_gridline(word, block.frame)
+    if not block.frame.left < word.box.center_x < block.frame.right:
+        return False
+    # A gridline that shows through a block runs across a line of its text, or between two lines.
+    starts_in_frame = word.box.top + GRIDLINE_TOLERANCE * word.size < block.frame.bottom
+    return starts_in_frame or (gap < MIN_BLOCK_PADDING and _ends_at_gridline(block.frame, rules))
 
 
-def _is_cut_by_gridline(word: Word, frame: Box) -> bool:
-    is_in_frame_column = frame.left < word.box.center_x < frame.right
-    return is_in_frame_column and word.box.top + GRIDLINE_TOLERANCE * word.size < frame.bottom
+def _ends_at_gridline(frame: Box, rules: Rules) -> bool:
+    min_length = MIN_GRIDLINE_WIDTH_RATIO * frame.width
+    return any(
+        rule.position == frame.bottom and rule.length > min_length for rule in rules.horizontal
+    )
 
 
 def _extend_along_side(block: Block, blocks: Sequence[Block]) -> Block:

@@ -10,6 +10,7 @@ from app.extraction.rule_based.layouts.table_context import TableContext
 from app.extraction.rule_based.layouts.tables.shared.cells import MatrixCell
 from app.extraction.rule_based.layouts.tables.shared.day_labels import is_next_day
 from app.extraction.rule_based.layouts.tables.shared.day_rows import (
+    DayRow,
     is_date_label,
     read_date_row,
     read_weekday_row,
@@ -24,6 +25,7 @@ MAX_HEADER_PHRASE_COUNT = 18
 MAX_ABBREVIATION_LENGTH = 3
 WEEKDAY_NAMES = tuple(prefix.title() for prefix in ENGLISH_PREFIXES)
 TUESDAY_NAME = WEEKDAY_NAMES[1]
+CHINESE_MONDAY_LABEL = "一"
 
 # In line heights: the gap between a weekday and its date.
 MAX_DATE_GAP = 2.0
@@ -90,7 +92,7 @@ def _may_be_header(row: TextRow) -> bool:
 def _read_labels(row: TextRow) -> list[DayLabel]:
     cells = [MatrixCell(phrase.text) for phrase in row.phrases]
     dates = read_date_row(cells, TableContext())
-    weekdays = read_weekday_row(cells)
+    weekdays = read_weekday_row(cells) or _read_weekdays_after_monday(cells)
     labels = []
     for index, phrase in enumerate(row.phrases):
         if index in dates:
@@ -98,6 +100,12 @@ def _read_labels(row: TextRow) -> list[DayLabel]:
         elif index in weekdays:
             labels.append(DayLabel(WEEKDAY_NAMES[weekdays[index].weekdays[0]], phrase.box))
     return labels
+
+
+def _read_weekdays_after_monday(cells: list[MatrixCell]) -> DayRow:
+    """Read "二 三 四 五", which is too short a sequence without its undetected 一."""
+    weekdays = read_weekday_row([MatrixCell(CHINESE_MONDAY_LABEL), *cells])
+    return {index - 1: timing for index, timing in weekdays.items()}
 
 
 def _add_missing_weekdays(labels: list[DayLabel]) -> list[DayLabel]:

@@ -23,6 +23,7 @@ MAX_WRAPPED_LINE_GAP = 0.6
 
 MAX_SIZE_RATIO = 1.7
 MIN_OPEN_GUTTER_RATIO = 0.6
+MIN_HEADER_COLUMN_COUNT = 3
 
 # The fraction of rows whose text may overflow into the next column.
 MAX_OVERFLOW_RATIO = 0.15
@@ -40,10 +41,12 @@ def split_aligned_ranges(rows: Sequence[TextRow]) -> list[list[TextRow]]:
             ranges[-1].append(row)
             continue
         new_range = [row]
+        if ranges and _is_header_of(ranges[-1], row):
+            new_range.insert(0, ranges[-1].pop())
         while ranges and _is_leading_cell_line(ranges[-1], new_range):
             new_range = ranges.pop() + new_range
         ranges.append(new_range)
-    return ranges
+    return [part for aligned_rows in ranges for part in _split_off_caption(aligned_rows)]
 
 
 def find_column_borders(rows: Sequence[TextRow]) -> list[float]:
@@ -63,7 +66,7 @@ def find_column_borders(rows: Sequence[TextRow]) -> list[float]:
     for row in sorted(split_rows, key=lambda row: len(row.phrases), reverse=True):
         for phrase, next_phrase in pairwise(row.phrases):
             start = bisect(borders, phrase.words[-1].box.center_x)
-            end = bisect(borders, next_phrase.words[0].box.center_x)
+            end = bisect(gutters, next_phrase.box.left, key=lambda gutter: gutter.left)
             if start < end and indexes.isdisjoint(range(start, end)):
                 indexes.add(end - 1)
     return [borders[index] for index in sorted(indexes)]
@@ -79,6 +82,26 @@ def _merge_staggered_rows(rows: Sequence[TextRow]) -> list[TextRow]:
         else:
             merged_rows.append(row)
     return merged_rows
+
+
+def _is_header_of(previous_range: list[TextRow], row: TextRow) -> bool:
+    """Detect a header that also aligns with the page heading above it."""
+    last_row = previous_range[-1]
+    column_count = min(len(last_row.phrases), len(row.phrases))
+    if len(previous_range) == 1 or column_count < MIN_HEADER_COLUMN_COUNT:
+        return False
+    return not last_row.tokens and _continues_range([last_row], row, next_row=None)
+
+
+def _split_off_caption(rows: list[TextRow]) -> list[list[TextRow]]:
+    """Separate a first row whose text runs across several columns of the rows below it."""
+    first_row, *other_rows = rows
+    gutters = _find_phrase_gutters(other_rows[:COMPARED_ROW_COUNT], first_row.size)
+    is_caption = len(first_row.phrases) < MIN_HEADER_COLUMN_COUNT and any(
+        len(gutters) - _count_open_gutters(gutters, [phrase]) > 1 and phrase.has_description
+        for phrase in first_row.phrases
+    )
+    return [[first_row], other_rows] if is_caption else [rows]
 
 
 def _is_leading_cell_line(previous_range: list[TextRow], aligned_rows: list[TextRow]) -> bool:
@@ -115,7 +138,8 @@ def _continues_range(aligned_rows: list[TextRow], row: TextRow, next_row: TextRo
 
 
 def _have_similar_size(rows: Sequence[TextRow], row: TextRow) -> bool:
-    size, *other_sizes = (max(phrase.size for phrase in item.phrases) for item in (row, *rows))
+    size = max(phrase.size for phrase in row.phrases)
+    other_sizes = (phrase.size for other in rows for phrase in other.phrases)
     return any(1 / MAX_SIZE_RATIO < size / other < MAX_SIZE_RATIO for other in other_sizes)
 
 

@@ -44,7 +44,10 @@ def _group_by_grid_position(
 def _are_separate_cells(parts: WordsByCell, text_size: float) -> bool:
     """Return whether the texts are far apart, and all aligned alike within their positions."""
     text_boxes = {box: merge_boxes([word.box for word in words]) for box, words in parts.items()}
-    if any(text.left < box.left or text.right > box.right for box, text in text_boxes.items()):
+    overflows = (
+        max(box.left - text.left, text.right - box.right) for box, text in text_boxes.items()
+    )
+    if max(overflows) > ALIGNMENT_TOLERANCE * text_size:
         return False
     gaps = (_measure_distance(*pair) for pair in combinations(text_boxes.values(), 2))
     top_offsets = [text.top - box.top for box, text in text_boxes.items()]

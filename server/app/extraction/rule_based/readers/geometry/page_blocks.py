@@ -6,6 +6,7 @@ from collections.abc import Iterator, Sequence
 from itertools import pairwise
 
 from app.extraction.rule_based.document import Line, Page, Rule, Table
+from app.extraction.rule_based.fields.labels import is_bare_label
 from app.extraction.rule_based.readers.geometry.aligned_columns import (
     find_column_borders,
     split_aligned_ranges,
@@ -72,18 +73,26 @@ def _arrange_rows(rows: list[TextRow], rules: Sequence[Rule]) -> Iterator[TextRo
         borders = find_column_borders(aligned_rows)
         if table := build_aligned_table(aligned_rows, borders, rules):
             yield table
+        elif text_boxes := _split_side_by_side_text(aligned_rows, borders):
+            for box_rows in text_boxes:
+                yield from _arrange_rows(box_rows, rules)
         else:
-            yield from _order_side_by_side_text(aligned_rows, borders)
+            yield from aligned_rows
 
 
-def _order_side_by_side_text(rows: list[TextRow], borders: list[float]) -> list[TextRow]:
-    """Keep labels on the lines of their values, and read separate text boxes one by one."""
-    words_by_column = group_words_by_column([split_into_cells(row, borders) for row in rows])
+def _split_side_by_side_text(rows: list[TextRow], borders: list[float]) -> list[list[TextRow]]:
+    """Return the rows of each separate text box, or none where each row reads as one line."""
+    lines = [split_into_cells(row, borders) for row in rows]
+    words_by_column = group_words_by_column(lines)
+    if len(rows) == 1 or len(words_by_column) == 1:
+        return []
     columns = [group_text_rows(words) for _, words in sorted(words_by_column.items())]
-    first_column = columns[0]
-    if len(first_column) == 1 or all(_is_label(row) for row in first_column):
-        return rows
-    return [row for column in columns for row in column]
+    has_labels_on_left = (
+        min(words_by_column) in lines[0]
+        and (len(columns[0]) == 1 or all(map(_is_label, columns[0])))
+        and not all(is_bare_label(cell.text) for cell in lines[0].values())
+    )
+    return [] if has_labels_on_left else columns
 
 
 def _is_label(row: TextRow) -> bool:

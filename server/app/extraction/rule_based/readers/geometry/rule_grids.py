@@ -18,6 +18,10 @@ SNAP_TOLERANCE = 0.45
 # In line heights: rules that pass the outer border by this much bound one more row or column.
 MIN_OPEN_CELL_SIZE = 1.0
 
+# In line heights.
+MAX_HIGHLIGHT_HEIGHT = 1.8
+MAX_HIGHLIGHT_WIDTH = 12
+
 MIN_BORDER_COVERAGE = 0.6
 MIN_INTERSECTION_COUNT = 2
 
@@ -36,6 +40,7 @@ def find_grids(rules: Rules, text_size: float) -> list[list[Box]]:
     tolerance = SNAP_TOLERANCE * text_size
     horizontal = _merge_collinear_rules(rules.horizontal, tolerance)
     vertical = _merge_collinear_rules(rules.vertical, tolerance)
+    horizontal = _remove_highlight_edges(horizontal, vertical, text_size)
     components = _find_connected_rules(horizontal, vertical, tolerance)
     grids = [_build_cell_boxes(component, text_size) for component in components]
     return [cell_boxes for cell_boxes in grids if len(cell_boxes) > 1]
@@ -79,12 +84,23 @@ def _cluster_by_position(rules: Sequence[Rule], tolerance: float) -> list[list[R
     )
 
 
+def _remove_highlight_edges(
+    horizontal: list[Rule], vertical: list[Rule], text_size: float
+) -> list[Rule]:
+    """Drop the top and bottom of highlighted words, which can touch the border of their cell."""
+    tall_rules = [rule for rule in vertical if rule.length > MAX_HIGHLIGHT_HEIGHT * text_size]
+    intersects = _compute_intersections(horizontal, tall_rules, SNAP_TOLERANCE * text_size)
+    return [
+        rule
+        for index, rule in enumerate(horizontal)
+        if intersects[index].any() or rule.length > MAX_HIGHLIGHT_WIDTH * text_size
+    ]
+
+
 def _find_connected_rules(
     horizontal: list[Rule], vertical: list[Rule], tolerance: float
 ) -> Iterator[Rules]:
-    # intersects[i, j] is True where horizontal[i] meets vertical[j].
-    intersects = _compute_reach(horizontal, vertical, tolerance)
-    intersects &= _compute_reach(vertical, horizontal, tolerance).T
+    intersects = _compute_intersections(horizontal, vertical, tolerance)
     # An underline or an arrow that touches one border encloses no cell.
     intersects[intersects.sum(axis=1) < MIN_INTERSECTION_COUNT, :] = False
     intersects[:, intersects.sum(axis=0) < MIN_INTERSECTION_COUNT] = False
@@ -101,6 +117,14 @@ def _find_connected_rules(
             tuple(horizontal[index] for index in row_indices),
             tuple(vertical[index] for index in column_indices),
         )
+
+
+def _compute_intersections(
+    horizontal: list[Rule], vertical: list[Rule], tolerance: float
+) -> NDArray[np.bool_]:
+    """Return a matrix that is True at [i, j] where `horizontal[i]` meets `vertical[j]`."""
+    vertical_reach = _compute_reach(vertical, horizontal, tolerance)
+    return _compute_reach(horizontal, vertical, tolerance) & vertical_reach.T
 
 
 def _compute_reach(

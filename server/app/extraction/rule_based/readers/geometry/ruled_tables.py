@@ -1,14 +1,17 @@
 """Builds tables from the words inside grids of rules."""
 
-from bisect import bisect_left
+import statistics
+from bisect import bisect, bisect_left
 from collections import Counter, defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Collection, Iterable, Sequence
+from dataclasses import replace
+from itertools import product
 from typing import NamedTuple
 
 from app.extraction.rule_based.document import Box, Cell, Rules, Table, Word, merge_boxes
 from app.extraction.rule_based.readers.geometry.merged_cells import WordsByCell, split_merged_cells
 from app.extraction.rule_based.readers.geometry.outer_labels import add_label_cells
-from app.extraction.rule_based.readers.geometry.rule_grids import find_grids
+from app.extraction.rule_based.readers.geometry.rule_grids import find_grids, list_borders
 from app.extraction.rule_based.readers.geometry.text_rows import (
     compute_confidence,
     group_text_rows,
@@ -19,6 +22,10 @@ MIN_ROW_COUNT = 2
 MIN_COLUMN_COUNT = 2
 MIN_UNRULED_ROW_COUNT = 4
 MIN_SINGLE_ROW_SIZE = 3
+MIN_ALIGNED_CELL_RATIO = 0.6
+
+# Less than half, because a cell that fills half of a time column starts on the half hour.
+MAX_CLIPPED_WIDTH_RATIO = 0.45
 
 
 class RuledTable(NamedTuple):
@@ -49,20 +56,42 @@ def find_ruled_tables(
 
 def _read_grid(cell_boxes: list[Box], words: list[Word]) -> list[WordsByCell]:
     """Return the filled cells of each table in the grid."""
-    cells = _drop_unruled_rows(split_merged_cells(_assign_words(words, cell_boxes)))
+    cells = split_merged_cells(_widen_clipped_cells(_assign_words(words, cell_boxes)))
+    cells = _drop_unruled_rows(cells)
     return list(filter(_is_table, _split_stacked_tables(cells)))
 
 
 def _assign_words(words: Sequence[Word], cell_boxes: list[Box]) -> WordsByCell:
-    sorted_words = sorted(words, key=lambda word: word.box.center_y)
-    y_values = [word.box.center_y for word in sorted_words]
-    cells: WordsByCell = defaultdict(list)
+    x_values, y_values = list_borders(cell_boxes)
+    boxes_by_position: dict[tuple[int, int], Box] = {}
     for box in cell_boxes:
-        start, end = bisect_left(y_values, box.top), bisect_left(y_values, box.bottom)
-        for word in sorted_words[start:end]:
-            if box.contains_center(word.box):
-                cells[box].append(word)
+        columns = range(bisect(x_values, box.left), bisect(x_values, box.right))
+        rows = range(bisect(y_values, box.top), bisect(y_values, box.bottom))
+        boxes_by_position |= dict.fromkeys(product(columns, rows), box)
+
+    cells: WordsByCell = defaultdict(list)
+    for word in words:
+        position = bisect(x_values, word.box.center_x), bisect(y_values, word.box.center_y)
+        if position in boxes_by_position:
+            cells[boxes_by_position[position]].append(word)
     return cells
+
+
+def _widen_clipped_cells(cells: WordsByCell) -> WordsByCell:
+    """Restore the width of a cell from which a stray rule cuts an empty part on the left."""
+    lefts_by_right = defaultdict(list)
+    for box in cells:
+        lefts_by_right[box.right].append(box.left)
+    column_lefts = {right: statistics.mode(lefts) for right, lefts in lefts_by_right.items()}
+
+    def widen_box(box: Box) -> Box:
+        left = column_lefts[box.right]
+        if not 0 < box.left - left < MAX_CLIPPED_WIDTH_RATIO * (box.right - left):
+            return box
+        has_other_column = any(left < right <= box.left for right in column_lefts)
+        return box if has_other_column else replace(box, left=left)
+
+    return {widen_box(box): words for box, words in cells.items()}
 
 
 def _drop_unruled_rows(cells: WordsByCell) -> WordsByCell:
@@ -85,19 +114,25 @@ def _is_row_heading(box: Box, cells: WordsByCell) -> bool:
 
 
 def _is_unruled_list(words: list[Word]) -> bool:
-    labels = [row.phrases[0] for row in group_text_rows(words)]
-    if len(labels) < MIN_UNRULED_ROW_COUNT:
+    rows = group_text_rows(words)
+    if len(rows) < MIN_UNRULED_ROW_COUNT:
         return False
+    labels = [row.phrases[0] for row in rows]
     type_counts = Counter(label.leading_token_type for label in labels if label.is_day_or_time)
     return max(type_counts.values(), default=0) >= MIN_UNRULED_ROW_COUNT
 
 
 def _split_stacked_tables(cells: WordsByCell) -> list[WordsByCell]:
     """Separate two tables that touch, at the row where no column continues."""
+    tops_by_column = defaultdict(list)
+    for box in cells:
+        tops_by_column[box.left, box.right].append(box.top)
+    column_extents = [(min(tops), max(tops)) for tops in tops_by_column.values()]
     for top in sorted({box.top for box in cells}):
+        if any(first_top < top <= last_top for first_top, last_top in column_extents):
+            continue
         parts = [box for box in cells if box.top < top], [box for box in cells if box.top >= top]
-        upper_columns, lower_columns = ({(box.left, box.right) for box in part} for part in parts)
-        if upper_columns.isdisjoint(lower_columns) and all(map(_has_several_rows, parts)):
+        if all(map(_has_several_rows, parts)):
             return [{box: cells[box] for box in part} for part in parts]
     return [cells]
 
@@ -105,10 +140,18 @@ def _split_stacked_tables(cells: WordsByCell) -> list[WordsByCell]:
 def _is_table(cells: WordsByCell) -> bool:
     """Accept several rows of cells, or one row of cells that each hold several lines."""
     line_counts = (len(group_text_rows(words)) for words in cells.values())
-    return (
+    return _are_aligned_in_rows(cells) and (
         _has_several_rows(cells)
         or sum(count >= MIN_SINGLE_ROW_SIZE for count in line_counts) >= MIN_SINGLE_ROW_SIZE
     )
+
+
+def _are_aligned_in_rows(cells: Collection[Box]) -> bool:
+    """The panels and pictures of a poster also enclose text, but seldom share a top or bottom."""
+    top_counts = Counter(box.top for box in cells)
+    bottom_counts = Counter(box.bottom for box in cells)
+    aligned_count = sum(top_counts[box.top] > 1 or bottom_counts[box.bottom] > 1 for box in cells)
+    return aligned_count >= MIN_ALIGNED_CELL_RATIO * len(cells)
 
 
 def _has_several_rows(cells: Iterable[Box]) -> bool:
@@ -122,7 +165,7 @@ def _build_table(cells: WordsByCell) -> Table:
     lefts = sorted({box.left for box in cells})
     table_cells = []
     for box in sorted(cells, key=lambda box: (box.top, box.left)):
-        row_index, column_index = tops.index(box.top), lefts.index(box.left)
+        row_index, column_index = bisect_left(tops, box.top), bisect_left(lefts, box.left)
         table_cells.append(
             Cell(
                 text=join_words(cells[box]),

@@ -132,6 +132,10 @@ def split_between(
     return groups
 
 
+def is_wide_character(character: str) -> bool:
+    return unicodedata.east_asian_width(character) == "W"
+
+
 def _is_same_row(first: Word, second: Word) -> bool:
     distance = abs(first.box.center_y - second.box.center_y)
     overlap = (first.size + second.size) / 2 - distance
@@ -144,7 +148,6 @@ def _is_phrase_gap(previous: Word, word: Word) -> bool:
 
 def _has_space_between(previous: Word, word: Word) -> bool:
     """Return False for Chinese text that a font change or the detector split without a gap."""
-    boundary_characters = (previous.text[-1], word.text[0])
-    if all(unicodedata.east_asian_width(character) != "W" for character in boundary_characters):
+    if not is_wide_character(previous.text[-1]) and not is_wide_character(word.text[0]):
         return True
     return word.box.left - previous.box.right >= MIN_WIDE_CHARACTER_SPACE * word.size

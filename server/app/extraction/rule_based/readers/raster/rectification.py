@@ -44,7 +44,8 @@ def rectify_page(pixels: Pixels, quads: Quads) -> tuple[Pixels, Quads] | None:
         return None
 
     homography, size = _fit_output_bounds(homography, pixels, quads)
-    warped_pixels = cv2.warpPerspective(pixels, homography, size, borderMode=cv2.BORDER_REPLICATE)
+    # Replicated border pixels would form streaks that are detected as rules.
+    warped_pixels = cv2.warpPerspective(pixels, homography, size, borderValue=cv2.mean(pixels))
     return warped_pixels, _transform_points(quads, homography)
 
 

@@ -20,6 +20,9 @@ MAX_TEXT_COVERAGE = 0.7
 MIN_HORIZONTAL_LENGTH = 1.5
 MIN_VERTICAL_LENGTH = 0.9
 MAX_STEM_OVERSHOOT = 0.3
+MAX_BASELINE_OVERSHOOT = 0.15
+MIN_ISOLATED_BORDER_LENGTH = 2.5
+MAX_COLLINEAR_OFFSET = 0.15
 EDGE_RADIUS = 0.07
 
 
@@ -36,17 +39,54 @@ def detect_rules(pixels: Pixels, text_boxes: Sequence[Box], text_size: float) ->
     vertical_rules = _detect_horizontal_rules(
         cv2.transpose(pixels), text_mask.T, kernel, MIN_VERTICAL_LENGTH * text_size
     )
-    borders = tuple(rule for rule in vertical_rules if not _is_stem(rule, text_boxes))
-    return Rules(horizontal_rules, borders)
+    return Rules(
+        horizontal=_remove_baselines(horizontal_rules, text_boxes),
+        vertical=_remove_stems(vertical_rules, text_boxes, text_size),
+    )
 
 
-def _is_stem(rule: Rule, text_boxes: Sequence[Box]) -> bool:
-    """Detect the vertical stroke of a glyph that is slightly taller than its text box."""
-    return any(
+def _remove_baselines(rules: Sequence[Rule], text_boxes: Sequence[Box]) -> tuple[Rule, ...]:
+    return tuple(rule for rule in rules if not any(_is_baseline(rule, box) for box in text_boxes))
+
+
+def _is_baseline(rule: Rule, box: Box) -> bool:
+    """Detect the edge that adjacent glyphs form along the top or bottom of their text `box`."""
+    margin = MAX_BASELINE_OVERSHOOT * box.height
+    return (
+        box.top - margin < rule.position < box.bottom + margin
+        and max(box.left - rule.start, rule.end - box.right) < margin
+    )
+
+
+def _remove_stems(
+    rules: Sequence[Rule], text_boxes: Sequence[Box], text_size: float
+) -> tuple[Rule, ...]:
+    """Drop the vertical strokes of glyphs, which can reach from one row's border to the next."""
+    candidates = [rule for rule in rules if not any(_is_inside(rule, box) for box in text_boxes)]
+    border_positions = [
+        rule.position
+        for rule in candidates
+        if not any(_is_short_crossing(rule, box) for box in text_boxes)
+    ]
+    # A text box can cover two cells. The border between them is in line with another border.
+    max_offset = MAX_COLLINEAR_OFFSET * text_size
+    return tuple(
+        rule
+        for rule in candidates
+        if any(abs(position - rule.position) <= max_offset for position in border_positions)
+    )
+
+
+def _is_inside(rule: Rule, box: Box) -> bool:
+    return (
         box.left <= rule.position <= box.right
         and max(box.top - rule.start, rule.end - box.bottom) < MAX_STEM_OVERSHOOT * box.height
-        for box in text_boxes
     )
+
+
+def _is_short_crossing(rule: Rule, box: Box) -> bool:
+    is_crossing = box.left <= rule.position <= box.right and rule.start < box.center_y < rule.end
+    return is_crossing and rule.length < MIN_ISOLATED_BORDER_LENGTH * box.height
 
 
 def _build_edge_kernel(text_size: float) -> Pixels:

@@ -80,3 +80,46 @@ def test_time_centered_beside_two_lines_labels_both():
     blocks = build_page_blocks(Page(height=100, words=words))
 
     assert list_contents(blocks) == [[["09:00", "Keynote\nHall A"], ["10:00", "Panel\nHall B"]]]
+
+
+def test_numbered_caption_across_several_columns_is_a_line():
+    [caption, table] = read_drawing("""
+        A    Evening cover in March
+        1    3 March    Ana     Desk    17:00    21:00
+        2    4 March    Ben     Desk    17:00    21:00
+    """)
+
+    assert (caption, len(table)) == ("A\tEvening cover in March", 2)
+
+
+def test_header_that_aligns_with_the_page_heading_stays_with_its_rows():
+    [*_, table] = read_drawing("""
+        Page       Club     Games of the spring season     Draft
+        Date       Time     Home team    Away team    Site     League
+        3 March    09:00    1   Lions    2   Hawks    North Hall A
+        4 March    10:00    3   Bears    1   Lions    South Hall A
+    """)
+
+    assert [row[0] for row in table] == ["Date", "3 March", "4 March"]
+
+
+def test_aligned_spaces_below_a_wide_header_are_no_column_border():
+    assert read_drawing("""
+        No  SATURDAYS     Name
+        99  Sat 6 Mar     Ana
+        100 Sat 13 Mar    Ben
+    """) == [
+        [["No", "SATURDAYS", "Name"], ["99", "Sat 6 Mar", "Ana"], ["100", "Sat 13 Mar", "Ben"]]
+    ]
+
+
+def test_small_subtitle_joins_the_large_title_above():
+    words = []
+    for top, date, title in [(0, "3 Mar", "Maps"), (60, "4 Mar", "Birds")]:
+        words.append(build_word(date, 0, top + 5))
+        words.append(build_word(title, 60, top, size=20))
+        words.append(build_word("Ana Ruiz", 60, top + 22))
+
+    assert list_contents(build_page_blocks(Page(200, tuple(words)))) == [
+        [["3 Mar", "Maps\nAna Ruiz"], ["4 Mar", "Birds\nAna Ruiz"]]
+    ]

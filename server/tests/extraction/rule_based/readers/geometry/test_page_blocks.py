@@ -75,3 +75,18 @@ def test_text_boxes_side_by_side_read_one_by_one():
         3 March       Town Hall
         7 pm          Free entry
     """) == ["3 March", "7 pm", "Town Hall", "Free entry"]
+
+
+def test_labels_above_their_values_are_read_by_column():
+    assert read_drawing("""
+        VENUE         DATE
+        Main Hall     3 March
+    """) == ["VENUE", "Main Hall", "DATE", "3 March"]
+
+
+def test_short_text_that_starts_below_the_top_of_its_neighbor_is_a_separate_box():
+    assert read_drawing("""
+                      Book fair
+        Free          in the
+        entry         Main Hall
+    """) == ["Free", "entry", "Book fair", "in the", "Main Hall"]

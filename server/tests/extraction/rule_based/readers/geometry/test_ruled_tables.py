@@ -1,5 +1,8 @@
+from dataclasses import replace
+
+from app.extraction.rule_based.document import Rule, Rules
 from app.extraction.rule_based.readers.geometry.page_blocks import build_page_blocks
-from tests.support.pages import build_page, read_drawing
+from tests.support.pages import build_page, list_contents, read_drawing
 
 MERGED_CELLS_DRAWING = """
     +=======+=======+=======+
@@ -115,3 +118,64 @@ def test_days_and_times_outside_the_rules_join_the_table():
     """)
 
     assert rows[:2] == [["", "Mon", "Tue", "Wed"], ["09:00", "Art", "Law", "Gym"]]
+
+
+def test_staggered_panels_of_a_poster_are_no_table():
+    assert read_drawing("""
+        +=========+=========+
+        | Book    |         |
+        | fair    |         |
+        | 2027    |         |
+        |         +=========+
+        |         | Free    |
+        |         | entry   |
+        |         | for all |
+        +=========+         |
+        | Main    +=========+
+        | school  |         |
+        | hall    |         |
+        +=========+=========+
+    """) == ["Book", "fair", "2027", "Free", "entry", "for all", "Main", "school", "hall"]
+
+
+def test_stray_rule_in_the_empty_part_of_a_cell_adds_no_column():
+    assert read_drawing("""
+        +=======+===+==========+
+        | Name  |   | Monday   |
+        +=======+===+==========+
+        | Ana   |     9-5      |
+        +=======+==============+
+        | Ben   |     8-4      |
+        +=======+==============+
+    """) == [[["Name", "Monday"], ["Ana", "9-5"], ["Ben", "8-4"]]]
+
+
+def test_highlight_that_touches_a_border_does_not_split_its_cell():
+    page = build_page("""
+        +=======+=================+
+        | 9:00  | Art NEW for all |
+        |       | ages            |
+        +=======+=================+
+        | 10:00 | Law             |
+        +=======+=================+
+    """)
+    rules = Rules(
+        horizontal=(*page.rules.horizontal, Rule(23, 69, 86)),
+        vertical=(*page.rules.vertical, Rule(69, 9, 23), Rule(86, 9, 23)),
+    )
+
+    blocks = build_page_blocks(replace(page, rules=rules))
+
+    assert list_contents(blocks) == [[["9:00", "Art NEW for all\nages"], ["10:00", "Law"]]]
+
+
+def test_header_without_borders_is_split_although_a_label_slightly_overflows():
+    assert read_drawing("""
+        +==================+
+        | Period    Monday |
+        +======+===========+
+        | 1    |    Art    |
+        +======+===========+
+        | 2    |    Law    |
+        +======+===========+
+    """) == [[["Period", "Monday"], ["1", "Art"], ["2", "Law"]]]

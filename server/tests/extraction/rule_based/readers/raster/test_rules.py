@@ -39,3 +39,31 @@ def test_stroke_slightly_taller_than_its_text_box_is_no_rule():
     rules = detect_rules(draw_rectangle(255, 0), [Box(40, 37, 160, 64)], TEXT_SIZE)
 
     assert rules.vertical == ()
+
+
+def draw_strokes(*strokes):
+    """Each stroke is (left, top, right, bottom)."""
+    pixels = np.full((100, 200, 3), 255, dtype=np.uint8)
+    for left, top, right, bottom in strokes:
+        pixels[top:bottom, left:right] = 0
+    return pixels
+
+
+def test_short_stroke_across_a_text_box_is_no_rule():
+    rules = detect_rules(draw_strokes((100, 12, 102, 38)), [Box(40, 20, 160, 32)], TEXT_SIZE)
+
+    assert rules.vertical == ()
+
+
+def test_short_stroke_across_a_text_box_is_a_rule_in_line_with_another_border():
+    pixels = draw_strokes((100, 12, 102, 38), (100, 50, 102, 90))
+
+    rules = detect_rules(pixels, [Box(40, 20, 160, 32)], TEXT_SIZE)
+
+    assert len(rules.vertical) == 2
+
+
+def test_edge_along_the_bottom_of_a_text_box_is_no_rule():
+    rules = detect_rules(draw_strokes((50, 32, 150, 34)), [Box(40, 20, 160, 32)], TEXT_SIZE)
+
+    assert rules.horizontal == ()
