@@ -14,6 +14,8 @@ from app.schemas import WarningCode
 # December to February continues a run into the next year; March to January starts another run.
 _MAX_YEAR_END_GAP = ORDINALS_PER_YEAR // 2
 _MAX_RUN_LENGTH = 10 * ORDINALS_PER_YEAR
+# Two dates in descending order may be unrelated.
+_MIN_DESCENDING_DATE_COUNT = 3
 _LEAP_DAY_ORDINAL = compute_ordinal(month=2, day=29)
 
 
@@ -57,6 +59,9 @@ def fill_missing_years(
     spans: list[PartialSpan], printed_year: int | None, capture_date: date
 ) -> list[PartialDate]:
     """Return the start of each span with a year. `printed_year` is stated once by the source."""
+    if _is_newest_first(spans):
+        return fill_missing_years(spans[::-1], printed_year, capture_date)[::-1]
+
     nearest_year = next((span.start.year for span in spans if span.start.year), None)
     filled_dates: list[PartialDate] = []
     for run in _merge_overlapping_runs(_split_ascending_runs(spans)):
@@ -72,6 +77,13 @@ def fill_missing_years(
         filled_dates += run_dates
         nearest_year = run_years[-1] if run_years else nearest_year
     return filled_dates
+
+
+def _is_newest_first(spans: list[PartialSpan]) -> bool:
+    return (
+        len(_split_ascending_runs(spans)) >= _MIN_DESCENDING_DATE_COUNT
+        and len(_split_ascending_runs(spans[::-1])) == 1
+    )
 
 
 def _split_ascending_runs(spans: list[PartialSpan]) -> list[_Run]:

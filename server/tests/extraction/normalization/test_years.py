@@ -52,6 +52,12 @@ def test_unrelated_descending_dates_are_resolved_separately():
     assert select_fields(events, "date") == ["2027-03-05", "2028-01-03"]
 
 
+def test_newest_first_list_across_new_year_stays_together():
+    events = normalize_dates(CalendarDate(2, 2), CalendarDate(5, 1), CalendarDate(20, 12))
+
+    assert select_fields(events, "date") == ["2027-02-02", "2027-01-05", "2026-12-20"]
+
+
 def test_range_that_includes_the_capture_date_is_not_past():
     events = normalize_events(RawEvent("Sale", CalendarDate(5, 1), end_date=CalendarDate(15, 1)))
 

@@ -49,6 +49,7 @@ _INLINE_MARKUP_PATTERNS = tuple(
         rf"\[(?P<text>[^\[\]]{{0,300}})\]{_LINK_TARGET}",
         r"\[(?P<text>[^\[\]]{1,300})\]\[[a-z][a-z0-9_-]{0,50}\]",
         r"(?<!\S)~~[^\s~][^~]{0,300}~~(?P<text>)",
+        r"(?i)<(s|del|strike)>.{0,300}?</\1> ?(?P<text>)",
         r"`(?P<text>[^`<]{1,300}) <[^`>]{1,500}>`__?",
         r"<(?P<text>https?://[^\s<>]{1,500})>",
         rf"(?i)</?(?:{_FORMATTING_TAG})\b[^<>]{{0,300}}>(?P<text>)",

@@ -65,3 +65,10 @@ def test_any_text_gives_blocks_with_content(text):
 )
 def test_markup_without_readable_text_is_removed(text):
     assert [line.text for line in read_text(text).blocks] == ["Soil basics"]
+
+
+@pytest.mark.parametrize("tag", ["s", "del", "strike"])
+def test_date_struck_out_with_html_is_removed(tag):
+    document = read_text(f"Rehearsal <{tag}>4 May</{tag}> 11 May")
+
+    assert [line.text for line in document.blocks] == ["Rehearsal 11 May"]
