@@ -81,7 +81,8 @@ def fill_missing_years(
 
 def _is_newest_first(spans: list[PartialSpan]) -> bool:
     return (
-        len(_split_ascending_runs(spans)) >= _MIN_DESCENDING_DATE_COUNT
+        len(spans) >= _MIN_DESCENDING_DATE_COUNT
+        and len(_split_ascending_runs(spans)) > 1
         and len(_split_ascending_runs(spans[::-1])) == 1
     )
 

@@ -65,6 +65,7 @@ TIME_CUE_BEFORE_PATTERN = compile_pattern(
     rf"(?:{DAY_MASK}[\s.,:)|-]*|\b(?:at|by|from|until|around|time:?|between)\s+|@\s*|时间:\s*)$"
 )
 TIME_CUE_AFTER_PATTERN = compile_pattern(rf",?[ ](?:on[ ])?{DAY_MASK}")
+SHIFT_BEFORE_PATTERN = compile_pattern(r"\b(?:early|late|nights?|shift|work(?:ing)?):?[ ]$")
 HOUR_CUE_BEFORE_PATTERN = compile_pattern(r"(?:\b(?:at|around)[ ]|@[ ]?)$")
 CAPITALIZED_WORD_AFTER_PATTERN = compile_pattern(r":?[ ](?-i:[A-Z])")
 ITEM_END_PATTERN = compile_pattern(r"[,;]|$")
@@ -98,7 +99,8 @@ def _is_time_range(match: re.Match[str]) -> bool:
         is_spaced_number = end_text.isdigit() and " - " in match[0]
         return not (is_spaced_number and is_followed_by(match, NOUN_AFTER_PATTERN))
     is_dotted = any(DOTTED_TIME_PATTERN.fullmatch(text) for text in (start_text, end_text))
-    return is_dotted or _has_time_cue(match) or _is_listed_hours(match)
+    is_shift = is_preceded_by(match, SHIFT_BEFORE_PATTERN)
+    return is_dotted or is_shift or _has_time_cue(match) or _is_listed_hours(match)
 
 
 def _is_listed_hours(match: re.Match[str]) -> bool:
