@@ -68,7 +68,7 @@ function startProcesses(serverEnvironment) {
       env: expoEnvironment,
     },
   ];
-  const options = { prefixColors: ['auto'], killOthersOn: ['failure', 'success'] };
+  const options = { prefixColors: ['auto'], killOthersOn: ['failure'] };
   concurrently(commands, options).result.catch(() => {
     process.exitCode = 1;
   });
