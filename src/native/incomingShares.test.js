@@ -85,27 +85,39 @@ it('delivers a share once when it arrives between two subscriptions', async () =
   expect(getDeliveredTexts()).toEqual(['Math', 'Art']);
 });
 
-it('holds the next share and keeps the files until the listener has finished', async () => {
-  const original = new File('file:///mock/cache/1.pdf');
-  original.write('%PDF-');
+describe('until the listener has finished', () => {
   let finishListener;
-  listener.mockReturnValueOnce(
-    new Promise((resolve) => {
-      finishListener = resolve;
-    }),
-  );
-  createIncomingShares().subscribe(listener);
 
-  await emitPayload({ files: [{ path: original.uri, mimeType: 'application/pdf' }] });
-  await emitPayload({ text: 'Art' });
-  const copy = new File(listener.mock.calls[0][0].items[0].uri);
-  expect(listener).toHaveBeenCalledTimes(1);
-  expect([original.exists, copy.exists]).toEqual([true, true]);
+  beforeEach(() => {
+    listener.mockReturnValueOnce(
+      new Promise((resolve) => {
+        finishListener = resolve;
+      }),
+    );
+    createIncomingShares().subscribe(listener);
+  });
 
-  finishListener();
-  await jest.runAllTimersAsync();
-  expect(listener).toHaveBeenCalledTimes(2);
-  expect([original.exists, copy.exists]).toEqual([false, false]);
+  it('holds the next share', async () => {
+    await emitPayload({ text: 'Math' });
+    await emitPayload({ text: 'Art' });
+    expect(getDeliveredTexts()).toEqual(['Math']);
+
+    finishListener();
+    await jest.runAllTimersAsync();
+    expect(getDeliveredTexts()).toEqual(['Math', 'Art']);
+  });
+
+  it('keeps the files', async () => {
+    const original = new File('file:///mock/cache/1.pdf');
+    original.write('%PDF-');
+    await emitPayload({ files: [{ path: original.uri, mimeType: 'application/pdf' }] });
+    const copy = new File(listener.mock.calls[0][0].items[0].uri);
+    expect([original.exists, copy.exists]).toEqual([true, true]);
+
+    finishListener();
+    await jest.runAllTimersAsync();
+    expect([original.exists, copy.exists]).toEqual([false, false]);
+  });
 });
 
 it('delivers the next share after the listener has rejected', async () => {
