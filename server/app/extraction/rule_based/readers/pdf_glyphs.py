@@ -5,6 +5,7 @@ import re
 import statistics
 import unicodedata
 from collections.abc import Iterator
+from ctypes import c_double
 from functools import cache, partial
 from itertools import pairwise
 from typing import NamedTuple
@@ -24,6 +25,11 @@ MAX_LETTER_SPACING = 0.4
 LETTER_SPACING_TOLERANCE = 0.12
 
 MIN_LETTER_SPACED_LENGTH = 4
+
+# In font sizes.
+TYPICAL_ASCENT = 0.85
+TYPICAL_DESCENT = 0.2
+MIN_BOX_HEIGHT = 0.88
 
 # Text at a steeper angle to both axes is a watermark.
 MAX_TILT_DEGREES = 25
@@ -88,11 +94,28 @@ def _is_inferred_space(handle: pdfium.FPDF_TEXTPAGE, index: int) -> bool:
 def _read_edges(handle: pdfium.FPDF_TEXTPAGE, indexes: list[int]) -> FloatArray:
     """Return the left, top, right and bottom edges of the characters, with shape (4, count)."""
     rectangle = pdfium.FS_RECTF()
-    edges: list[float] = []
+    values: list[float] = []
     for index in indexes:
         pdfium.FPDFText_GetLooseCharBox(handle, index, rectangle)
-        edges += rectangle.left, -rectangle.top, rectangle.right, -rectangle.bottom
-    return np.array(edges).reshape(-1, 4).T
+        values += rectangle.left, -rectangle.top, rectangle.right, -rectangle.bottom
+    edges = np.array(values).reshape(-1, 4).T
+    _extend_to_font_size(handle, indexes, tops=edges[1], bottoms=edges[3])
+    return edges
+
+
+def _extend_to_font_size(
+    handle: pdfium.FPDF_TEXTPAGE, indexes: list[int], tops: FloatArray, bottoms: FloatArray
+) -> None:
+    """In a font without metrics, the box of "-" or "一" is only as tall as its stroke."""
+    differs_from_previous = np.diff([tops, bottoms], prepend=math.inf).any(axis=0)
+    matrix, origin_x, origin_y = pdfium.FS_MATRIX(), c_double(), c_double()
+    for start, end in pairwise([*np.flatnonzero(differs_from_previous), len(indexes)]):
+        pdfium.FPDFText_GetMatrix(handle, indexes[start], matrix)
+        font_size = pdfium.FPDFText_GetFontSize(handle, indexes[start]) * matrix.d
+        if bottoms[start] - tops[start] < MIN_BOX_HEIGHT * font_size:
+            pdfium.FPDFText_GetCharOrigin(handle, indexes[start], origin_x, origin_y)
+            tops[start:end] = -origin_y.value - TYPICAL_ASCENT * font_size
+            bottoms[start:end] = -origin_y.value + TYPICAL_DESCENT * font_size
 
 
 def _read_rotation(handle: pdfium.FPDF_TEXTPAGE, index: int) -> int | None:

@@ -14,6 +14,30 @@ from tests.support.upload_files import build_text_pdf, draw_text_image
 ROWS = [["Time", "Monday", "Tuesday"], ["9:00", "Art\nRoom 2", "Math"], ["10:00", "", "Law"]]
 GRID_STYLE = [("GRID", (0, 0), (-1, -1), 0.5, "black"), ("SPAN", (1, 1), (1, 2))]
 
+# A Type 3 font has no ascent or descent. Its glyphs here are two filled rectangles.
+TYPE_3_FONT_PDF = b"""%PDF-1.4
+1 0 obj <</Type/Catalog /Pages 2 0 R>> endobj
+2 0 obj <</Type/Pages /Kids[3 0 R] /Count 1>> endobj
+3 0 obj <</Type/Page /Parent 2 0 R /MediaBox[0 0 200 200] /Contents 4 0 R
+  /Resources<</Font<</F 5 0 R>>>>>> endobj
+4 0 obj <<>> stream
+BT /F 12 Tf 50 100 Td (1-11) Tj ET
+endstream endobj
+5 0 obj <</Type/Font /Subtype/Type3 /FontBBox[0 0 1 1] /FontMatrix[.001 0 0 .001 0 0]
+  /FirstChar 45 /LastChar 49 /Widths[500 0 0 0 500] /CharProcs<</hyphen 6 0 R /one 7 0 R>>
+  /Encoding<</Differences[45/hyphen 49/one]>> /ToUnicode 8 0 R>> endobj
+6 0 obj <<>> stream
+500 0 50 200 450 260 d1 50 200 400 60 re f
+endstream endobj
+7 0 obj <<>> stream
+500 0 50 0 450 700 d1 50 0 400 700 re f
+endstream endobj
+8 0 obj <<>> stream
+2 beginbfchar <2D> <002D> <31> <0031> endbfchar
+endstream endobj
+trailer <</Root 1 0 R>>
+"""
+
 
 def build_table_pdf(content_angle=0):
     canvas = Canvas(BytesIO())
@@ -146,3 +170,7 @@ def test_hairline_rules_form_cells():
     table.drawOn(canvas, 100, 400)
 
     assert list_merged_texts(canvas.getpdfdata()) == ["Art\nRoom 2"]
+
+
+def test_hyphen_in_a_font_without_metrics_does_not_split_its_word():
+    assert read_contents(TYPE_3_FONT_PDF) == ["1-11"]

@@ -131,7 +131,7 @@ def _continues_range(aligned_rows: list[TextRow], row: TextRow, next_row: TextRo
 
     first_column_end = gutters[0].left
     is_row_label = next_row is not None and (
-        next_row.box.left > first_column_end or _is_date_badge(row, next_row)
+        next_row.box.left > first_column_end or row.has_open_range or _is_date_badge(row, next_row)
     )
     is_heading = row.box.left < first_column_end and gap > MAX_WRAPPED_LINE_GAP and not is_row_label
     return open_count == len(gutters) and not is_heading

@@ -14,7 +14,8 @@ from app.extraction.rule_based.readers.geometry.text_rows import (
     measure_gap,
     split_between,
 )
-from app.extraction.rule_based.tokens.token_types import TimeToken
+from app.extraction.rule_based.tokens.token_types import DateToken, TimeToken
+from app.extraction.rule_based.tokens.tokenizer import tokenize
 
 # In line heights: a gap that exceeds the smallest gap by this much separates table rows.
 MIN_ROW_PADDING = 0.3
@@ -24,7 +25,6 @@ MIN_SEPARATED_GROUP_COUNT = 3
 MAX_CELL_LINE_COUNT = 6
 MIN_SEPARATOR_WIDTH_RATIO = 0.9
 MIN_WIDE_TABLE_COLUMN_COUNT = 4
-RANGE_CONNECTORS = ("-", "–", "—", "~", " to", "至")
 
 # The text of one line in each column that it occupies, by column index.
 LineCells = dict[int, TextRow]
@@ -168,8 +168,15 @@ def _starts_table_row(
         upper_cells = [upper[column_index] for upper in previous_lines if column_index in upper]
         if not upper_cells or not cell.leading_token_type:
             continue
-        if upper_cells[-1].text.endswith(RANGE_CONNECTORS):
+        if upper_cells[-1].has_open_range or _is_wrapped_date(upper_cells[-1], cell):
             return False
         if any(upper.leading_token_type == cell.leading_token_type for upper in upper_cells):
             return True
     return not has_row_separators and 0 in line and any(0 in upper for upper in previous_lines)
+
+
+def _is_wrapped_date(upper: TextRow, lower: TextRow) -> bool:
+    """Detect "Sun, 27" above "Apr 25", which are two dates only when read separately."""
+    if lower.leading_token_type is not DateToken or not upper.text[-1].isdecimal():
+        return False
+    return len(tokenize(f"{upper.text} {lower.text}")) == 1

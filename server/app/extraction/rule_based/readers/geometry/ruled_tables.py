@@ -18,6 +18,9 @@ from app.extraction.rule_based.readers.geometry.text_rows import (
     join_words,
 )
 
+# In line heights.
+MIN_ROW_HEIGHT = 0.9
+
 MIN_ROW_COUNT = 2
 MIN_COLUMN_COUNT = 2
 MIN_UNRULED_ROW_COUNT = 4
@@ -48,7 +51,7 @@ def find_ruled_tables(
     remaining_words = list(words)
     for grid in grids:
         for cells in _read_grid(add_label_cells(grid, outside_rows), remaining_words):
-            tables.append(RuledTable(_build_table(cells), merge_boxes(list(cells))))
+            tables.append(RuledTable(_build_table(cells, text_size), merge_boxes(list(cells))))
             table_words = {word for cell_words in cells.values() for word in cell_words}
             remaining_words = [word for word in remaining_words if word not in table_words]
     return tables, remaining_words
@@ -114,7 +117,7 @@ def _is_row_heading(box: Box, cells: WordsByCell) -> bool:
 
 
 def _is_unruled_list(words: list[Word]) -> bool:
-    rows = group_text_rows(words)
+    rows = group_text_rows(words) if len(words) >= MIN_UNRULED_ROW_COUNT else []
     if len(rows) < MIN_UNRULED_ROW_COUNT:
         return False
     labels = [row.phrases[0] for row in rows]
@@ -159,13 +162,13 @@ def _has_several_rows(cells: Iterable[Box]) -> bool:
     return sum(cell_count >= MIN_COLUMN_COUNT for cell_count in cell_counts) >= MIN_ROW_COUNT
 
 
-def _build_table(cells: WordsByCell) -> Table:
+def _build_table(cells: WordsByCell, text_size: float) -> Table:
     """Index the rows and columns in which some text starts, which omits empty spacers."""
-    tops = sorted({box.top for box in cells})
+    tops = _list_row_tops(cells, text_size)
     lefts = sorted({box.left for box in cells})
     table_cells = []
-    for box in sorted(cells, key=lambda box: (box.top, box.left)):
-        row_index, column_index = bisect_left(tops, box.top), bisect_left(lefts, box.left)
+    for box in sorted(cells, key=lambda box: (bisect(tops, box.top), box.left)):
+        row_index, column_index = bisect(tops, box.top) - 1, bisect_left(lefts, box.left)
         table_cells.append(
             Cell(
                 text=join_words(cells[box]),
@@ -178,3 +181,14 @@ def _build_table(cells: WordsByCell) -> Table:
             )
         )
     return Table(tuple(table_cells))
+
+
+def _list_row_tops(cells: Collection[Box], text_size: float) -> list[float]:
+    """Omit a top that is only the second edge of a blurred border."""
+    bottoms = {box.bottom for box in cells}
+    row_tops: list[float] = []
+    for top in sorted({box.top for box in cells}):
+        is_near_previous = row_tops and top - row_tops[-1] < MIN_ROW_HEIGHT * text_size
+        if not is_near_previous or any(row_tops[-1] < bottom <= top for bottom in bottoms):
+            row_tops.append(top)
+    return row_tops

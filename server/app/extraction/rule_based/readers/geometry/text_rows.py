@@ -21,6 +21,9 @@ MIN_PHRASE_GAP = 0.8
 MIN_WIDE_CHARACTER_SPACE = 0.3
 
 PHRASE_SEPARATOR = "\t"
+BULLETS = frozenset("•●○◦▪■➢➤*")
+RANGE_CONNECTORS = ("-", "–", "—", "~", " to", "至")
+WRAPPED_DATE_PATTERN = re.compile(r"(?<![\d:.])\d{1,4}([-/])\n?(\d\d?|[A-Za-z]{3})\1\n?\d")
 DESCRIPTION_PATTERN = re.compile(r"[^\W\d]{3}|[\u4e00-\u9fff]{2}")
 
 
@@ -43,8 +46,11 @@ class TextRow:
 
     @cached_property
     def phrases(self) -> list["TextRow"]:
-        """The parts of the row between gaps that are wider than a space."""
-        return [TextRow(tuple(words)) for words in split_between(self.words, _is_phrase_gap)]
+        """The parts of the row between gaps that are wider than a space, except after a bullet."""
+        groups = split_between(self.words, _is_phrase_gap)
+        if len(groups) > 1 and len(groups[0]) == 1 and self.words[0].text in BULLETS:
+            groups[:2] = [groups[0] + groups[1]]
+        return [TextRow(tuple(words)) for words in groups]
 
     @property
     def separated_text(self) -> str:
@@ -67,6 +73,11 @@ class TextRow:
     def has_description(self) -> bool:
         """Whether the row holds words besides its dates and times."""
         return DESCRIPTION_PATTERN.search(remove_tokens(self.text, self.tokens)) is not None
+
+    @property
+    def has_open_range(self) -> bool:
+        """Whether the row ends like "9:00 -", so that the line below completes it."""
+        return self.text.endswith(RANGE_CONNECTORS)
 
     @property
     def is_day_or_time(self) -> bool:
@@ -92,9 +103,12 @@ def list_words(rows: Iterable[TextRow]) -> list[Word]:
     return [word for row in rows for word in row.words]
 
 
-def join_words(words: Iterable[Word]) -> str:
-    """Return the text of `words`, with a line break between rows."""
-    return "\n".join(row.text for row in group_text_rows(words))
+def join_words(words: Sequence[Word]) -> str:
+    """Return the text of `words`, with a line break between rows except inside a date."""
+    if len(words) == 1:
+        return words[0].text
+    text = "\n".join(row.text for row in group_text_rows(words))
+    return WRAPPED_DATE_PATTERN.sub(lambda match: match[0].replace("\n", ""), text)
 
 
 def compute_body_size(words: Iterable[Word]) -> float:

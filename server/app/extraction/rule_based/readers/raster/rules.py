@@ -32,12 +32,12 @@ def detect_rules(pixels: Pixels, text_boxes: Sequence[Box], text_size: float) ->
     for box in text_boxes:
         slice_box(text_mask, box).fill(1)
 
-    kernel = _build_edge_kernel(text_size)
+    radius = min(max(round(EDGE_RADIUS * text_size), 1), MAX_EDGE_RADIUS_PIXELS)
     horizontal_rules = _detect_horizontal_rules(
-        pixels, text_mask, kernel, MIN_HORIZONTAL_LENGTH * text_size
+        pixels, text_mask, radius, MIN_HORIZONTAL_LENGTH * text_size
     )
     vertical_rules = _detect_horizontal_rules(
-        cv2.transpose(pixels), text_mask.T, kernel, MIN_VERTICAL_LENGTH * text_size
+        cv2.transpose(pixels), text_mask.T, radius, MIN_VERTICAL_LENGTH * text_size
     )
     return Rules(
         horizontal=_remove_baselines(horizontal_rules, text_boxes),
@@ -89,21 +89,16 @@ def _is_short_crossing(rule: Rule, box: Box) -> bool:
     return is_crossing and rule.length < MIN_ISOLATED_BORDER_LENGTH * box.height
 
 
-def _build_edge_kernel(text_size: float) -> Pixels:
-    """Subtract the pixels above from those below, averaged along the rule against noise."""
-    radius = min(max(round(EDGE_RADIUS * text_size), 1), MAX_EDGE_RADIUS_PIXELS)
-    length = 4 * radius - 1
-    kernel = np.zeros((2 * radius + 1, length))
-    kernel[0], kernel[-1] = -1 / length, 1 / length
-    return kernel
-
-
 def _detect_horizontal_rules(
-    pixels: Pixels, text_mask: Pixels, kernel: Pixels, min_length: float
+    pixels: Pixels, text_mask: Pixels, radius: int, min_length: float
 ) -> tuple[Rule, ...]:
+    # Averaging along the rule suppresses noise.
+    smooth_pixels = cv2.blur(pixels, (4 * radius - 1, 1))
+    padded_pixels = cv2.copyMakeBorder(smooth_pixels, radius, radius, 0, 0, cv2.BORDER_DEFAULT)
+    upper_pixels, lower_pixels = padded_pixels[: -2 * radius], padded_pixels[2 * radius :]
     edge_mask = cv2.bitwise_or(
-        _mask_long_edges(pixels, kernel, min_length),
-        _mask_long_edges(pixels, -kernel, min_length),
+        _mask_long_edges(cv2.subtract(upper_pixels, lower_pixels), min_length),
+        _mask_long_edges(cv2.subtract(lower_pixels, upper_pixels), min_length),
     )
     contours, _ = cv2.findContours(edge_mask, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_NONE)
 
@@ -117,9 +112,8 @@ def _detect_horizontal_rules(
     return tuple(rules)
 
 
-def _mask_long_edges(pixels: Pixels, kernel: Pixels, min_length: float) -> Pixels:
-    """Mask the horizontal runs of `min_length` pixels that respond positively to `kernel`."""
-    contrast = cv2.filter2D(pixels, -1, kernel)
+def _mask_long_edges(contrast: Pixels, min_length: float) -> Pixels:
+    """Mask the horizontal runs of `min_length` pixels with enough `contrast` in any channel."""
     flat_mask = cv2.inRange(contrast, np.zeros(3), np.full(3, MIN_EDGE_CONTRAST - 1.0))
     # An even kernel length would shift the result by one pixel.
     run_kernel = np.ones((1, round(min_length) | 1), dtype=np.uint8)

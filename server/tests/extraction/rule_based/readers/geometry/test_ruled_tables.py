@@ -179,3 +179,12 @@ def test_header_without_borders_is_split_although_a_label_slightly_overflows():
         | 2    |    Law    |
         +======+===========+
     """) == [[["Period", "Monday"], ["1", "Art"], ["2", "Law"]]]
+
+
+def test_second_edge_below_the_top_border_of_a_cell_adds_no_row():
+    page = build_page(MERGED_CELLS_DRAWING)
+    rules = replace(page.rules, horizontal=(*page.rules.horizontal, Rule(35, 82, 123)))
+
+    [table] = list_contents(build_page_blocks(replace(page, rules=rules)))
+
+    assert table[1] == ["9:00", "Art", "Math"]
