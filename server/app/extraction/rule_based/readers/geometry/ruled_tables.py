@@ -141,12 +141,17 @@ def _split_stacked_tables(cells: WordsByCell) -> list[WordsByCell]:
 
 
 def _is_table(cells: WordsByCell) -> bool:
-    """Accept several rows of cells, or one row of cells that each hold several lines."""
-    line_counts = (len(group_text_rows(words)) for words in cells.values())
-    return _are_aligned_in_rows(cells) and (
-        _has_several_rows(cells)
-        or sum(count >= MIN_SINGLE_ROW_SIZE for count in line_counts) >= MIN_SINGLE_ROW_SIZE
+    return _are_aligned_in_rows(cells) and (_has_several_rows(cells) or _has_tall_row(cells))
+
+
+def _has_tall_row(cells: WordsByCell) -> bool:
+    """Detect a row of several cells that each hold several lines."""
+    tall_cell_counts = Counter(
+        box.top
+        for box, words in cells.items()
+        if len(group_text_rows(words)) >= MIN_SINGLE_ROW_SIZE
     )
+    return any(count >= MIN_SINGLE_ROW_SIZE for count in tall_cell_counts.values())
 
 
 def _are_aligned_in_rows(cells: Collection[Box]) -> bool:

@@ -188,3 +188,19 @@ def test_second_edge_below_the_top_border_of_a_cell_adds_no_row():
     [table] = list_contents(build_page_blocks(replace(page, rules=rules)))
 
     assert table[1] == ["9:00", "Art", "Math"]
+
+
+def test_two_text_panels_above_a_third_are_no_table():
+    blocks = read_drawing("""
+        +=========+=========+
+        | Book    | Free    |
+        | fair    | entry   |
+        | 2027    | for all |
+        +=========+=========+
+        | Main              |
+        | school            |
+        | hall              |
+        +===================+
+    """)
+
+    assert blocks[-3:] == ["Main", "school", "hall"]
