@@ -11,6 +11,8 @@ from app.errors import ApiError, ErrorCode
 CONNECTION_POOL_SIZE = 10
 DATABASE_TIMEOUT_SECONDS = 2
 
+Row = dict[str, object]
+
 
 def build_engine_url(database_url: str) -> URL:
     """Add the psycopg driver and a default connection timeout to a `postgresql://` URL."""
@@ -30,10 +32,10 @@ def create_database_engine(database_url: str) -> AsyncEngine:
 
 
 async def execute_statement(
-    engine: AsyncEngine, statement: Executable, **parameters: object
+    engine: AsyncEngine, statement: Executable, rows: list[Row] | None = None
 ) -> None:
     """Execute and commit `statement`, or raise `database_unavailable` within the timeout."""
-    task = asyncio.create_task(_execute_on_connection(engine, statement, parameters))
+    task = asyncio.create_task(_execute_on_connection(engine, statement, rows))
     try:
         # When cancelled, psycopg waits 10 s for an unresponsive server. `shield` skips that wait.
         await asyncio.wait_for(asyncio.shield(task), DATABASE_TIMEOUT_SECONDS)
@@ -45,7 +47,7 @@ async def execute_statement(
 
 
 async def _execute_on_connection(
-    engine: AsyncEngine, statement: Executable, parameters: dict[str, object]
+    engine: AsyncEngine, statement: Executable, rows: list[Row] | None
 ) -> None:
     async with engine.connect() as connection:
-        await connection.execute(statement, parameters)
+        await connection.execute(statement, rows)

@@ -13,6 +13,7 @@ from app.database import create_database_engine
 from app.extraction.extractor import Extractor
 from app.limits import REQUEST_TIMEOUT_SECONDS
 from app.schemas import ExtractorName
+from app.usage_event_writer import UsageEventWriter
 from app.worker_pool import WorkerPool, WorkerPoolOptions
 
 TEXT_WORKER_COUNT = 2
@@ -31,6 +32,7 @@ class Services:
     extractor: Extractor
     file_pool: WorkerPool
     database_engine: AsyncEngine
+    usage_event_writer: UsageEventWriter
 
 
 async def get_services(request: Request) -> Services:
@@ -50,7 +52,8 @@ async def open_services(settings: Settings) -> AsyncIterator[Services]:
             extractor, file_pool = _start_llm_extractor(settings, exit_stack)
         else:
             extractor, file_pool = _start_rule_based_extractor(settings, exit_stack)
-        yield Services(settings.extractor, extractor, file_pool, database_engine)
+        event_writer = UsageEventWriter(database_engine)
+        yield Services(settings.extractor, extractor, file_pool, database_engine, event_writer)
 
 
 def _start_llm_extractor(

@@ -1,4 +1,5 @@
 import datetime
+from concurrent.futures import ThreadPoolExecutor
 from uuid import UUID
 
 import pytest
@@ -55,6 +56,14 @@ def test_invalid_event_is_rejected_and_not_stored(database_client, database_url,
 
     assert get_error(response) == (422, "invalid_request")
     assert count_usage_events(database_url) == 0
+
+
+def test_concurrent_events_are_each_stored_once(database_client, database_url):
+    with ThreadPoolExecutor(max_workers=10) as executor:
+        for _ in range(30):
+            executor.submit(database_client.post, "/events", json=USAGE_EVENT)
+
+    assert count_usage_events(database_url) == 30
 
 
 def test_unreachable_database_gives_503(client):
