@@ -69,8 +69,9 @@ def _is_unlikely_title(column: Column, candidates: list[Column]) -> bool:
 
 
 def _is_outranked(column: Column, rival: Column) -> bool:
-    """A module groups many lectures, and few of them have an assignment to their right."""
-    if column.field is rival.field and _count_values(column) * 2 <= _count_values(rival):
+    """A module or a type groups many lectures, and few have an assignment to their right."""
+    may_group_rival = column.field in (rival.field, Field.CATEGORY)
+    if may_group_rival and _count_values(column) * 2 <= _count_values(rival):
         return True
     return (
         _is_sparse(column, rival) and column.field is not Field.TITLE and rival.index < column.index

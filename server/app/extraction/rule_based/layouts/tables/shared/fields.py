@@ -111,7 +111,11 @@ _PATTERN_SOURCES = {
         | 教师|老师|讲师|教练|嘉宾|讲者|人员|[教老講]師|講者
         | (?:[讲講]|[报報]告|汇报|负责|主持|分享)人
     """,
-    Field.CODE: r"\b(?:code|abbreviation)\b | ^course[ ](?:no|number|id|\#)$ | 代码|课程编?号",
+    # "Code and title" heads the titles.
+    Field.CODE: r"""
+        ^(?!.*(?:\btitle|\bname|名称)) .* (?: \b(?:code|abbreviation)\b | 代码|课程编?号 )
+        | ^course[ ](?:no|number|id|\#)$
+    """,
     Field.CATEGORY: r"""
         \b(?:type|category|format|component|role|position)\b
         | 类型|类别|形式|性质|岗位
