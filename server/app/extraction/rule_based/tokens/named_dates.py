@@ -49,6 +49,11 @@ LATER_DAY = rf"""(?:
 HYPHENATED_PATTERN = compile_pattern(
     rf"{NUMBER_START}(?P<days>{DAY})([-/])(?P<month>{MONTH_NAME})\2(?P<year>{YEAR}|\d\d(?![\d:/-]))"
 )
+# "Fri, 12 Mar 27" has a two-digit year only where it is the whole text.
+SHORT_YEAR_PATTERN = compile_pattern(
+    rf"{NUMBER_START}(?P<days>{DAY})[ ](?P<month>{MONTH_NAME})[ ](?P<year>[23]\d)$"
+)
+TEXT_START_PATTERN = compile_pattern(rf"^(?:{ENGLISH_WEEKDAY}\.?,?[ ])?$")
 MONTH_FIRST_PATTERN = compile_pattern(rf"""
     (?:{WORD_START}|(?<=day)) (?P<month>{MONTH_NAME}) [./-]? {SPACE} (?:the\s)?
     (?P<days>{DAY}{WORD_END}{LATER_DAY}{{0,9}}) {TRAILING_YEAR}
@@ -123,6 +128,10 @@ def _build_dates(match: re.Match[str]) -> list[DateToken]:
     return tokens
 
 
+def _build_short_year_dates(match: re.Match[str]) -> list[DateToken]:
+    return _build_dates(match) if is_preceded_by(match, TEXT_START_PATTERN) else []
+
+
 def _build_month_first_dates(match: re.Match[str]) -> list[DateToken]:
     if not match["year"] and is_preceded_by(match, DAY_BEFORE_PATTERN):
         return []
@@ -147,6 +156,7 @@ def _build_month(match: re.Match[str]) -> list[MonthToken]:
 MONTH_TRIGGER = re.compile("|".join(MONTH_PREFIXES))
 NAMED_DATE_RULES = (
     Rule(HYPHENATED_PATTERN, _build_dates, re.compile(r"\d[-/][a-z]")),
+    Rule(SHORT_YEAR_PATTERN, _build_short_year_dates, re.compile(r" \d\d$")),
     Rule(MONTH_FIRST_PATTERN, _build_month_first_dates, MONTH_TRIGGER),
     Rule(DAY_FIRST_PATTERN, _build_day_first_dates, MONTH_TRIGGER),
     Rule(CHINESE_DATE_PATTERN, _build_dates, re.compile(r"月")),

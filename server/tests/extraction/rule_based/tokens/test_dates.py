@@ -47,6 +47,7 @@ def test_tokenize_reads_day_and_month(text):
         "2027.03.04",
         "2027-03-04T09:00",
         "4 March 2027",
+        "04 Mar 27",
         "March 4, 2027",
         "04-Mar-27",
         "04MAR2027",
@@ -172,3 +173,7 @@ def test_tokenize_includes_keyword_in_until_token():
 )
 def test_tokenize_reads_month_heading(text, expected):
     assert tokenize(text) == [expected]
+
+
+def test_day_after_numbered_label_is_not_two_digit_year():
+    assert read_dates("Lecture 4 March 27") == [CalendarDate(day=27, month=3)]

@@ -77,7 +77,7 @@ def _split_listed_row(row: Row) -> Matrix:
     if sum("\n" in cell.text for cell in list_filled_cells(row)) <= 1:
         return [row]
     cell_lines = [split_cell_lines(cell) for cell in row]
-    timing_lines = next(filter(_is_timing_list, cell_lines), [])
+    timing_lines = next(map(split_cell_lines, filter(_is_timing_list, row)), [])
     line_count = len(timing_lines)
     listed_text_count = sum(len(lines) == line_count for lines in cell_lines) - 1
     # Two lone times beside one wrapped title are the start and the end of one event.
@@ -93,7 +93,9 @@ def _split_listed_row(row: Row) -> Matrix:
     return transpose_matrix(columns)
 
 
-def _is_timing_list(lines: list[MatrixCell]) -> bool:
-    if len(lines) == 1 or any(line.remainder for line in lines):
+def _is_timing_list(cell: MatrixCell) -> bool:
+    """Lines that form one token are a wrapped value, such as "Fri, 12" above "Mar 27"."""
+    lines = split_cell_lines(cell)
+    if len(lines) == 1 or len(cell.tokens) == 1 or any(line.remainder for line in lines):
         return False
     return all(line.timing.date for line in lines) or all(line.timing.start_time for line in lines)

@@ -20,8 +20,13 @@ from app.extraction.rule_based.layouts.tables.shared.fields import (
 from app.extraction.rule_based.layouts.tables.shared.matrix import (
     has_majority,
 )
+from app.extraction.rule_based.tokens.rule import compile_pattern
 
 _DEADLINE_PATTERN = re.compile(r"\b(?:due|deadline|ddl)\b|截止", re.IGNORECASE)
+_REPORTING_TIME_PATTERN = compile_pattern(r"""
+    \b(?: report(?:ing)? | check-?in | entry | call | warm-?up ) [ ]? time
+    | (?: 报到 | 签到 | 集合 | 入场 ) 时间
+""")
 
 
 def mark_timing_columns(columns: list[Column]) -> list[Column]:
@@ -91,10 +96,10 @@ def _demote_secondary_timings(columns: list[Column]) -> list[Column]:
     has_topics = bool(select_columns(columns, Field.TITLE))
     max_cell_count = max((len(column.sample_cells) for column in timing_columns), default=0)
 
-    def rank_column(column: Column) -> tuple[bool, bool]:
+    def rank_column(column: Column) -> tuple[bool, ...]:
         is_full = len(column.sample_cells) == max_cell_count
         is_deadline = is_full and not has_topics and _has_deadlines(column)
-        return not is_deadline, not column.is_named
+        return not is_deadline, _precedes_start(column, timing_columns), not column.is_named
 
     primary_columns: dict[tuple[Field, Field], Column] = {}
     marked_columns = list(columns)
@@ -105,6 +110,18 @@ def _demote_secondary_timings(columns: list[Column]) -> list[Column]:
         if has_no_start or not (is_primary or column in occasion_columns):
             marked_columns[column.index] = replace(column, field=Field.NOTES)
     return marked_columns
+
+
+def _precedes_start(column: Column, timing_columns: list[Column]) -> bool:
+    """Detect a "Reporting time" column beside another column that states the event's start."""
+    if not _REPORTING_TIME_PATTERN.search(column.header.label):
+        return False
+    return any(_states_start(other) for other in timing_columns if other is not column)
+
+
+def _states_start(column: Column) -> bool:
+    has_ranges = has_majority(column.sample_cells, lambda cell: cell.timing.end_time)
+    return has_ranges or column.field is Field.START
 
 
 def _has_deadlines(column: Column) -> bool:
