@@ -20,12 +20,14 @@ from app.extraction.rule_based.readers.geometry.text_rows import (
 
 # In line heights.
 MIN_ROW_HEIGHT = 0.9
+MAX_TEXT_OVERFLOW = 1.0
 
 MIN_ROW_COUNT = 2
 MIN_COLUMN_COUNT = 2
 MIN_UNRULED_ROW_COUNT = 4
 MIN_SINGLE_ROW_SIZE = 3
 MIN_ALIGNED_CELL_RATIO = 0.6
+MAX_OVERFLOWING_CELL_RATIO = 1 / 3
 
 # Less than half, because a cell that fills half of a time column starts on the half hour.
 MAX_CLIPPED_WIDTH_RATIO = 0.45
@@ -141,7 +143,18 @@ def _split_stacked_tables(cells: WordsByCell) -> list[WordsByCell]:
 
 
 def _is_table(cells: WordsByCell) -> bool:
+    if _has_text_across_rules(cells):
+        return False
     return _are_aligned_in_rows(cells) and (_has_several_rows(cells) or _has_tall_row(cells))
+
+
+def _has_text_across_rules(cells: WordsByCell) -> bool:
+    """The edges in a poster's photograph may form a grid, but its text ignores their columns."""
+    overflowing_cell_count = sum(
+        any(word.box.width > box.width + MAX_TEXT_OVERFLOW * word.size for word in words)
+        for box, words in cells.items()
+    )
+    return overflowing_cell_count > MAX_OVERFLOWING_CELL_RATIO * len(cells)
 
 
 def _has_tall_row(cells: WordsByCell) -> bool:

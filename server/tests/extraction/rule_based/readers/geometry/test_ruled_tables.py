@@ -2,7 +2,7 @@ from dataclasses import replace
 
 from app.extraction.rule_based.document import Rule, Rules
 from app.extraction.rule_based.readers.geometry.page_blocks import build_page_blocks
-from tests.support.pages import build_page, list_contents, read_drawing
+from tests.support.pages import build_page, build_word, list_contents, read_drawing
 
 MERGED_CELLS_DRAWING = """
     +=======+=======+=======+
@@ -136,6 +136,26 @@ def test_staggered_panels_of_a_poster_are_no_table():
         | hall    |         |
         +=========+=========+
     """) == ["Book", "fair", "2027", "Free", "entry", "for all", "Main", "school", "hall"]
+
+
+def test_grid_that_the_text_overflows_is_no_table():
+    grid_page = build_page("""
+        +===+===+===+===+===+===+===+
+        |   |   |   |   |   |   |   |
+        +===+===+===+===+===+===+===+
+        |   |   |   |   |   |   |   |
+        +===+===+===+===+===+===+===+
+    """)
+    words = (
+        build_word("Neighbourhood", left=5, top=13),
+        build_word("Celebration", left=75, top=13),
+        build_word("International", left=5, top=37),
+        build_word("Storytellers", left=75, top=37),
+    )
+
+    blocks = build_page_blocks(replace(grid_page, words=words))
+
+    assert list_contents(blocks) == ["Neighbourhood Celebration", "International Storytellers"]
 
 
 def test_stray_rule_in_the_empty_part_of_a_cell_adds_no_column():
