@@ -42,7 +42,7 @@ LABELS_BY_ROLE = {
     Role.WHEN: rf"""
         {QUALIFIER}(?:(?:date|day)s?(?:[ ]?(?:(?:and|&|/)[ ]?)?times?)?|times?) | due
         | when(?:[ ](?:and|&)[ ]where)?
-        | {CHINESE_QUALIFIER}(?:[时時]\s*[间間]|日\s*期)(?:地点)?
+        | {CHINESE_QUALIFIER}(?:[时時]\s*[间間]|日\s*期)(?:[和与及、]?地点)?
     """,
     Role.LOCATION: rf"""
         {QUALIFIER}(?:location|venue|place|room|classroom|address|building)(?:[ ]no\.?)? | where

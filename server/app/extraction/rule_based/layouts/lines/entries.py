@@ -155,7 +155,9 @@ def _is_arrival_time(entry: Entry, segment: Segment) -> bool:
 
 
 def _is_further_occurrence(entry: Entry, segment: Segment) -> bool:
-    """Detect "Wed 7pm" directly under "Mon 6pm"."""
+    """Detect "Wed 7pm" directly under "Mon 6pm", but not a "When:" line under a sentence."""
+    if entry.is_prose and segment.role is Role.WHEN:
+        return False
     are_complete = all(
         timing.has_day and timing.has_time for timing in (entry.timing, segment.timing)
     )

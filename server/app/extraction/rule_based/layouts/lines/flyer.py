@@ -3,7 +3,7 @@
 from functools import reduce
 from itertools import combinations, filterfalse
 
-from app.extraction.raw_schedule import RawEvent
+from app.extraction.raw_schedule import RawEvent, RelativeDate
 from app.extraction.rule_based.fields.cleaning import has_content
 from app.extraction.rule_based.fields.labels import split_label
 from app.extraction.rule_based.layouts.lines.entries import Entry, collect_entries
@@ -81,7 +81,7 @@ def _remove_mentioned_dates(entries: list[Entry]) -> list[Entry]:
 
 def _remove_letter_date(entries: list[Entry]) -> list[Entry]:
     """A date that stands alone above or below a notice is the date on which it was written."""
-    other_entries = [entry for entry in entries if not _is_bare_date(entry)]
+    other_entries = [entry for entry in entries if not _is_bare_date(entry, entries[-1])]
     has_one_bare_date = len(other_entries) == len(entries) - 1
     return other_entries if has_one_bare_date and any(map(_dates_event, other_entries)) else entries
 
@@ -111,12 +111,21 @@ def _is_untitled_line(entry: Entry) -> bool:
 
 def _has_further_events(entries: list[Entry]) -> bool:
     """Return whether the entries beside a headline are events or a programme, and not details."""
-    listed_timings = [entry.timing for entry in entries if not entry.is_prose]
+    listed_timings = [
+        entry.timing for entry in entries if not (entry.is_prose or _is_slogan(entry))
+    ]
     return (
         any(entry.timing.date and entry.timing.has_time for entry in entries)
         or len(listed_timings) > MAX_DETAIL_COUNT
         or sum(timing.end_time is not None for timing in listed_timings) > 1
     )
+
+
+def _is_slogan(entry: Entry) -> bool:
+    """Detect "Plant Today, Harvest Tomorrow": a relative day with no time and no event noun."""
+    is_relative_day = isinstance(entry.timing.date, RelativeDate) and entry.timing.is_only_date
+    is_on_page = entry.anchors[0].line.box is not None
+    return is_relative_day and is_on_page and not names_event(entry.description.title or "")
 
 
 def _is_list(entries: list[Entry]) -> bool:
@@ -143,10 +152,13 @@ def _is_secondary(entry: Entry, is_list: bool) -> bool:
     return bool(DETAIL_PATTERN.search(text) or (not is_list and BOOKING_PATTERN.search(text)))
 
 
-def _is_bare_date(entry: Entry) -> bool:
+def _is_bare_date(entry: Entry, last_entry: Entry) -> bool:
+    """A date in large text is a heading, unless it is the last line."""
     anchor = entry.anchors[0]
     _, text = split_label(anchor.remainder)
-    return entry.timing.is_only_date and not anchor.is_heading and not has_content(text)
+    is_last_line = entry is last_entry and not entry.following
+    is_heading = anchor.is_heading and not is_last_line
+    return entry.timing.is_only_date and not is_heading and not has_content(text)
 
 
 def _describe_one_event(entries: list[Entry]) -> bool:

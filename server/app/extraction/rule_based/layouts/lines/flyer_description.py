@@ -57,9 +57,10 @@ def _marks_title(segment: Segment) -> bool:
 
 
 def _find_title(segments: list[Segment], anchors: list[Segment]) -> str | None:
-    own_titles = [
-        item.title or "" for item in segments if item in anchors and _names_occasion(item)
-    ]
+    titled_anchors = [item for item in segments if item in anchors and _names_occasion(item)]
+    # A sentence that states the time announces the event; one with only the day may mention it.
+    titled_anchors.sort(key=lambda anchor: anchor.is_prose and not anchor.timing.has_time)
+    own_titles = [anchor.title or "" for anchor in titled_anchors]
     own_titles = list(filterfalse(LEAD_IN_PATTERN.fullmatch, own_titles))
     candidates = [
         *(segment.title for segment in segments if segment.role is Role.TITLE),

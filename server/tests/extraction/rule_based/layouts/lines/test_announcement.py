@@ -82,3 +82,43 @@ def test_call_to_book_is_not_title():
     )
 
     assert select_fields(events, "title") == ["Lantern Parade"]
+
+
+def test_title_comes_from_the_sentence_that_states_the_time():
+    events = extract_text_events(
+        "We have a leaflet for the club event on 9 March. The Seed Fair is on 9 March at 7pm."
+    )
+
+    assert summarize_events(events) == ["2027-03-09 19:00 Seed Fair"]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Please return the form by 5 March at 5pm.\nWhen: 9 March, 7pm",
+        "请于3月5日17:00前提交表格。\n二、时间与地点\n3月9日19:00，自带信封",
+    ],
+)
+def test_labelled_time_under_a_deadline_is_the_event(text):
+    events = extract_text_events("# Seed Swap", text)
+
+    assert summarize_events(events) == ["2027-03-09 19:00 Seed Swap"]
+
+
+def test_large_date_on_the_last_line_is_the_date_of_the_notice():
+    events = extract_page_events(
+        ("Seed Swap", 2), "When: 9 March, 7pm", "Bring envelopes", ("2 March 2027", 1.3)
+    )
+
+    assert summarize_events(events) == ["2027-03-09 19:00 Seed Swap"]
+
+
+def test_relative_days_in_slogans_are_not_events():
+    events = extract_page_events(
+        "For a Greener Tomorrow",
+        ("Seed Swap", 2),
+        "Plant Today, Harvest Tomorrow",
+        "9 March, 7pm",
+    )
+
+    assert summarize_events(events) == ["2027-03-09 19:00 Seed Swap"]
