@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '../ui/Chip';
 
 /** Shows the `value` of the option called `name`, or its `prompt` while `value` is null. */
-export function OptionChip({ icon, name, value, prompt, onPress }) {
+export function OptionChip({ icon, name, value, label = value, prompt, onPress }) {
   const { t } = useTranslation();
 
   if (value === null) {
@@ -13,7 +13,7 @@ export function OptionChip({ icon, name, value, prompt, onPress }) {
   return (
     <Chip
       icon={icon}
-      label={value}
+      label={label}
       accessibilityLabel={t('common.labelledValue', { label: name, value })}
       onPress={onPress}
     />

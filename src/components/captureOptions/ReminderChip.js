@@ -18,6 +18,7 @@ export function ReminderChip({ capture }) {
   const { formatDuration } = useLocale();
   const updateCapture = useUpdateCapture(capture.id);
   const sheetRef = useRef(null);
+  const hasReminder = capture.reminderMinutes !== null;
 
   function formatReminder(minutes) {
     switch (minutes) {
@@ -43,9 +44,10 @@ export function ReminderChip({ capture }) {
   return (
     <View>
       <OptionChip
-        icon={capture.reminderMinutes === null ? BellOff : Bell}
+        icon={hasReminder ? Bell : BellOff}
         name={t('captureOptions.reminder.title')}
         value={formatReminder(capture.reminderMinutes)}
+        label={hasReminder ? undefined : t('captureOptions.reminder.title')}
         onPress={() => sheetRef.current.present()}
       />
       <OptionSheet
