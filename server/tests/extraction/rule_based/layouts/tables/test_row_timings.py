@@ -8,6 +8,9 @@ from tests.support.tables import extract_table_events
     ("header", "times", "expected"),
     [
         ("Reporting time | Test time", "8:40 | 9:00-11:00", "2027-05-04 09:00-11:00 Botany"),
+        ("Reporting time | Exam time", "8:40 | 9:00", "2027-05-04 09:00 Botany"),
+        ("Doors | Show", "19:00 | 20:00", "2027-05-04 20:00 Botany"),
+        ("Doors open | Doors close", "19:00 | 22:00", "2027-05-04 19:00-22:00 Botany"),
         ("Call time | Start time", "8:40 | 9:00", "2027-05-04 09:00 Botany"),
         ("入场时间 | 考试时间", "8:40 | 9:00-11:00", "2027-05-04 09:00-11:00 Botany"),
         ("Reporting time | Dismissal time", "8:40 | 15:00", "2027-05-04 08:40 Botany"),

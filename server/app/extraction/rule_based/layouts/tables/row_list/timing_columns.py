@@ -25,12 +25,14 @@ from app.extraction.rule_based.tokens.rule import compile_pattern
 _DEADLINE_PATTERN = re.compile(r"\b(?:due|deadline|ddl)\b|截止", re.IGNORECASE)
 _REPORTING_TIME_PATTERN = compile_pattern(r"""
     \b(?: report(?:ing)? | check-?in | entry | call | warm-?up ) [ ]? time
-    | (?: 报到 | 签到 | 集合 | 入场 ) 时间
+    | \b(?: doors | gates )\b (?![ ]clos) | (?: 报到 | 签到 | 集合 | 入场 ) 时间
 """)
+_CLOSING_TIME_PATTERN = compile_pattern(r"\b(?:dismiss|return|pick|clos|curfew) | 解散|返回|散场")
 
 
 def mark_timing_columns(columns: list[Column]) -> list[Column]:
-    return _demote_secondary_timings(_mark_range_ends(_mark_day_numbers(columns)))
+    marked_columns = _demote_reporting_times(_mark_day_numbers(columns))
+    return _demote_secondary_timings(_mark_range_ends(marked_columns))
 
 
 def list_occasion_columns(columns: list[Column]) -> list[Column]:
@@ -56,6 +58,16 @@ def _mark_day_numbers(columns: list[Column]) -> list[Column]:
         ):
             marked_columns[column.index] = replace(column, field=Field.DATE)
     return marked_columns
+
+
+def _demote_reporting_times(columns: list[Column]) -> list[Column]:
+    timing_columns = select_columns(columns, *TIMING_FIELDS)
+    return [
+        replace(column, field=Field.NOTES)
+        if column in timing_columns and _precedes_start(column, timing_columns)
+        else column
+        for column in columns
+    ]
 
 
 def _mark_range_ends(columns: list[Column]) -> list[Column]:
@@ -96,10 +108,10 @@ def _demote_secondary_timings(columns: list[Column]) -> list[Column]:
     has_topics = bool(select_columns(columns, Field.TITLE))
     max_cell_count = max((len(column.sample_cells) for column in timing_columns), default=0)
 
-    def rank_column(column: Column) -> tuple[bool, ...]:
+    def rank_column(column: Column) -> tuple[bool, bool]:
         is_full = len(column.sample_cells) == max_cell_count
         is_deadline = is_full and not has_topics and _has_deadlines(column)
-        return not is_deadline, _precedes_start(column, timing_columns), not column.is_named
+        return not is_deadline, not column.is_named
 
     primary_columns: dict[tuple[Field, Field], Column] = {}
     marked_columns = list(columns)
@@ -120,8 +132,8 @@ def _precedes_start(column: Column, timing_columns: list[Column]) -> bool:
 
 
 def _states_start(column: Column) -> bool:
-    has_ranges = has_majority(column.sample_cells, lambda cell: cell.timing.end_time)
-    return has_ranges or column.field is Field.START
+    is_end = column.field is Field.END or _CLOSING_TIME_PATTERN.search(column.header.label)
+    return not is_end and has_majority(column.sample_cells, lambda cell: cell.timing.start_time)
 
 
 def _has_deadlines(column: Column) -> bool:
