@@ -12,6 +12,14 @@ export const fontFamilies = {
   bold: 'Inter_700Bold',
 };
 
+// Inter has no Chinese glyphs, and a fallback font does not inherit the weight of a font file.
+export const systemFontStyles = {
+  [fontFamilies.regular]: { fontFamily: 'System', fontWeight: '400' },
+  [fontFamilies.medium]: { fontFamily: 'System', fontWeight: '500' },
+  [fontFamilies.semibold]: { fontFamily: 'System', fontWeight: '600' },
+  [fontFamilies.bold]: { fontFamily: 'System', fontWeight: '700' },
+};
+
 export const textStyles = {
   display: { fontSize: 26, lineHeight: 32, fontFamily: fontFamilies.bold, letterSpacing: -0.5 },
   heading: { fontSize: 18, lineHeight: 24, fontFamily: fontFamilies.bold, letterSpacing: -0.2 },
