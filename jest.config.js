@@ -29,5 +29,6 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first screen test of a file transpiles React Native's lazily loaded modules.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
+  maxWorkers: '100%',
 };

@@ -52,11 +52,17 @@ export class AppPage {
     await this.pressControl('button', name);
   }
 
+  async setColorScheme(colorScheme) {
+    await this.page.emulateMedia({ colorScheme });
+    await this.page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+  }
+
   /** Writes the current state as `<name>-light.png` and `<name>-dark.png`. */
   async saveScreenshots(name) {
+    // The page can miss a change of colour scheme that arrives while it is still rendering.
+    await this.page.waitForTimeout(TRANSITION_TIMEOUT_MS);
     for (const colorScheme of ['dark', 'light']) {
-      await this.page.emulateMedia({ colorScheme });
-      await this.page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+      await this.setColorScheme(colorScheme);
       await this.page.screenshot({
         path: `${this.screenshotDirectory}/${name}-${colorScheme}.png`,
       });
