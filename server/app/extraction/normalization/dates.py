@@ -63,7 +63,9 @@ class DateResolver:
         resolved_dates = [self._resolve_relative_date(start) for start, _ in spans]
         for index, start in zip(partial_spans, starts, strict=True):
             raw_start, _ = spans[index]
-            resolved_dates[index] = _advance_from_base(raw_start, start.resolve(self.capture_date))
+            resolved_dates[index] = _advance_from_base(
+                raw_start, start.resolve_date(self.capture_date)
+            )
         return resolved_dates
 
     def resolve_next_date(self, value: RawDate | None, earliest_date: date) -> ResolvedDate | None:
@@ -76,9 +78,9 @@ class DateResolver:
         if partial_date is None:
             return self._resolve_relative_date(value)
         if partial_date.to_date(earliest_date) >= earliest_date:
-            return partial_date.resolve(earliest_date)
+            return partial_date.resolve_date(earliest_date)
         month_offset = 1 if partial_date.month is None else MONTHS_PER_YEAR
-        return partial_date.resolve(shift_month_start(earliest_date, month_offset))
+        return partial_date.resolve_date(shift_month_start(earliest_date, month_offset))
 
     def _create_partial_date(self, value: RawDate | None) -> PartialDate | None:
         if isinstance(value, NumericDate):

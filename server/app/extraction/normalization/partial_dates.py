@@ -52,7 +52,7 @@ class PartialDate:
         _, day_count = monthrange(year, month)
         return date(year, month, min(self.day, day_count))
 
-    def resolve(self, default_date: date) -> ResolvedDate:
+    def resolve_date(self, default_date: date) -> ResolvedDate:
         """Convert like `to_date`, and flag a day or weekday that differs from the printed one."""
         value = self.to_date(default_date)
         if value.day != self.day:

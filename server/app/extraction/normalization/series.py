@@ -105,11 +105,14 @@ class SeriesBuilder:
 
         if until is None:
             warnings = [WarningCode.AMBIGUOUS_DATE] if recurrence.until_date else []
-            return [_add_warnings(rule.apply(series, None), *warnings) for series in series_list]
+            return [
+                _add_warnings(rule.apply_to_series(series, None), *warnings)
+                for series in series_list
+            ]
         if until.value < first_series.start_date:
             return [_add_warnings(series, WarningCode.AMBIGUOUS_DATE) for series in series_list]
         return [
-            _add_warnings(rule.apply(series, until.value), *until.warnings)
+            _add_warnings(rule.apply_to_series(series, until.value), *until.warnings)
             for series in series_list
             if series.start_date <= until.value
         ]
@@ -124,7 +127,7 @@ class _Rule:
     def period(self) -> timedelta:
         return timedelta(days=self.interval * (1 if self.frequency == "DAILY" else DAYS_PER_WEEK))
 
-    def apply(self, series: Series, until_date: date | None) -> Series:
+    def apply_to_series(self, series: Series, until_date: date | None) -> Series:
         """Set the RRULE of `series`, unless it ends before its second occurrence."""
         if until_date is not None and until_date < series.start_date + self.period:
             return series

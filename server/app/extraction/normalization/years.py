@@ -150,7 +150,7 @@ def _find_base_year(run: _Run, source_year: int, capture_date: date) -> int:
             return span.start.year - ordinal // ORDINALS_PER_YEAR
 
     def rank_base_year(base_year: int) -> tuple[int, int]:
-        dates = [value.resolve(capture_date) for value in _assign_years(run, base_year)]
+        dates = [value.resolve_date(capture_date) for value in _assign_years(run, base_year)]
         mismatch_count = sum(WarningCode.WEEKDAY_MISMATCH in value.warnings for value in dates)
         return mismatch_count, min(abs((value.value - capture_date).days) for value in dates)
 

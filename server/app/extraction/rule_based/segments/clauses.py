@@ -55,8 +55,12 @@ def split_clauses(text: str) -> list[Clause]:
     line = Clause(text, tokenize(text))
     sentences = [line]
     if _is_running_text(line):
-        sentences = _cut(replace(line, is_prose=True), _find_sentence_ends(line))
-    return [clause for part in sentences for clause in _cut(part, _find_clause_ends(part))]
+        sentences = _split_at_positions(replace(line, is_prose=True), _find_sentence_ends(line))
+    return [
+        clause
+        for part in sentences
+        for clause in _split_at_positions(part, _find_clause_ends(part))
+    ]
 
 
 def _is_running_text(line: Clause) -> bool:
@@ -102,7 +106,7 @@ def _find_separator(text: str, start: int, end: int) -> re.Match[str] | None:
     return None
 
 
-def _cut(clause: Clause, positions: list[int]) -> list[Clause]:
+def _split_at_positions(clause: Clause, positions: list[int]) -> list[Clause]:
     if not positions:
         return [clause]
     token_starts = [token.start for token in clause.tokens]

@@ -31,7 +31,12 @@ def split_page_columns(rows: list[TextRow]) -> list[list[TextRow]]:
         start, end = _find_longest_open_range(rows, gutter_x)
         left_column, right_column = _split_rows(rows[start:end], gutter_x)
         if _are_independent(left_column, right_column):
-            parts = [rows[:start], _regroup(left_column), _regroup(right_column), rows[end:]]
+            parts = [
+                rows[:start],
+                _regroup_rows(left_column),
+                _regroup_rows(right_column),
+                rows[end:],
+            ]
             return [column for part in parts for column in split_page_columns(part)]
     return [rows] if rows else []
 
@@ -95,5 +100,5 @@ def _is_prose(column: Column) -> bool:
     return sum(row.has_description for row in long_rows) >= MIN_PROSE_ROW_RATIO * len(column)
 
 
-def _regroup(column: Column) -> list[TextRow]:
+def _regroup_rows(column: Column) -> list[TextRow]:
     return group_text_rows(list_words(phrase for phrases in column for phrase in phrases))
