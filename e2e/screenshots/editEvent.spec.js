@@ -52,6 +52,7 @@ test('edit event skipped dates', async ({ app }) => {
   await openEditEvent(app, /^Linear Algebra/);
   await pickDate(app, 'Until', '2027-12-17');
   await app.pressButton(/^Skipped dates/);
+  await app.saveScreenshots('edit-event-series-dates');
   await app.pressButton(/^Skip, Mon,? 25 Jan/);
   await app.saveScreenshots('edit-event-skipped-dates');
 });
