@@ -3,6 +3,7 @@
  * Values are read as UTC, so no result depends on the process zone. They sort as strings.
  */
 
+export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60_000;
 export const MINUTES_PER_HOUR = 60;
 export const HOURS_PER_DAY = 24;

@@ -8,10 +8,10 @@ import {
   joinDateAndTime,
   MIDNIGHT,
   MS_PER_MINUTE,
+  MS_PER_SECOND,
 } from '../domain/dates';
 import { toEpochMs, toLocalDate } from '../domain/timeZones';
 
-const MS_PER_SECOND = 1000;
 // Covers every UTC offset, and an overnight event, which Android lists only if it ends in range.
 const QUERY_PADDING_DAY_COUNT = 2;
 

@@ -1,10 +1,8 @@
 /** Value formats of RFC 5545, which Google Calendar's URL parameters share. */
 
-import { addDays, joinDateAndTime, MIDNIGHT } from '../dates';
+import { addDays, joinDateAndTime, MIDNIGHT, MS_PER_SECOND } from '../dates';
 import { getUntilDate, setUntilDate } from '../schedule/recurrence';
 import { toEpochMs } from '../timeZones';
-
-const MS_PER_SECOND = 1000;
 
 export function formatDate(date) {
   return date.replaceAll('-', '');

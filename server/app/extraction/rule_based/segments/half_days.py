@@ -4,7 +4,12 @@ from dataclasses import replace
 
 from app.extraction.raw_schedule import RawTime
 from app.extraction.rule_based.timing import Timing, have_same_day
-from app.extraction.rule_based.tokens.clock import HOURS_PER_DAY, NOON_HOUR, count_minutes
+from app.extraction.rule_based.tokens.clock import (
+    MINUTES_PER_HOUR,
+    NOON_HOUR,
+    add_minutes,
+    count_minutes,
+)
 from app.extraction.rule_based.tokens.rule import compile_pattern
 
 MAX_PROGRAMME_GAP_MINUTES = 210
@@ -62,4 +67,4 @@ def _shift_timing(timing: Timing, hour_shift: int, *, is_ambiguous: bool) -> Tim
 
 
 def _shift_time(time: RawTime, hour_shift: int, *, is_ambiguous: bool) -> RawTime:
-    return RawTime((time.hour + hour_shift) % HOURS_PER_DAY, time.minute, is_ambiguous)
+    return replace(add_minutes(time, hour_shift * MINUTES_PER_HOUR), is_ambiguous=is_ambiguous)
